@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { uniqueTexts } from './text.js';
+
+const HAS_SCHEME = /^[a-z][a-z\d+-]*:(?!\d)/i;
+const HTTPS_URL = /^https:\/\/[^\s/?#@:.]+(\.[^\s/?#@:.]+)+(:\d+)?([/?#]\S*)?$/;
+
+/** No slash, so it stays one path segment, and no underscore, which joins two ids. */
+export const id = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
+
+export const text = (max) =>
+  z.string().trim().max(max, `Use at most ${max.toLocaleString()} characters.`);
+
+export const personName = text(80).min(1, 'Enter a name.');
+
+export const email = text(254)
+  .toLowerCase()
+  .pipe(z.email({ pattern: z.regexes.rfc5322Email, error: 'Enter a valid email address.' }));
+
+/** People leave the scheme out when they type a link. */
+const completeUrl = (url) =>
+  HAS_SCHEME.test(url) ? url.replace(/^https:/i, 'https:') : `https://${url}`;
+
+export const httpsUrl = z
+  .string()
+  .trim()
+  .transform(completeUrl)
+  .pipe(text(500).regex(HTTPS_URL, 'Enter a link that starts with https://'));
+
+export const imagePath = z.string().regex(/^\/i\/[A-Za-z0-9-]{20,64}$/);
+
+export const calendarDate = z.iso.date('Pick a date.');
+
+/** Epoch milliseconds on the wire, a Date once parsed. */
+export const instant = z
+  .int()
+  .min(0)
+  .max(Date.UTC(9999, 0))
+  .transform((ms) => new Date(ms));
+
+export const tags = (max) =>
+  z.array(text(40).min(1)).max(max, `Choose at most ${max}.`).transform(uniqueTexts);

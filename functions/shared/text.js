@@ -1,0 +1,37 @@
+// Letters that Unicode doesn't split into a base letter and an accent.
+const PLAIN_LETTERS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+};
+const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+const NOT_ASCII = /[\u0080-\uffff]/;
+
+/** Lower case without accents, so that "Søren" and "soren" compare equal. */
+export function fold(text) {
+  if (!NOT_ASCII.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter]);
+}
+
+export const words = (text) => fold(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+
+export const sameText = (a, b) => fold(a.trim()) === fold(b.trim());
+
+/** Keeps the first spelling of each text. */
+export const uniqueTexts = (texts) =>
+  texts.filter((text, index) => texts.findIndex((other) => sameText(text, other)) === index);
+
+export const countOf = (count, one, many = `${one}s`) =>
+  `${count.toLocaleString()} ${count === 1 ? one : many}`;
