@@ -1,1 +1,3 @@
+export { accountIdFor, createAccount } from './accounts.js';
+
 export const area = {};
