@@ -1,0 +1,42 @@
+const SOURCE = '\\.(m?js|jsx|tsx?)$';
+
+/** Beginnings of the names of packages that are published as ES modules or with JSX. */
+const UNCOMPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const common = {
+  cacheDirectory: '<rootDir>/.cache/jest',
+  modulePathIgnorePatterns: ['<rootDir>/.cache'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED.join('|')})`,
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+};
+
+const unit = {
+  ...common,
+  displayName: 'unit',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/unit/**/*.test.js'],
+  transform: { [SOURCE]: 'babel-jest' },
+  setupFiles: ['<rootDir>/test/unit/seed.js'],
+};
+
+const phone = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/screens/**/*.test.{js,jsx}'],
+  transform: { '\\.mjs$': 'babel-jest' },
+});
+
+module.exports = { projects: [unit, phone('ios'), phone('android')] };
