@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { isTimeZone } from './dates.js';
+import { isCurrency, MAX_AMOUNT } from './money.js';
 import { uniqueTexts } from './text.js';
 
 const HAS_SCHEME = /^[a-z][a-z\d+-]*:(?!\d)/i;
@@ -29,6 +31,18 @@ export const httpsUrl = z
 export const imagePath = z.string().regex(/^\/i\/[A-Za-z0-9-]{20,64}$/);
 
 export const calendarDate = z.iso.date('Pick a date.');
+
+export const clockTime = z.iso.time({ precision: -1, error: 'Pick a time.' });
+
+export const timeZone = z.string('Pick a time zone.').refine(isTimeZone, 'Pick a time zone.');
+
+export const currency = z.string('Pick a currency.').refine(isCurrency, 'Pick a currency.');
+
+/** Money, in the currency's minor unit. */
+export const amount = z
+  .int('Enter an amount.')
+  .min(0, 'Enter an amount.')
+  .max(MAX_AMOUNT, 'That amount is too large.');
 
 /** Epoch milliseconds on the wire, a Date once parsed. */
 export const instant = z
