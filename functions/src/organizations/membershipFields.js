@@ -1,0 +1,61 @@
+import { activeEnd, membershipStatus, standingEnd } from '../../shared/membership.js';
+
+const NO_STANDING = { standingUntil: null, statusUntil: null };
+
+/** `statusUntil` tells the sweep when the stored status next needs changing. */
+export function standingFields({ expiryDate, timezone, now }) {
+  const status = membershipStatus({ expiryDate, timezone, now });
+  const standingUntil = standingEnd({ expiryDate, timezone });
+  const ends = { active: activeEnd({ expiryDate, timezone }), grace: standingUntil, expired: null };
+  return { status, standingUntil, statusUntil: ends[status] };
+}
+
+/**
+ * The fields that follow from a tier and dates. Every change of tier, dates or approval goes
+ * through here. Without approval or an expiry date, the membership is pending.
+ */
+export function membershipFields({
+  tier,
+  startDate = null,
+  expiryDate = null,
+  approved = true,
+  timezone,
+  now,
+}) {
+  return {
+    tierId: tier?.id ?? null,
+    tier: tier?.name ?? '',
+    startDate,
+    expiryDate,
+    approved,
+    guest: false,
+    cancelledBy: null,
+    ...(approved && expiryDate
+      ? standingFields({ expiryDate, timezone, now })
+      : { status: 'pending', ...NO_STANDING }),
+  };
+}
+
+/** `by` is 'self' for someone who left, who may rejoin, or 'staff'. Tier and dates are kept. */
+export const cancellationFields = (by) => ({
+  status: 'cancelled',
+  cancelledBy: by,
+  role: 'member',
+  ...NO_STANDING,
+});
+
+export const profileFields = (user) => ({ name: user.name, photoUrl: user.photoUrl ?? null });
+
+/** A whole record with no tier and no number. A member's record starts as this one too. */
+export const guestMembership = ({ orgId, user, now }) => ({
+  orgId,
+  userId: user.id,
+  ...profileFields(user),
+  ...membershipFields({ approved: false }),
+  guest: true,
+  role: 'member',
+  memberNumber: null,
+  autoReminder: true,
+  eventIds: [],
+  createdAt: now,
+});

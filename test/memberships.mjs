@@ -1,0 +1,26 @@
+import { addDays, addMonths, dateIn } from '../functions/shared/dates.js';
+import {
+  cancellationFields,
+  guestMembership,
+  membershipFields,
+} from '../functions/src/organizations/membershipFields.js';
+
+const DAYS_TO_EXPIRY = { active: 200, cancelled: 200, grace: -10, expired: -90 };
+
+/** A record that is active, grace, expired, pending, cancelled (by staff) or guest at `now`. */
+export function membershipThatIs(status, { org, user, tier, memberNumber, now }) {
+  const guest = guestMembership({ orgId: org.id, user, now });
+  if (status === 'guest') return guest;
+
+  const member = { ...guest, memberNumber };
+  if (status === 'pending') return { ...member, ...membershipFields({ tier, approved: false }) };
+
+  const { timezone } = org;
+  const expiryDate = addDays(dateIn(timezone, now), DAYS_TO_EXPIRY[status]);
+  const startDate = addMonths(expiryDate, -12);
+  return {
+    ...member,
+    ...membershipFields({ tier, startDate, expiryDate, timezone, now }),
+    ...(status === 'cancelled' && cancellationFields('staff')),
+  };
+}
