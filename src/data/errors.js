@@ -1,0 +1,19 @@
+import { Refusal } from '@lapel/functions/shared/refusal';
+
+/** The server couldn't be reached, so trying again may work. A Refusal is its opposite. */
+export class Outage extends Error {
+  constructor(message, cause) {
+    super(message, { cause });
+    this.name = 'Outage';
+  }
+}
+
+export const OFFLINE = new Outage("You're offline. Connect and try again.");
+
+export const unreachable = (cause) =>
+  new Outage("Lapel can't be reached. Check your connection and try again.", cause);
+
+export const storageFull = () =>
+  new Refusal('storageFull', "This phone's storage is full. Free some space and try again.");
+
+export const isRefusal = (error) => error instanceof Refusal;

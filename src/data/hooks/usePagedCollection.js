@@ -1,0 +1,36 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useOnline } from '../../store';
+import { useCollection } from './useLiveRead';
+
+/**
+ * A live list that grows by `query.limit` at a time. The first page has a listener and a mirror
+ * entry of its own, so that opening the list again reads one page however far it was scrolled.
+ */
+export function usePagedCollection(query, options = {}) {
+  const name = options.key ?? JSON.stringify(query);
+  const list = `${query?.path}?${name}`;
+  const [grown, setGrown] = useState(null);
+  const pages = grown?.list === list ? grown.pages : 1;
+  const limit = query?.limit * pages;
+  const isOnline = useOnline();
+
+  const first = useCollection(query, options);
+  const longer = useCollection(pages > 1 && query && { ...query, limit }, { key: `${name}+` });
+  // The longer list's last answer may be out of date, which shows in how it begins.
+  const agrees = longer.data && longer.data[0]?.id === first.data?.[0]?.id;
+  const shown = longer.isFresh || agrees ? longer : first;
+
+  const isWaiting = pages > 1 && !longer.isFresh && !(shown.data?.length >= limit);
+  const hasMore = isWaiting || shown.data?.length >= limit;
+  const isLoadingMore = isWaiting && isOnline && !longer.isStalled;
+  const retry = longer.refetch;
+  const loadMore = useCallback(() => {
+    if (isWaiting) retry();
+    else if (hasMore) setGrown({ list, pages: pages + 1 });
+  }, [hasMore, isWaiting, retry, list, pages]);
+
+  return useMemo(
+    () => ({ ...shown, hasMore, isLoadingMore, loadMore }),
+    [shown, hasMore, isLoadingMore, loadMore],
+  );
+}

@@ -1,0 +1,24 @@
+// How features read and write: live queries over an offline mirror, and one outbox.
+export {
+  createChange,
+  DELETE_FIELD,
+  mergeChange,
+  removeChange,
+  SERVER_TIME,
+  setChange,
+  tombstoneChange,
+} from './changes';
+export { useData, useDevice, useServices, useSession, useUid } from './context';
+export { default as DataProvider } from './DataProvider';
+export { isRefusal } from './errors';
+export { useCommand } from './hooks/useCommand';
+export { useDraft } from './hooks/useDraft';
+export { useCommandQuery, useCount } from './hooks/useFetchedRead';
+export { useImageUri } from './hooks/useImageUri';
+export { useCollection, useDocument } from './hooks/useLiveRead';
+export { useNow } from './hooks/useNow';
+export { useOnRefusal, useOutbox } from './hooks/useOutbox';
+export { usePagedCollection } from './hooks/usePagedCollection';
+export { useSyncedCollection } from './hooks/useSyncedCollection';
+export { newId } from './newId';
+export { useOnline } from '../store';

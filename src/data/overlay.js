@@ -1,0 +1,42 @@
+import { idOf, isMap, mapValues, parentOf } from './changes';
+
+/** An operation's changes as the phone expects them to land, grouped by collection. */
+export function expectedChanges({ changes, createdAt }, marks) {
+  const unpack = (value) => {
+    if (value?.$ === 'serverTime') return createdAt;
+    if (value?.$ === 'deleteField') return undefined;
+    return value?.$ === 'instant' ? value.ms : value;
+  };
+  const byCollection = new Map();
+  for (const { kind, path, fields } of changes) {
+    const collection = parentOf(path);
+    if (!byCollection.has(collection)) byCollection.set(collection, []);
+    const expected = { kind, id: idOf(path), fields: { ...mapValues(fields, unpack), ...marks } };
+    byCollection.get(collection).push(expected);
+  }
+  return byCollection;
+}
+
+function merged(base, fields) {
+  const result = { ...base };
+  for (const [key, value] of Object.entries(fields)) {
+    if (value === undefined) delete result[key];
+    else result[key] = isMap(value) && isMap(result[key]) ? merged(result[key], value) : value;
+  }
+  return result;
+}
+
+export function changedRecord(record, { kind, id, fields }) {
+  if (kind === 'remove') return null;
+  if (kind === 'create' && record) return record;
+  return { ...merged(kind === 'merge' ? record : null, fields), id };
+}
+
+export const changedDocument = (record, id, changes) =>
+  changes.filter((change) => change.id === id).reduce(changedRecord, record);
+
+export function changedRecords(records, changes) {
+  const byId = new Map(records.map((record) => [record.id, record]));
+  for (const change of changes) byId.set(change.id, changedRecord(byId.get(change.id), change));
+  return [...byId.values()].filter(Boolean);
+}

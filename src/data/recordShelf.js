@@ -1,0 +1,55 @@
+const RECORDS_PER_PAGE = 200;
+const CURSOR = 'cursor';
+
+/** A whole collection on disk, in pages, so that one change rewrites only its own page. */
+export async function openRecordShelf(disk, path) {
+  const folder = `synced/${path}/`;
+  const stored = await disk.read(folder);
+  const pages = [];
+  const pageOf = new Map();
+  const unsaved = new Set();
+  let cursor = stored.has(CURSOR) ? JSON.parse(stored.get(CURSOR)) : undefined;
+
+  for (let index = 0; stored.has(String(index)); index += 1) {
+    const records = JSON.parse(stored.get(String(index)));
+    pages.push(new Map(records.map((record) => [record.id, record])));
+    records.forEach((record) => pageOf.set(record.id, index));
+  }
+
+  function pageWithRoom() {
+    const index = pages.findIndex((page) => page.size < RECORDS_PER_PAGE);
+    return index >= 0 ? index : pages.push(new Map()) - 1;
+  }
+
+  return {
+    /** Undefined until the first sync has answered, and null while the collection is empty. */
+    cursor: () => cursor,
+    get: (id) => pages[pageOf.get(id)]?.get(id),
+    all: () => pages.flatMap((page) => [...page.values()]),
+
+    put(id, record) {
+      if (record && !record.deleted) {
+        if (!pageOf.has(id)) pageOf.set(id, pageWithRoom());
+        pages[pageOf.get(id)].set(id, record);
+        unsaved.add(pageOf.get(id));
+      } else if (pageOf.has(id)) {
+        pages[pageOf.get(id)].delete(id);
+        unsaved.add(pageOf.get(id));
+        pageOf.delete(id);
+      }
+    },
+
+    /** The cursor is saved after the data, so an interruption rereads and never skips. */
+    async save(nextCursor = cursor) {
+      cursor = nextCursor;
+      const indexes = [...unsaved];
+      unsaved.clear();
+      const entryOf = (index) => [folder + index, JSON.stringify([...pages[index].values()])];
+      if (!(await disk.tryWrite(indexes.map(entryOf)))) {
+        indexes.forEach((index) => unsaved.add(index));
+      } else if (unsaved.size === 0 && nextCursor !== undefined) {
+        await disk.tryWrite([[folder + CURSOR, JSON.stringify(nextCursor)]]);
+      }
+    },
+  };
+}
