@@ -7,6 +7,8 @@ import * as firestore from 'firebase/firestore';
 import { accountPath, membershipPath, orgPath } from '../../functions/shared/paths/core.js';
 import { membershipThatIs } from '../memberships.mjs';
 
+const DEPLOYED_RULES = new URL('../../firestore.rules', import.meta.url);
+
 export const ORG = 'org';
 export const OTHER_ORG = 'other-org';
 export const SERVER_TIME = firestore.serverTimestamp();
@@ -79,11 +81,11 @@ const castDocuments = () =>
   );
 
 /** Call once at the top of a file. It gets its own project, reset to the cast before each test. */
-export async function createRules() {
+export async function createRules({ source } = {}) {
   firestore.setLogLevel('silent');
   const environment = await initializeTestEnvironment({
     projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
-    firestore: { rules: await readFile(new URL('../../firestore.rules', import.meta.url), 'utf8') },
+    firestore: { rules: source ?? (await readFile(DEPLOYED_RULES, 'utf8')) },
   });
   const databases = Object.fromEntries([
     ...SIGNED_IN.map((uid) => [uid, environment.authenticatedContext(uid).firestore()]),
