@@ -6,11 +6,15 @@ export const DAY = 24 * HOUR;
 
 const DATE = 'YYYY-MM-DD';
 
+function zoneNamed(timezone) {
+  if (!isTimeZone(timezone)) throw new RangeError(`Unknown time zone: ${timezone}`);
+  return moment.tz.zone(timezone);
+}
+
 /** Minutes that a zone is ahead of UTC. With no zone named, it is the device's own. */
 export function zoneOffset(timezone, instant) {
   if (!timezone) return -new Date(instant).getTimezoneOffset();
-  if (!isTimeZone(timezone)) throw new RangeError(`Unknown time zone: ${timezone}`);
-  return -moment.tz.zone(timezone).utcOffset(Number(instant));
+  return -zoneNamed(timezone).utcOffset(Number(instant));
 }
 
 /** A Date whose UTC fields read as a clock in that zone does. */
@@ -26,7 +30,7 @@ export const timeIn = (timezone, instant) =>
 /** A time that the clocks skip moves forward with them; one that they repeat is its first pass. */
 export function instantAt({ date, time = '00:00', timezone }) {
   const clock = `${date}T${time}`;
-  return (timezone ? moment.tz(clock, timezone) : moment(clock)).toDate();
+  return (timezone ? moment.tz(clock, zoneNamed(timezone).name) : moment(clock)).toDate();
 }
 
 export const addDays = (date, days) => dateIn('UTC', Date.parse(date) + days * DAY);

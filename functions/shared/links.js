@@ -14,7 +14,9 @@ export const appUrl = (link) => `${APP_SCHEME}:/${link}`;
 
 /** The in-app path that a URL stands for, or null if the URL isn't Lapel's. */
 export function linkIn(url, publicUrl) {
-  const origin = [publicUrl, `${APP_SCHEME}:/`, ''].find((start) => url.startsWith(`${start}/`));
-  if (origin === undefined || url.startsWith('//')) return null;
-  return url.slice(origin.length).replace(/^\/+/, '/');
+  const lowered = url.trim().toLowerCase();
+  const origins = [publicUrl, `${APP_SCHEME}:/`, ''];
+  const origin = origins.find((start) => lowered.startsWith(`${start}/`.toLowerCase()));
+  if (origin === undefined || lowered.startsWith('//')) return null;
+  return url.trim().slice(origin.length).replace(/^\/+/, '/');
 }

@@ -67,7 +67,7 @@ export function parseMoney(text, currency, { locale } = {}) {
   const number = text
     .normalize('NFKC')
     .toUpperCase()
-    .replace(currency, '')
+    .replace(new RegExp(`^\\s*${currency}|${currency}\\s*$`), '')
     .trim()
     .replace(/^\p{Sc}|\p{Sc}$/u, '')
     .replace(/['’]/g, ' ')

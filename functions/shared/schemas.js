@@ -4,7 +4,10 @@ import { isCurrency, MAX_AMOUNT } from './money.js';
 import { uniqueTexts } from './text.js';
 
 const HAS_SCHEME = /^[a-z][a-z\d+-]*:(?!\d)/i;
-const HTTPS_URL = /^https:\/\/[^\s/?#@:.]+(\.[^\s/?#@:.]+)+(:\d+)?([/?#]\S*)?$/;
+const HTTPS_URL = /^https:\/\/[\p{L}\p{M}\d_-]+(\.[\p{L}\p{M}\d_-]+)+(:\d+)?([/?#]\S*)?$/u;
+// No quoted or invisible parts: they would give one mailbox many spellings.
+const EMAIL =
+  /^[^<>()[\]\\.,;:@"\s\p{C}]+(\.[^<>()[\]\\.,;:@"\s\p{C}]+)*@([a-z\d-]+\.)+[a-z][a-z\d-]+$/u;
 
 /** No slash, so it stays one path segment, and no underscore, which joins two ids. */
 export const id = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
@@ -16,7 +19,7 @@ export const personName = text(80).min(1, 'Enter a name.');
 
 export const email = text(254)
   .toLowerCase()
-  .pipe(z.email({ pattern: z.regexes.rfc5322Email, error: 'Enter a valid email address.' }));
+  .pipe(z.email({ pattern: EMAIL, error: 'Enter a valid email address.' }));
 
 /** People leave the scheme out when they type a link. */
 const completeUrl = (url) =>
