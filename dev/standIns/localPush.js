@@ -1,4 +1,5 @@
 import { PUSH_PERMISSION } from '../../src/device/push';
+import { lapelDev } from '../lapelDev';
 
 const POLL_MS = 1000;
 const PERMISSION_KEY = 'lapelDev.pushPermission';
@@ -27,13 +28,12 @@ export function createLocalPush({ standInUrl }) {
     report({ payload, tapped: false });
   }
 
-  const controls = {
+  lapelDev.push = {
     received,
     setPermission,
     registeredUserId: () => following?.userId ?? null,
     tap: (payload = received.at(-1)) => report({ payload, tapped: true }),
   };
-  globalThis.lapelDev = Object.assign(globalThis.lapelDev ?? {}, { push: controls });
 
   return {
     permission: async () => permission,
@@ -61,23 +61,23 @@ export function createLocalPush({ standInUrl }) {
 }
 
 function follow({ standInUrl, userId, deliver }) {
-  let after = 0;
+  let after = Date.now();
   let timer;
   let isStopped = false;
 
   async function fetchNew() {
     // A browser logs every failed request, so don't make one that is sure to fail.
-    if (globalThis.navigator?.onLine === false) return [];
+    if (globalThis.navigator?.onLine === false) return null;
     const response = await fetch(`${standInUrl}/pushes?userId=${userId}&after=${after}`);
-    return response.ok ? response.json() : [];
+    return response.ok ? response.json() : null;
   }
 
   async function poll() {
     // As with a real provider, pushes wait until the phone can be reached.
-    const pushes = await fetchNew().catch(() => []);
+    const answer = await fetchNew().catch(() => null);
     if (isStopped) return;
-    pushes.forEach(({ payload }) => deliver(payload));
-    after = pushes.at(-1)?.id ?? after;
+    answer?.pushes.forEach(({ payload }) => deliver(payload));
+    after = answer?.cursor ?? after;
     timer = setTimeout(poll, POLL_MS);
   }
 
