@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, tones, useTheme } from '../theme';
+import Icon from './Icon';
+import Spinner from './Spinner';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const KINDS = {
+  primary: { ink: 'onAccent', ground: 'accent' },
+  tinted: tones.accent,
+  neutral: tones.neutral,
+  danger: tones.danger,
+  plain: { ink: 'accent' },
+};
+
+export default function Button({
+  title,
+  label = title,
+  icon,
+  kind = 'primary',
+  size,
+  busy,
+  disabled,
+  style,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const { ink, ground } = KINDS[kind];
+  const isSmall = size === 'small';
+  return (
+    <Touchable
+      label={label}
+      aria-busy={Boolean(busy)}
+      disabled={Boolean(disabled || busy)}
+      style={[styles.target, disabled && styles.disabled, style]}
+      {...props}
+    >
+      <View style={[styles.pill, isSmall && styles.small, { backgroundColor: colors[ground] }]}>
+        {busy ? (
+          <Spinner aria-hidden tone={ink} />
+        ) : (
+          icon && <Icon name={icon} size={isSmall ? 15 : 19} tone={ink} />
+        )}
+        <Text
+          variant={isSmall ? 'secondary' : 'body'}
+          weight="medium"
+          tone={ink}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: space.target, minWidth: space.target, justifyContent: 'center' },
+  disabled: { opacity: 0.45 },
+  pill: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
+  small: { minHeight: 32, gap: space.xs, paddingHorizontal: space.md },
+  title: { flexShrink: 1, textAlign: 'center' },
+});

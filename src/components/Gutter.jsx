@@ -1,0 +1,23 @@
+import { createContext, useContext, useMemo } from 'react';
+import { View } from 'react-native';
+import { space } from '../theme';
+
+const GutterContext = createContext({ paddingHorizontal: space.gutter });
+
+/**
+ * The style of a part that runs from edge to edge, such as a row or a carousel. Its content lines
+ * up with the gutter whether or not the container is already padded.
+ */
+export const useFullBleed = () => useContext(GutterContext);
+
+export default function Gutter({ width = space.gutter, padded = true, style, children, ...props }) {
+  const fullBleed = useMemo(
+    () => ({ paddingHorizontal: width, marginHorizontal: padded ? -width : 0 }),
+    [width, padded],
+  );
+  return (
+    <View style={[padded && { paddingHorizontal: width }, style]} {...props}>
+      <GutterContext value={fullBleed}>{children}</GutterContext>
+    </View>
+  );
+}

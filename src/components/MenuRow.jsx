@@ -1,0 +1,17 @@
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Row from './Row';
+
+export default function MenuRow({ icon, hint, trailing, danger, ...props }) {
+  const opensScreen = Boolean(props.onPress) && !danger;
+  return (
+    <Row
+      leading={icon && <IconTile icon={icon} tone={danger ? 'danger' : 'accent'} />}
+      titleTone={danger ? 'danger' : 'text'}
+      subtitle={hint}
+      lines={3}
+      trailing={trailing ?? (opensScreen && <Icon name="chevron-forward" size={18} />)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, tones, useTheme } from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const ICONS = {
+  accent: 'information-circle-outline',
+  neutral: 'information-circle-outline',
+  warning: 'warning-outline',
+  danger: 'alert-circle-outline',
+};
+
+export default function Notice({
+  tone = 'accent',
+  icon = ICONS[tone],
+  title,
+  action,
+  style,
+  children,
+}) {
+  const { colors } = useTheme();
+  const { ink, ground } = tones[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: colors[ground] }, style]}
+    >
+      <Icon name={icon} size={20} tone={ink} />
+      <View style={styles.words}>
+        {title ? <Text variant="rowTitle">{title}</Text> : null}
+        {children ? <Text style={styles.message}>{children}</Text> : null}
+      </View>
+      {action && (
+        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+          <Text weight="semiBold" tone={ink} align="center" style={styles.message}>
+            {action.title}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radius.control,
+  },
+  words: { flex: 1, gap: 2, paddingVertical: space.md },
+  message: { fontSize: 14, lineHeight: 19 },
+  action: {
+    minHeight: space.target,
+    minWidth: space.target,
+    maxWidth: '35%',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,91 @@
+import { isValidElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { space, themedStyles } from '../theme';
+import { useFullBleed } from './Gutter';
+import Text from './Text';
+
+/** `title` and `subtitle` are text or elements. Other props, such as `role`, go to the pressable. */
+export default function Row({
+  leading,
+  title,
+  subtitle,
+  trailing,
+  titleTone,
+  subtitleTone,
+  lines = 1,
+  label,
+  disabled,
+  onPress,
+  onLongPress,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const { marginHorizontal, paddingHorizontal } = useFullBleed();
+  const [isPressed, setPressed] = useState(false);
+  const press = (onPress || onLongPress) && {
+    disabled,
+    onPress,
+    onLongPress,
+    onPressIn: () => setPressed(true),
+    onPressOut: () => setPressed(false),
+  };
+  const Area = press ? Pressable : View;
+
+  return (
+    <View
+      style={[
+        styles.row,
+        { marginHorizontal },
+        isPressed && styles.pressed,
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      <Area
+        {...(press && { ...press, role: 'button', 'aria-label': label })}
+        {...props}
+        style={[
+          styles.main,
+          { paddingLeft: paddingHorizontal, paddingRight: trailing ? space.sm : paddingHorizontal },
+        ]}
+      >
+        {leading}
+        <View style={styles.words}>
+          <Line variant="rowTitle" tone={titleTone} numberOfLines={lines} content={title} />
+          <Line variant="secondary" tone={subtitleTone} numberOfLines={lines} content={subtitle} />
+        </View>
+      </Area>
+      {/* A sibling of the main area, so that a button here is never nested in the row's own. */}
+      {trailing ? (
+        <Area
+          {...(press && { ...press, accessible: false, tabIndex: -1 })}
+          style={[styles.trailing, { paddingRight: paddingHorizontal }]}
+        >
+          <Line variant="secondary" content={trailing} />
+        </Area>
+      ) : null}
+    </View>
+  );
+}
+
+function Line({ content, ...props }) {
+  if (isValidElement(content)) return content;
+  return content ? <Text {...props}>{content}</Text> : null;
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  pressed: { backgroundColor: colors.pressed },
+  disabled: { opacity: 0.45 },
+  main: {
+    flex: 1,
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 9,
+  },
+  words: { flex: 1, gap: 1 },
+  trailing: { maxWidth: '55%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+}));

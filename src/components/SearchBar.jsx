@@ -1,0 +1,63 @@
+import { TextInput, View } from 'react-native';
+import { fonts, radius, space, themedStyles, type, useTheme } from '../theme';
+import Icon from './Icon';
+import IconButton from './IconButton';
+
+export default function SearchBar({
+  value,
+  onChange,
+  placeholder = 'Search',
+  label = placeholder,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  return (
+    <View style={[styles.bar, style]}>
+      <Icon name="search" size={18} style={styles.lens} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        placeholder={placeholder}
+        placeholderTextColor={colors.secondary}
+        selectionColor={colors.accent}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={100}
+        maxFontSizeMultiplier={2}
+        style={styles.input}
+        {...props}
+      />
+      {value ? (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          size={18}
+          onPress={() => onChange('')}
+          style={styles.clear}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.field },
+  lens: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
+  input: {
+    minHeight: space.target,
+    paddingHorizontal: 42,
+    paddingVertical: 0,
+    borderRadius: radius.pill,
+    outlineColor: colors.accent,
+    fontFamily: fonts.regular,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+  },
+  clear: { position: 'absolute', right: 0 },
+}));

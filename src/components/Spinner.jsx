@@ -1,0 +1,7 @@
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../theme';
+
+export default function Spinner({ tone = 'accent', label = 'Loading', ...props }) {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label={label} color={colors[tone]} {...props} />;
+}

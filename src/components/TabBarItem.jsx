@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { FADE_MS, radius, space, themedStyles } from '../theme';
+import Badge from './Badge';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const useNoBadge = () => 0;
+
+export default function TabBarItem({
+  label,
+  icon,
+  renderIcon,
+  useBadge = useNoBadge,
+  focused,
+  onPress,
+}) {
+  const styles = useStyles();
+  const count = useBadge();
+  const tone = focused ? 'accent' : 'icon';
+  const fade = useAnimatedStyle(() => ({
+    opacity: withTiming(focused ? 1 : 0, { duration: FADE_MS }),
+  }));
+
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={focused}
+      accessibilityHint={count ? `${count} unread` : undefined}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={styles.icon}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.pill, fade]} />
+        <View>
+          {renderIcon ? (
+            renderIcon({ focused, size: 24 })
+          ) : (
+            <Icon name={focused ? icon : `${icon}-outline`} tone={tone} />
+          )}
+        </View>
+        <Badge count={count} size="small" style={styles.badge} />
+      </View>
+      <Text
+        weight={focused ? 'bold' : 'medium'}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 3, paddingVertical: space.sm },
+  icon: { width: 50, height: 32, alignItems: 'center', justifyContent: 'center' },
+  pill: { borderRadius: radius.pill, backgroundColor: colors.accentTint },
+  badge: { position: 'absolute', top: 0, right: 3 },
+  label: { fontSize: 11, lineHeight: 14 },
+}));

@@ -1,0 +1,57 @@
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { Platform } from 'react-native';
+import { FADE_MS } from '../../theme';
+import { LayersContext } from './context';
+
+/** Takes a modal through waiting its turn, showing, fading out and being dismissed. */
+export function useLayer({ visible, isDialog, onClosed }) {
+  const id = useId();
+  const layers = useContext(LayersContext);
+  const layer = useSyncExternalStore(layers.subscribe, () => layers.find(id));
+  const [fadedLayer, setFadedLayer] = useState(null);
+
+  function onDismiss() {
+    layers.remove(id);
+    onClosed?.();
+  }
+
+  const onFaded = useEffectEvent(() => {
+    // Only iOS takes time to dismiss a modal, and only iOS reports when it has.
+    if (Platform.OS === 'ios') setFadedLayer(layer);
+    else onDismiss();
+  });
+
+  // A layout effect, so that a modal which opens in the same update finds this one leaving.
+  useLayoutEffect(() => {
+    if (!visible && layers.find(id)) layers.leave(id);
+  }, [visible, layers, id]);
+
+  useEffect(
+    () => (visible ? layers.enter({ id, isDialog }) : undefined),
+    [visible, layers, id, isDialog],
+  );
+
+  useEffect(() => {
+    if (!layer?.isLeaving) return undefined;
+    const timer = setTimeout(() => onFaded(), FADE_MS);
+    return () => clearTimeout(timer);
+  }, [layer]);
+
+  useEffect(() => () => layers.remove(id), [layers, id]);
+
+  return {
+    id,
+    isMounted: Boolean(layer),
+    isPresented: layer !== fadedLayer,
+    isLeaving: Boolean(layer?.isLeaving),
+    onDismiss,
+  };
+}
