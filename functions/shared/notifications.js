@@ -64,5 +64,10 @@ export const leadToSameScreen = (link, otherLink) => pathOf(link) === pathOf(oth
 /** A notification's link, naming its organization so that opening it switches there. */
 export function destinationOf({ link, orgId }) {
   if (!orgId || /[?&]orgId=/.test(link) || pathOf(link).split('/').includes(orgId)) return link;
-  return link.replace(/^[^#]*/, (start) => `${start}${start.includes('?') ? '&' : '?'}orgId=${orgId}`);
+  return link.replace(
+    /^[^#]*/,
+    (start) => `${start}${start.includes('?') ? '&' : '?'}orgId=${orgId}`,
+  );
 }
+
+export const pushIdOf = ({ userId, id }) => `${userId}_${id}`;

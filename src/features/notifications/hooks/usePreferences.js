@@ -1,0 +1,4 @@
+import { preferencesPath } from '@lapel/functions/shared/paths/core';
+import { useDocument, useUid } from '../../../data';
+
+export const usePreferences = () => useDocument(preferencesPath(useUid()), { keep: true });
