@@ -11,6 +11,10 @@ export default class ErrorBoundary extends Component {
     return { hasFailed: true };
   }
 
+  componentDidCatch(error) {
+    this.props.onError?.(error);
+  }
+
   render() {
     if (!this.state.hasFailed) return this.props.children;
     return <Apology onRetry={() => this.setState({ hasFailed: false })} />;

@@ -18,6 +18,7 @@ export default function Notice({
   action,
   style,
   children,
+  message = children,
 }) {
   const { colors } = useTheme();
   const { ink, ground } = tones[tone];
@@ -29,7 +30,7 @@ export default function Notice({
       <Icon name={icon} size={20} tone={ink} />
       <View style={styles.words}>
         {title ? <Text variant="rowTitle">{title}</Text> : null}
-        {children ? <Text style={styles.message}>{children}</Text> : null}
+        {message ? <Text style={styles.message}>{message}</Text> : null}
       </View>
       {action && (
         <Touchable label={action.label} onPress={action.onPress} style={styles.action}>

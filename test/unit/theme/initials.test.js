@@ -1,0 +1,14 @@
+import { initialsOf } from '../../../src/components/initials';
+
+test.each([
+  ['Ada Okafor', 'AO'],
+  ['  álvaro  de la Núñez ', 'ÁN'],
+  ['A\u0301lvaro', 'A\u0301'],
+  ['田中 芽衣', '田芽'],
+  ['𠮷田', '𠮷'],
+  ['🎉 Party (planning)', 'PP'],
+  ['🎉', ''],
+  ['', ''],
+])('the initials of "%s" are "%s"', (name, initials) => {
+  expect(initialsOf(name)).toBe(initials);
+});
