@@ -1,0 +1,57 @@
+import { readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { indexesFor } from './firestoreIndexes.mjs';
+
+const ROOT = new URL('../../', import.meta.url);
+
+async function filesIn(folder, ending) {
+  const names = (await readdir(new URL(folder, ROOT))).filter((name) => name.endsWith(ending));
+  return names.sort().map((name) => `${folder}/${name}`);
+}
+
+export async function buildRules() {
+  const fragments = await Promise.all(
+    (await filesIn('rules', '.rules')).map(
+      async (file) => `// ${file}\n${await readFile(new URL(file, ROOT), 'utf8')}`,
+    ),
+  );
+  return `rules_version = '2';
+
+// Written by \`npm run firestore\` from rules/. Whatever no rule allows is denied.
+service cloud.firestore {
+  match /databases/{database}/documents {
+${fragments
+  .join('\n')
+  .trimEnd()
+  .replace(/^(?=.)/gm, '    ')}
+  }
+}
+`;
+}
+
+export async function buildIndexes() {
+  const files = await filesIn('functions/shared/queries', '.js');
+  return indexesFor(await Promise.all(files.map((file) => import(new URL(file, ROOT)))));
+}
+
+/** Whole and only when it differs, since a running emulator reloads the rules on every write. */
+async function replaceFile(name, text) {
+  const file = fileURLToPath(new URL(name, ROOT));
+  if (existsSync(file) && (await readFile(file, 'utf8')) === text) return;
+  await writeFile(`${file}.${process.pid}`, text);
+  await rename(`${file}.${process.pid}`, file);
+}
+
+/** Writes firestore.rules and firestore.indexes.json, and gives their contents. */
+export async function buildFirestoreConfig() {
+  const [rules, indexes] = await Promise.all([buildRules(), buildIndexes()]);
+  await replaceFile('firestore.rules', rules);
+  await replaceFile('firestore.indexes.json', `${JSON.stringify(indexes, null, 2)}\n`);
+  return { rules, indexes };
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  await buildFirestoreConfig();
+  process.stdout.write('Wrote firestore.rules and firestore.indexes.json.\n');
+}

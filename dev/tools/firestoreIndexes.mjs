@@ -1,0 +1,151 @@
+const NAME = '__name__';
+const TTL_FIELD = 'expiresAt';
+const EQUALITY = ['==', 'in'];
+const CONTAINS = ['array-contains', 'array-contains-any'];
+const MOST_COMPOSITES = 200;
+const DEFAULT_MODES = [
+  { order: 'ASCENDING' },
+  { order: 'DESCENDING' },
+  { arrayConfig: 'CONTAINS' },
+];
+
+const distinct = (items) => [
+  ...new Map(items.map((item) => [JSON.stringify(item), item])).values(),
+];
+const sorted = (items) =>
+  items.toSorted((a, b) => (JSON.stringify(a) < JSON.stringify(b) ? -1 : 1));
+
+/** Stands in for any argument: a query function may call, spread, index or print it. */
+const anything = new Proxy(() => {}, {
+  apply: () => anything,
+  get(target, key) {
+    if (key === Symbol.toPrimitive) return (hint) => (hint === 'string' ? 'x' : 1);
+    if (key === Symbol.iterator) return () => [anything].values();
+    return key === 'length' ? 1 : anything;
+  },
+});
+
+/** What a query function returns for every subset of the arguments that it reads. */
+export function shapesOf(queryFunction) {
+  const names = new Set();
+  const whole = queryFunction(new Proxy({}, { get: (target, key) => names.add(key) && anything }));
+  const subsets = [...names].reduce(
+    (all, name) => all.flatMap((subset) => [subset, { ...subset, [name]: anything }]),
+    [{}],
+  );
+  return subsets.reduce(
+    (shapes, subset) => {
+      try {
+        return [...shapes, queryFunction(subset)];
+      } catch (error) {
+        // The function reached into an argument that this subset lacks, so that one is required.
+        if (error instanceof TypeError) return shapes;
+        throw error;
+      }
+    },
+    [whole],
+  );
+}
+
+/** An index's fields for a query: equalities, then its order, then ranges that it left unordered. */
+function fieldsFor({ where = [], orderBy = [] }) {
+  const filtered = (test) =>
+    [...new Set(where.filter(([, op]) => test(op)).map(([field]) => field))].sort();
+  const isOrdered = (field) => orderBy.some(([ordered]) => ordered === field);
+  const lastDirection = orderBy.at(-1)?.[1];
+  const inOrder = ([fieldPath, direction]) => ({
+    fieldPath,
+    order: direction === 'desc' ? 'DESCENDING' : 'ASCENDING',
+  });
+
+  const matched = [
+    ...filtered((op) => CONTAINS.includes(op)).map((fieldPath) => ({
+      fieldPath,
+      arrayConfig: 'CONTAINS',
+    })),
+    ...filtered((op) => EQUALITY.includes(op))
+      .filter((field) => field !== NAME && !isOrdered(field))
+      .map((field) => inOrder([field])),
+  ];
+  const ranges = filtered((op) => !EQUALITY.includes(op) && !CONTAINS.includes(op));
+  const ordered = [
+    ...orderBy,
+    ...ranges
+      .filter((field) => field !== NAME && !isOrdered(field))
+      .map((field) => [field, lastDirection]),
+  ].map(inOrder);
+
+  // Every index ends with the document's name, in the direction of the field before it.
+  const impliedOrder = ordered.at(-2)?.order ?? 'ASCENDING';
+  if (ordered.at(-1)?.fieldPath === NAME && ordered.at(-1).order === impliedOrder) ordered.pop();
+  return { matched, ordered };
+}
+
+function needsOf(query) {
+  const collectionGroup = query.group ?? String(query.path).split('/').at(-1);
+  const queryScope = query.group ? 'COLLECTION_GROUP' : 'COLLECTION';
+  const { matched, ordered } = fieldsFor(query);
+  const fields = [...matched, ...ordered];
+
+  // Firestore merges single-field indexes for equalities, but not for a range or an order.
+  const isComposite = ordered.length > 0 && (fields.length > 1 || ordered[0].fieldPath === NAME);
+  if (isComposite) return { composites: [{ collectionGroup, queryScope, fields }], singles: [] };
+  // Single-field indexes are automatic within a collection, and not across a group.
+  const singles = query.group ? fields.map((field) => ({ collectionGroup, ...field })) : [];
+  return { composites: [], singles };
+}
+
+function overridesFor(singles, storage) {
+  const overrides = new Map();
+  function overrideOf(collectionGroup, fieldPath) {
+    const key = `${collectionGroup}.${fieldPath}`;
+    // An override replaces a field's automatic indexes, so it has to restate them.
+    const indexes = DEFAULT_MODES.map((mode) => ({ ...mode, queryScope: 'COLLECTION' }));
+    if (!overrides.has(key)) overrides.set(key, { collectionGroup, fieldPath, indexes });
+    return overrides.get(key);
+  }
+  for (const [collection, { expires, unindexed = [] }] of storage) {
+    if (expires) overrideOf(collection, TTL_FIELD).ttl = true;
+    for (const field of unindexed) overrideOf(collection, field).indexes = [];
+  }
+  for (const { collectionGroup, fieldPath, ...mode } of distinct(singles)) {
+    overrideOf(collectionGroup, fieldPath).indexes.push({
+      ...mode,
+      queryScope: 'COLLECTION_GROUP',
+    });
+  }
+  return [...overrides.values()];
+}
+
+function checkQuery(name, query, storage) {
+  if (!query?.path && !query?.group) throw new Error(`${name} doesn't return a query.`);
+  const collection = query.group ?? String(query.path).split('/').at(-1);
+  const unindexed = storage.flatMap(([id, kept]) => (id === collection && kept.unindexed) || []);
+  for (const [field] of [...(query.where ?? []), ...(query.orderBy ?? [])]) {
+    if (typeof field !== 'string') throw new Error(`${name} takes a field's name as an argument.`);
+    if (unindexed.includes(field.split('.')[0])) {
+      throw new Error(`${name} uses ${collection}.${field}, which is declared unindexed.`);
+    }
+  }
+}
+
+/** The contents of firestore.indexes.json, given the modules of functions/shared/queries. */
+export function indexesFor(modules) {
+  const storage = modules.flatMap((module) => Object.entries(module.storage ?? {}));
+  const needs = modules
+    .flatMap((module) => Object.entries(module))
+    .filter(([, exported]) => typeof exported === 'function')
+    .flatMap(([name, queryFunction]) => {
+      const [whole, ...partial] = shapesOf(queryFunction);
+      const shapes = [whole, ...partial.filter((query) => query?.path || query?.group)];
+      shapes.forEach((query) => checkQuery(name, query, storage));
+      return shapes.map(needsOf);
+    });
+
+  const indexes = sorted(distinct(needs.flatMap(({ composites }) => composites)));
+  if (indexes.length > MOST_COMPOSITES) {
+    throw new Error(`The queries need ${indexes.length} indexes; keep to ${MOST_COMPOSITES}.`);
+  }
+  const singles = needs.flatMap((need) => need.singles);
+  return { indexes, fieldOverrides: sorted(overridesFor(singles, storage)) };
+}
