@@ -1,7 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import * as log from 'firebase-functions/logger';
-import { onInit } from 'firebase-functions/v2/core';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { HttpsError, onCall, onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
@@ -16,6 +15,13 @@ const overHttp = (answer) => async (request, response) => {
   response.status(reply.status).type(reply.type).set(reply.headers).send(reply.body);
 };
 
+function startServer(services, registry) {
+  const given = typeof services === 'function' ? services() : services;
+  const app = initializeApp();
+  const store = createStore(openDatabase(app));
+  return createServer({ ...given, store, auth: getAuth(app), log, registry });
+}
+
 /**
  * Binds the server to Cloud Functions. `services` is `{ settings, mail, push, payments }`, or a
  * function that makes them when an instance starts: a deploy loads this code with no settings.
@@ -23,32 +29,22 @@ const overHttp = (answer) => async (request, response) => {
  */
 export function createFunctions(services, options = {}) {
   const registry = createRegistry();
-  let server;
-
-  onInit(async () => {
-    const { settings, mail, push, payments } =
-      typeof services === 'function' ? await services() : services;
-    // Requests that reach a new instance together may each run this hook.
-    if (server) return;
-    const app = initializeApp();
-    const store = createStore(openDatabase(app));
-    const auth = getAuth(app);
-    server = createServer({ store, auth, settings, mail, push, payments, log, registry });
-  });
+  let started;
+  const server = () => (started ??= startServer(services, registry));
 
   async function answerCall({ data, auth, rawRequest: { headers } }) {
     try {
       const { command, input } = data ?? {};
-      return await server.runCommand({ command, input, uid: auth?.uid, headers });
+      return await server().runCommand({ command, input, uid: auth?.uid, headers });
     } catch (error) {
       throw error instanceof Unauthenticated ? new HttpsError(error.code, error.message) : error;
     }
   }
 
   const deliverChange = ({ document, data: { before, after } }) =>
-    server.runTriggers({ path: document, before: recordOf(before), after: recordOf(after) });
-  const servePage = overHttp((request) => server.handleRequest(request));
-  const receivePayment = overHttp((request) => server.handleWebhook('payment', request));
+    server().runTriggers({ path: document, before: recordOf(before), after: recordOf(after) });
+  const servePage = overHttp((request) => server().handleRequest(request));
+  const receivePayment = overHttp((request) => server().handleWebhook('payment', request));
 
   const foreground = { memory: '512MiB', ...options };
   const background = { ...foreground, timeoutSeconds: LONGEST_RUN / 1000 };
@@ -56,7 +52,7 @@ export function createFunctions(services, options = {}) {
     api: onCall(foreground, answerCall),
     web: onRequest(foreground, servePage),
     paymentWebhook: onRequest(foreground, receivePayment),
-    sweep: onSchedule({ ...background, schedule: 'every 1 minutes' }, () => server.sweep()),
+    sweep: onSchedule({ ...background, schedule: 'every 1 minutes' }, () => server().sweep()),
     triggers: Object.fromEntries(
       Object.entries(registry.watched).map(([name, document]) => [
         name,
