@@ -1,0 +1,2 @@
+// A person's own profile: set up once, then edited from the Me tab.
+export { useProfile } from './hooks/useProfile';
