@@ -4,13 +4,14 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ServicesContext, SessionContext, UserDataContext } from './context';
 import { createSession } from './createSession';
 
-export default function DataProvider({ services, children }) {
+/** Shows `fallback` while the saved session opens, and for as long as it `isHeld`. */
+export default function DataProvider({ services, isHeld, fallback, children }) {
   const [session] = useState(() => createSession(services));
   const { isReady, data, failure } = useSyncExternalStore(session.subscribe, session.getState);
   useEffect(() => session.start(), [session]);
 
   if (failure) throw failure;
-  if (!isReady) return null;
+  if (!isReady || isHeld) return fallback;
   return (
     <ServicesContext value={services}>
       <StoreProvider store={session.store}>

@@ -6,7 +6,7 @@ import { openUserData } from './openUserData';
 import { createSignal } from './signal';
 
 /** Follows who is signed in, and opens and closes that person's data. */
-export function createSession({ backend, device }) {
+export function createSession({ backend, device, push }) {
   const store = createStore();
   const cache = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', retry: false } },
@@ -35,7 +35,11 @@ export function createSession({ backend, device }) {
     publish({ data: null });
     await previous?.close();
     cache.clear();
-    if (uid && (await wipeDisk(device.storage, uid))) await device.files.clear();
+    const wasSomeoneElses = uid && (await wipeDisk(device.storage, uid));
+    if (wasSomeoneElses) {
+      store.dispatch(sessionActions.orgChosen(null));
+      await device.files.clear();
+    }
     store.dispatch(sessionActions.userChanged(uid));
     if (uid) publish({ data: await openUserData({ uid, backend, device, cache }) });
   }
@@ -75,6 +79,7 @@ export function createSession({ backend, device }) {
     await showPerson(null);
     await wipeDisk(device.storage);
     await device.files.clear();
+    await push?.unregister();
     finishSignOut();
   }
 

@@ -1,1 +1,5 @@
-export default [];
+import HomeScreen from './screens/HomeScreen';
+
+export default [
+  { name: 'Home', component: HomeScreen, path: 'home', access: 'member', tab: { icon: 'home' } },
+];

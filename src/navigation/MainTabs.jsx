@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TabBar } from '../components';
+import { gatedScreen } from './AccessGate';
+import { tabRoutes } from './routeGroups';
+
+const Tabs = createBottomTabNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false };
+const renderTabBar = (props) => <TabBar {...props} />;
+
+export default function MainTabs() {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS} screenLayout={gatedScreen}>
+      {tabRoutes.map(({ name, component, tab }) => (
+        <Tabs.Screen key={name} name={name} component={component} options={tab} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,24 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { gatedScreen } from './AccessGate';
+
+const Stack = createStackNavigator();
+
+export default function RouteStack({ routes }) {
+  const isStill = useReducedMotion();
+  const options = { headerShown: false, cardStyle: styles.card, ...(isStill && STILL) };
+  return (
+    <Stack.Navigator screenOptions={options} screenLayout={gatedScreen}>
+      {routes.map(({ name, component, options: own }) => (
+        <Stack.Screen key={name} name={name} component={component} options={own} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+const STILL = { animation: 'none' };
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

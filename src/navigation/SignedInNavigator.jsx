@@ -1,0 +1,42 @@
+import { useCallback } from 'react';
+import { QueryView, Screen } from '../components';
+import { NotificationHost } from '../features/notifications';
+import { useMemberships } from '../features/organizations';
+import { useProfile } from '../features/profile';
+import { useActiveOrgId } from '../store';
+import MainTabs from './MainTabs';
+import { setupRoutes, stackRoutes } from './routeGroups';
+import RouteStack from './RouteStack';
+import { useLinkOpener } from './useLinkOpener';
+import { useRefusalToasts } from './useRefusalToasts';
+
+const MAIN_ROUTES = [{ name: 'Tabs', component: MainTabs }, ...stackRoutes];
+
+function MainNavigator() {
+  const { data: memberships, isLoading } = useMemberships();
+  const [, setActiveOrgId] = useActiveOrgId();
+  const switchOrg = useCallback(
+    (orgId) => memberships?.some((mine) => mine.orgId === orgId) && setActiveOrgId(orgId),
+    [memberships, setActiveOrgId],
+  );
+  useLinkOpener({ isSignedIn: true, isWaiting: isLoading, switchOrg });
+  useRefusalToasts();
+
+  return (
+    <>
+      <RouteStack routes={MAIN_ROUTES} />
+      <NotificationHost />
+    </>
+  );
+}
+
+export default function SignedInNavigator() {
+  const profile = useProfile();
+  if (profile.data?.name) return <MainNavigator />;
+  if (profile.data) return <RouteStack routes={setupRoutes} />;
+  return (
+    <Screen>
+      <QueryView query={profile}>{() => null}</QueryView>
+    </Screen>
+  );
+}
