@@ -54,5 +54,7 @@ export const instant = z
   .max(Date.UTC(9999, 0))
   .transform((ms) => new Date(ms));
 
+export const MAX_TAG_LENGTH = 40;
+
 export const tags = (max) =>
-  z.array(text(40).min(1)).max(max, `Choose at most ${max}.`).transform(uniqueTexts);
+  z.array(text(MAX_TAG_LENGTH).min(1)).max(max, `Choose at most ${max}.`).transform(uniqueTexts);

@@ -1,4 +1,4 @@
-import { addDays, weekdayOf } from '@lapel/functions/shared/dates';
+import { addDays, MINUTE, timeIn, weekdayOf } from '@lapel/functions/shared/dates';
 
 const SUNDAY_FIRST =
   'BR CA CO DO GT HK ID IL IN JM JP KE KR MX PE PH PK PR PT SA SG TH TW US VE ZA';
@@ -31,3 +31,7 @@ export function weeksOf(month, firstWeekday) {
   const start = addDays(month, -((weekdayOf(month) - firstWeekday + 7) % 7));
   return sequence(6, (week) => sequence(7, (day) => addDays(start, week * 7 + day)));
 }
+
+/** Moves an 'HH:mm' time, going round at midnight. */
+export const addMinutes = (time, minutes) =>
+  timeIn('UTC', Date.parse(`2000-01-01T${time}:00Z`) + minutes * MINUTE);

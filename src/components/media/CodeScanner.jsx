@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { CameraView } from 'expo-camera';
+import { StyleSheet, View } from 'react-native';
+import { themedStyles } from '../../theme';
+import CameraExplanation from './CameraExplanation';
+import { useCameraAccess } from './useCameraAccess';
+import { useCodeReader } from './useCodeReader';
+import Viewfinder from './Viewfinder';
+
+const QR_ONLY = { barcodeTypes: ['qr'] };
+
+/** Fills its parent. `denied` holds the other ways in, shown when the camera can't be used. */
+export default function CodeScanner({
+  onCode,
+  paused = false,
+  torch = false,
+  hint,
+  reason = 'Lapel uses the camera to read QR codes.',
+  denied,
+}) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const { status, markMissing } = useCameraAccess();
+  const read = useCodeReader({ onCode, paused });
+
+  if (status === 'checking') return <View style={styles.scanner} />;
+  if (status !== 'granted') {
+    return (
+      <CameraExplanation status={status} reason={reason}>
+        {denied}
+      </CameraExplanation>
+    );
+  }
+  return (
+    <View style={styles.scanner}>
+      {isFocused && (
+        <CameraView
+          facing="back"
+          enableTorch={torch}
+          barcodeScannerSettings={QR_ONLY}
+          onBarcodeScanned={read}
+          onMountError={markMissing}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <Viewfinder hint={hint} isSweeping={isFocused && !paused} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scanner: { flex: 1, overflow: 'hidden', backgroundColor: colors.ink },
+}));
