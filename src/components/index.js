@@ -46,3 +46,5 @@ export { default as Touchable } from './Touchable';
 export { default as Gutter, useFullBleed } from './Gutter';
 export { toast } from './toast';
 export { useDialogs } from './useDialogs';
+export * from './forms';
+export * from './media';
