@@ -15,6 +15,26 @@ const nodeOnly = { regex: '^node:', message: 'This code runs on phones.' };
 const react = { regex: '^@?(react|expo)\\b', message: 'Shared code also runs on the server.' };
 const allIcons = { regex: '^@expo/vector-icons$', message: 'Import Ionicons alone.' };
 
+// Expo's preset declares every browser global, which would let a stray `name` or `window` pass.
+const ON_A_PHONE =
+  /^((set|clear)(Timeout|Interval)|(request|cancel)(AnimationFrame|IdleCallback)|queueMicrotask|console|fetch|performance|structuredClone|URL(SearchParams)?|Abort(Controller|Signal)|Text(En|De)coder|atob|btoa)$/;
+const phoneGlobals = Object.fromEntries(
+  Object.keys(globals.browser).map((name) => [name, ON_A_PHONE.test(name) ? 'readonly' : 'off']),
+);
+const missingFromHermes = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+].map((property) => ({
+  object: 'Intl',
+  property,
+  message: "A phone's JavaScript engine lacks it.",
+}));
+
 const layerZones = [
   {
     target: ['index.js', 'App.jsx', 'src', 'functions'],
@@ -58,6 +78,8 @@ export default defineConfig([
     settings: { 'import/ignore': ['node_modules/(?!@lapel/)'] },
     rules: {
       eqeqeq: ['error', 'smart'],
+      'import/default': 'error',
+      'import/named': 'error',
       'no-empty': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
@@ -88,8 +110,13 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: [...APP, 'functions/shared/**/*.js'],
+    languageOptions: { globals: phoneGlobals },
+    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
+  },
   { files: APP, rules: banImports(firebase, nodeOnly, allIcons) },
-  { files: ['src/data/**/*.{js,jsx}'], rules: banImports(nodeOnly) },
+  { files: ['index.js', 'src/data/**/*.{js,jsx}'], rules: banImports(nodeOnly) },
   { files: ['functions/shared/**/*.js'], rules: banImports(firebase, nodeOnly, react) },
   {
     files: APP,

@@ -9,5 +9,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/icon.png') },
 };

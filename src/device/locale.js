@@ -1,8 +1,13 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-/** Read afresh each time, since people travel with the app open. `region` may be null. */
+/** Read afresh, since people travel with the app open. `region` and `currency` may be null. */
 export function locale() {
-  const [{ languageTag, regionCode }] = getLocales();
+  const [{ languageTag, regionCode, currencyCode }] = getLocales();
   const [{ timeZone }] = getCalendars();
-  return { tag: languageTag, region: regionCode, timezone: timeZone ?? 'UTC' };
+  return {
+    tag: languageTag,
+    region: regionCode,
+    currency: currencyCode,
+    timezone: timeZone ?? 'UTC',
+  };
 }
