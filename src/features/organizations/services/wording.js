@@ -19,7 +19,6 @@ const STEPS = {
 
 /** "Staff · Professional" */
 export function membershipLine(membership) {
-  if (membership.status === 'cancelled') return 'Only its staff can restore it';
   if (membership.guest) return 'Open events and your tickets';
   if (membership.status === 'pending') return STEPS[awaitedStep(membership)].waiting;
   return membership.role === 'staff' ? `Staff · ${membership.tier}` : membership.tier;
@@ -30,7 +29,9 @@ export const tierTerms = ({ price, periodMonths }, currency) =>
   `${price === 0 ? 'Free' : formatMoney(price, currency)} for ${countOf(periodMonths, 'month')}`;
 
 /** What accepting an invitation will do. */
-export function joinPromise({ status, awaits, tier }) {
+export function joinPromise({ joined, status, awaits, tier }) {
+  if (joined)
+    return awaits === 'approval' ? "You've already asked to join." : "You've already joined.";
   if (awaits) return STEPS[awaits].promise;
   if (status === 'expired')
     return 'Your earlier membership has expired. You can renew it once you are back.';

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { Card, IconTile, QueryView, Screen, Stack, Text } from '../../../components';
+import { space } from '../../../theme';
+import { useActiveOrgQueries } from '../hooks/useActiveOrg';
+import CreateOrganizationRow from './CreateOrganizationRow';
+import JoinByCode from './JoinByCode';
+
+/** Stands in for a screen that needs an organization, also while that one can't be loaded yet. */
+export default function NoOrganization() {
+  const { memberships, membership, organization } = useActiveOrgQueries();
+
+  if (membership || !memberships.data) {
+    return (
+      <Screen>
+        <QueryView query={membership ? organization : memberships}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen scroll>
+      <Stack gap="xl" justify="center" style={styles.page}>
+        <Stack gap="sm" align="center" style={styles.intro}>
+          <IconTile icon="people-outline" size={96} />
+          <Text role="heading" variant="hero" align="center" style={styles.title}>
+            Find your organization
+          </Text>
+          <Text tone="secondary" align="center">
+            Enter the code from your invitation to see its news, events and members.
+          </Text>
+        </Stack>
+        <JoinByCode />
+        <Card divided>
+          <CreateOrganizationRow />
+        </Card>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  intro: { paddingHorizontal: space.xl, paddingVertical: space.md },
+  title: { marginTop: space.md },
+});

@@ -1,0 +1,32 @@
+import { isTimeZone } from '@lapel/functions/shared/dates';
+import { isCurrency } from '@lapel/functions/shared/money';
+import { organizationSchema } from '@lapel/functions/shared/organization';
+import { useState } from 'react';
+import { useSchemaForm } from '../../../components';
+import { newId, useCommand, useDevice } from '../../../data';
+import { useEnterOrg } from './useEnterOrg';
+
+const defaultsFor = ({ currency, timezone }) => ({
+  name: '',
+  currency: isCurrency(currency) ? currency : null,
+  timezone: isTimeZone(timezone) ? timezone : null,
+});
+
+export function useCreateOrganization() {
+  const device = useDevice();
+  const [id] = useState(newId);
+  const { run } = useCommand('createOrganization');
+  const { enter, isEntering } = useEnterOrg();
+  const form = useSchemaForm({
+    schema: organizationSchema,
+    defaultValues: defaultsFor(device.locale()),
+    draftKey: 'new-organization',
+  });
+
+  const create = form.submit(async (details) => {
+    const { orgId } = await run({ id, ...details });
+    enter(orgId, 'Invite');
+  });
+
+  return { form, create, isCreating: form.isSubmitting || isEntering };
+}
