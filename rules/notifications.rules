@@ -8,10 +8,10 @@ match /users/{uid}/notificationReads/{markerId} {
   allow read: if isOwner(uid);
   allow create, update: if isLiveOwner(uid)
     && isId(markerId)
-    && hasOnly(['userId', 'readThrough', 'everyTopic'])
-    && incoming().userId == uid
+    && hasOnly(['readThrough', 'everyTopic', 'expiresAt'])
     && incoming().readThrough is int
-    && incoming().everyTopic is bool;
+    && incoming().everyTopic is bool
+    && incoming().expiresAt is timestamp;
 }
 
 match /users/{uid}/settings/preferences {

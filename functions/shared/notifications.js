@@ -1,3 +1,5 @@
+import { DAY } from './dates.js';
+
 export const NOTIFICATION_KINDS = [
   'message',
   'card',
@@ -12,6 +14,10 @@ export const NOTIFICATION_KINDS = [
 /** The list's page, and how far back the badge and the read markers look. */
 export const NOTIFICATION_PAGE = 50;
 
+export const NOTIFICATION_LIFE = 90 * DAY;
+// Firestore removes expired documents in no set order, and a marker must outlast what it marks.
+const MARKER_LIFE = NOTIFICATION_LIFE + 7 * DAY;
+
 const newestFirst = (a, b) => b.createdAt - a.createdAt || (a.id < b.id ? 1 : -1);
 
 /** Each person's newest notification of each topic, newest first. */
@@ -24,20 +30,23 @@ export function newestOfEachTopic(notifications) {
   return [...newest.values()];
 }
 
-/** Reads a notification, and the earlier ones of its topic. */
-export const readMarkerFor = ({ userId, topic, createdAt }) => ({
-  id: topic,
-  userId,
+const markerAt = ({ createdAt }) => ({
   readThrough: Number(createdAt),
+  expiresAt: new Date(Number(createdAt) + MARKER_LIFE),
+});
+
+/** Reads a notification, and the earlier ones of its topic. */
+export const readMarkerFor = (notification) => ({
+  id: notification.topic,
   everyTopic: false,
+  ...markerAt(notification),
 });
 
 /** Reads everything up to a notification. Its id is new, so a late phone can't move it back. */
-export const readMarkerThrough = ({ userId, createdAt }) => ({
-  id: `all-${Number(createdAt)}`,
-  userId,
-  readThrough: Number(createdAt),
+export const readMarkerThrough = (notification) => ({
+  id: `all-${Number(notification.createdAt)}`,
   everyTopic: true,
+  ...markerAt(notification),
 });
 
 /** Adds `isUnread` to each notification, given the person's latest page of read markers. */

@@ -1,5 +1,5 @@
 import { test } from 'node:test';
-import { NOTIFICATION_KINDS } from '../../functions/shared/notifications.js';
+import { NOTIFICATION_KINDS, readMarkerThrough } from '../../functions/shared/notifications.js';
 import { accountPath, preferencesPath } from '../../functions/shared/paths/core.js';
 import {
   notificationPath,
@@ -16,8 +16,8 @@ import { createRules, list, merge, NOBODY, read, write } from './support.mjs';
 
 const rules = await createRules();
 const uid = 'owner';
-const markerPath = notificationReadPath(uid, 'topic');
-const marker = { userId: uid, readThrough: 1_800_000_000_000, everyTopic: false };
+const { id: markerId, ...marker } = readMarkerThrough({ createdAt: 1_800_000_000_000 });
+const markerPath = notificationReadPath(uid, markerId);
 const preferences = preferencesPath(uid);
 
 test('only its owner reads a notification, and only the server writes one', async () => {
@@ -42,9 +42,9 @@ test("read markers are their owner's", async () => {
 });
 
 test('a read marker has exactly its own fields', async () => {
-  const faults = [{ userId: 'member' }, { readThrough: 'now' }, { everyTopic: 1 }, { extra: true }];
+  const faults = [{ expiresAt: null }, { readThrough: 'now' }, { everyTopic: 1 }, { extra: true }];
   for (const fault of faults) await rules.denies(uid, write(markerPath, { ...marker, ...fault }));
-  await rules.denies(uid, write(markerPath, { userId: uid }));
+  await rules.denies(uid, write(markerPath, { everyTopic: true }));
 });
 
 test("preferences are their owner's, a field at a time", async () => {

@@ -8,6 +8,12 @@ import {
   PENDING_PUSHES,
 } from '../paths/notifications.js';
 
+export const storage = {
+  [NOTIFICATIONS]: { expires: true, unindexed: ['title', 'body', 'link'] },
+  [NOTIFICATION_READS]: { expires: true },
+  [NOTIFICATION_REVISIONS]: { expires: true, unindexed: ['changes'] },
+};
+
 export const listedNotifications = ({ uid }) => ({
   path: notificationsPath(uid),
   where: [['listed', '==', true]],
@@ -51,27 +57,9 @@ export const notificationsAbout = ({ uid, limit }) => ({
   limit,
 });
 
-export const notificationsBefore = ({ before, limit }) => ({
-  group: NOTIFICATIONS,
-  where: [['createdAt', '<', before]],
-  limit,
-});
-
-export const notificationReadsBefore = ({ beforeMs, limit }) => ({
-  group: NOTIFICATION_READS,
-  where: [['readThrough', '<', beforeMs]],
-  limit,
-});
-
 export const revisionsAbout = ({ uid, limit }) => ({
   path: NOTIFICATION_REVISIONS,
   where: [['aboutUserId', '==', uid]],
-  limit,
-});
-
-export const revisionsBefore = ({ before, limit }) => ({
-  path: NOTIFICATION_REVISIONS,
-  where: [['revisedAt', '<', before]],
   limit,
 });
 
