@@ -1,7 +1,1 @@
-import { EMAIL_CODES } from '../paths/auth.js';
-
-export const expiredEmailCodes = ({ now }) => ({
-  path: EMAIL_CODES,
-  where: [['expiresAt', '<=', now]],
-  limit: 400,
-});
+export const storage = { emailCodes: { expires: true } };

@@ -12,7 +12,10 @@ const numbered = (count) => Array.from({ length: count }, (_, index) => `Topic $
 
 describe('profileSchema', () => {
   it('counts "AI" and "ai" as one interest', () => {
-    expect(parse({ interests: ['AI', ' ai ', 'Housing'] }).data.interests).toEqual(['AI', 'Housing']);
+    expect(parse({ interests: ['AI', ' ai ', 'Housing'] }).data.interests).toEqual([
+      'AI',
+      'Housing',
+    ]);
   });
 
   it('takes a name of 80 characters and ten interests', () => {
