@@ -3,6 +3,8 @@ import { imagePath, personName, tags, text } from './schemas.js';
 import { socialLinks } from './socialLinks.js';
 
 export const MAX_INTERESTS = 10;
+export const MAX_HEADLINE = 120;
+export const MAX_BIO = 1000;
 
 /** What a person may write about themselves. rules/profile.rules holds the same limits. */
 export const profileSchema = z.object({
@@ -11,8 +13,8 @@ export const profileSchema = z.object({
   jobTitle: text(80),
   company: text(80),
   interests: tags(MAX_INTERESTS).refine((list) => list.length > 0, 'Add at least one interest.'),
-  headline: text(120),
-  bio: text(1000),
+  headline: text(MAX_HEADLINE),
+  bio: text(MAX_BIO),
   socialLinks,
   directoryVisible: z.boolean(),
 });

@@ -1,1 +1,15 @@
-export default [];
+import { createElement } from 'react';
+import MyAvatar from './components/MyAvatar';
+import MeScreen from './screens/MeScreen';
+import UnsentChangesScreen from './screens/UnsentChangesScreen';
+
+export default [
+  {
+    name: 'Me',
+    component: MeScreen,
+    path: 'me',
+    access: 'person',
+    tab: { renderIcon: ({ size }) => createElement(MyAvatar, { size }) },
+  },
+  { name: 'UnsentChanges', component: UnsentChangesScreen, path: 'me/unsent', access: 'person' },
+];

@@ -11,5 +11,7 @@ export const formValuesOf = (profile) =>
 /** Only these are written, so that an edit made on another phone isn't undone. */
 export const changedFields = (before, after) =>
   Object.fromEntries(
-    Object.entries(after).filter(([field, value]) => comparable(value) !== comparable(before[field])),
+    Object.entries(after).filter(
+      ([field, value]) => comparable(value) !== comparable(before[field]),
+    ),
   );

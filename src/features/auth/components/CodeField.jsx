@@ -1,0 +1,49 @@
+import { CODE_LENGTH } from '@lapel/functions/shared/signIn';
+import { View } from 'react-native';
+import { OtpInput } from 'react-native-otp-entry';
+import { Text } from '../../../components';
+import { radius, themedStyles, type, useTheme } from '../../../theme';
+
+/** Six cells for an emailed code. The ref has `clear()` and `focus()`. */
+export default function CodeField({ ref, onFilled, error }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <OtpInput
+        ref={ref}
+        type="numeric"
+        numberOfDigits={CODE_LENGTH}
+        onFilled={onFilled}
+        hideStick
+        focusColor={error ? colors.danger : colors.accent}
+        textInputProps={{ 'aria-label': 'Code', autoComplete: 'one-time-code' }}
+        textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: 1.4 }}
+        theme={{
+          containerStyle: styles.cells,
+          pinCodeContainerStyle: styles.cell,
+          pinCodeTextStyle: styles.digit,
+        }}
+      />
+      {error && (
+        <Text variant="secondary" tone="danger" role="alert">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: 12 },
+  cells: { gap: 8 },
+  cell: {
+    flex: 1,
+    height: 58,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  digit: { ...type.hero, color: colors.text },
+}));

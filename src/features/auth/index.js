@@ -1,0 +1,4 @@
+// Signing in with a code sent by email.
+export { default as CodeField } from './components/CodeField';
+export { useAccount } from './hooks/useAccount';
+export { useSignOut } from './hooks/useSignOut';

@@ -1,0 +1,31 @@
+import { roleLine } from '@lapel/functions/shared/profile';
+import { Inline, Pill, Stack, Text } from '../../../components';
+import { useAccount } from '../../auth';
+import { useProfile } from '../../profile';
+import MyAvatar from './MyAvatar';
+
+export default function ProfileHeader() {
+  const { data: profile } = useProfile();
+  const { data: account } = useAccount();
+  if (!profile) return null;
+
+  const role = roleLine(profile);
+  return (
+    <Stack gap="md">
+      <Inline gap="lg">
+        <MyAvatar size={72} />
+        <Stack gap={2} fill>
+          <Text variant="headline">{profile.name}</Text>
+          {role ? <Text tone="secondary">{role}</Text> : null}
+          {account && <Text variant="secondary">{account.email}</Text>}
+        </Stack>
+      </Inline>
+      {profile.headline ? <Text>{profile.headline}</Text> : null}
+      <Inline gap={6} wrap>
+        {profile.interests.map((interest) => (
+          <Pill key={interest} label={interest} tone="neutral" />
+        ))}
+      </Inline>
+    </Stack>
+  );
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card, MenuRow } from '../../../components';
+import { useOutbox } from '../../../data';
+
+export default function UnsentRow() {
+  const navigation = useNavigation();
+  const { operations, waiting, refused } = useOutbox();
+  if (operations.length === 0) return null;
+
+  const counts = [
+    refused.length > 0 && `${refused.length} couldn't be saved`,
+    waiting.length > 0 && `${waiting.length} waiting to send`,
+  ];
+  return (
+    <Card divided>
+      <MenuRow
+        icon={refused.length > 0 ? 'alert-circle-outline' : 'cloud-upload-outline'}
+        title="Unsent changes"
+        hint={counts.filter(Boolean).join(' · ')}
+        onPress={() => navigation.navigate('UnsentChanges')}
+      />
+    </Card>
+  );
+}
