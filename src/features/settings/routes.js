@@ -11,5 +11,5 @@ export default [
     access: 'person',
     tab: { renderIcon: ({ size }) => createElement(MyAvatar, { size }) },
   },
-  { name: 'UnsentChanges', component: UnsentChangesScreen, path: 'me/unsent', access: 'person' },
+  { name: 'UnsentChanges', component: UnsentChangesScreen, path: 'unsent', access: 'person' },
 ];

@@ -1,6 +1,7 @@
 import { countOf } from '@lapel/functions/shared/text';
 import { toast, useDialogs } from '../../../components';
-import { useOutbox, useSession } from '../../../data';
+import { useSession } from '../../../data';
+import { useUnsentChanges } from './useUnsentChanges';
 
 const questionFor = (unsent) =>
   unsent > 0
@@ -19,10 +20,10 @@ const questionFor = (unsent) =>
 export function useSignOut() {
   const dialogs = useDialogs();
   const session = useSession();
-  const { operations } = useOutbox();
+  const unsent = useUnsentChanges();
 
   return async () => {
-    const isSure = await dialogs.confirm({ ...questionFor(operations.length), danger: true });
+    const isSure = await dialogs.confirm({ ...questionFor(unsent.count), danger: true });
     if (isSure) await session.signOut().catch(toast.error);
   };
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, MenuRow } from '../../../components';
-import { useOutbox } from '../../../data';
+import { useUnsentChanges } from '../../auth';
 
 export default function UnsentRow() {
   const navigation = useNavigation();
-  const { operations, waiting, refused } = useOutbox();
-  if (operations.length === 0) return null;
+  const { waiting, refused, count } = useUnsentChanges();
+  if (count === 0) return null;
 
   const counts = [
     refused.length > 0 && `${refused.length} couldn't be saved`,

@@ -1,9 +1,9 @@
 import { QueryList, Screen, Text } from '../../../components';
-import { useOutbox } from '../../../data';
+import { useUnsentChanges } from '../../auth';
 import UnsentChange from '../components/UnsentChange';
 
 export default function UnsentChangesScreen() {
-  const { refused, waiting } = useOutbox();
+  const { refused, waiting } = useUnsentChanges();
   return (
     <Screen title="Unsent changes">
       <QueryList
