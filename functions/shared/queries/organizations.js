@@ -1,7 +1,6 @@
 import { MAX_MEMBERSHIPS } from '../organization.js';
 import { MEMBERSHIPS, tiersPath } from '../paths/core.js';
 
-
 export const membershipsOf = ({ uid }) => ({
   path: MEMBERSHIPS,
   where: [['userId', '==', uid]],

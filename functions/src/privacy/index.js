@@ -1,1 +1,7 @@
-export const area = {};
+import { syncHiddenIds } from './blocks.js';
+
+export { isBlocked } from './blocks.js';
+
+export const area = {
+  triggers: { 'users/{uid}/blocks/{otherUid}': syncHiddenIds },
+};

@@ -1,0 +1,18 @@
+import { accountPath, blockPath } from '../../shared/paths/core.js';
+import { arrayRemove, arrayUnion } from '../platform/index.js';
+
+/** Whether either person blocks the other. `reader` is the store or a transaction. */
+export async function isBlocked(reader, uid, otherUid) {
+  const blocks = await reader.getAll([blockPath(uid, otherUid), blockPath(otherUid, uid)]);
+  return blocks.some(Boolean);
+}
+
+/** Reads both blocks afresh, since triggers repeat and arrive out of order. */
+export const syncHiddenIds = ({ params: { uid, otherUid } }, { store }) =>
+  store.transaction(async (tx) => {
+    const change = (await isBlocked(tx, uid, otherUid)) ? arrayUnion : arrayRemove;
+    const accounts = await tx.getAll([accountPath(uid), accountPath(otherUid)]);
+    for (const { id } of accounts.filter(Boolean)) {
+      tx.update(accountPath(id), { hiddenIds: change(id === uid ? otherUid : uid) });
+    }
+  });
