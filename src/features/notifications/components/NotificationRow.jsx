@@ -1,13 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatTime } from '@lapel/functions/shared/format';
-import { GroupLabel, IconTile, Inline, Row, Text } from '../../../components';
-import { radius, themedStyles } from '../../../theme';
+import { Badge, GroupLabel, IconTile, Inline, Row, Text } from '../../../components';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { iconFor } from '../services/kinds';
 
 export default function NotificationRow({ item }) {
   const { heading, kind, title, body, createdAt, isUnread } = item;
-  const styles = useStyles();
   const open = useOpenNotification();
   const time = formatTime(createdAt);
 
@@ -37,7 +35,7 @@ export default function NotificationRow({ item }) {
             <Text variant="secondary" numberOfLines={2} style={styles.words}>
               {body}
             </Text>
-            <View style={[styles.mark, isUnread && styles.unread]} />
+            <Badge dot={isUnread} />
           </Inline>
         }
         onPress={() => open(item)}
@@ -46,8 +44,6 @@ export default function NotificationRow({ item }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   words: { flex: 1 },
-  mark: { width: 9, height: 9, borderRadius: radius.pill },
-  unread: { backgroundColor: colors.accent },
-}));
+});
