@@ -6,6 +6,8 @@ import { Refusal } from '../../functions/shared/refusal.js';
 import { createAccount } from '../../functions/src/auth/index.js';
 import { Unauthenticated } from '../../functions/src/platform/failures.js';
 
+export { storeUsage } from '../../dev/localServer.mjs';
+
 const START = Date.parse('2027-02-01T12:00:00Z');
 const PUBLIC_URL = 'https://lapel.example';
 
@@ -39,13 +41,14 @@ function requestOf(method, link, { headers = {}, body = {}, rawBody } = {}) {
  */
 export async function createWorld({
   projectId,
+  realClock = Boolean(projectId),
   settings,
   mail = recorder((message) => message),
   push = recorder((userId, payload) => ({ userId, payload })),
   payments = null,
   ...options
 } = {}) {
-  const clock = createClock(projectId ? Date.now : () => START);
+  const clock = createClock(realClock ? Date.now : () => START);
   const services = {
     projectId: projectId ?? `demo-${shortId()}`,
     settings: { publicUrl: PUBLIC_URL, ...settings },

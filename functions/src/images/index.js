@@ -1,1 +1,7 @@
-export const area = {};
+import { pages } from './pages.js';
+import { personalData } from './personalData.js';
+import { uploadImage } from './uploadImage.js';
+
+export { deleteImage, ownsImage, readImage } from './imageStore.js';
+
+export const area = { commands: { uploadImage }, pages, personalData };

@@ -1,5 +1,6 @@
 /** The app's colours, for pages and mail. The functions deploy alone and can't import its theme. */
 export const PALETTE = {
+  logo: { ground: '#033B36', left: '#FFFFFF', right: '#03B0A2', pin: '#FFD166' },
   light: {
     accent: '#027A6E',
     onAccent: '#FFFFFF',

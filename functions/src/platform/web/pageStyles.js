@@ -49,6 +49,5 @@ input, textarea { width: 100%; min-height: 46px; margin: 4px 0 14px; padding: 10
 .secondary { color: var(--secondary); font-size: 15px; line-height: 22px; }
 .error { color: var(--danger); font-size: 15px; }
 .centered { padding: 12vh 12px 12px; text-align: center; }
-.tile { display: inline-grid; place-items: center; width: 96px; height: 96px; border-radius: 28px;
-  background: var(--accentTint); color: var(--accent); }
+body:has(.centered) > header { visibility: hidden; }
 `;

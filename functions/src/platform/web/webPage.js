@@ -1,8 +1,17 @@
 import { html, trusted } from '../../../shared/html.js';
 import { appUrl } from '../../../shared/links.js';
+import { PALETTE } from '../palette.js';
 import { PAGE_STYLES } from './pageStyles.js';
 
 const TAGLINE = 'Your events, your membership and the people you meet, in one place.';
+
+// prettier-ignore
+const logo = (size) => html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="${size}" height="${size}" aria-hidden="true">
+<rect width="100" height="100" rx="26" fill="${PALETTE.logo.ground}"/>
+<path d="M22 20H34L50 82L21 46L29 39L19 33Z" fill="${PALETTE.logo.left}"/>
+<path d="M78 20H66L50 82L79 46L71 39L81 33Z" fill="${PALETTE.logo.right}"/>
+<circle cx="68.5" cy="47" r="4" fill="${PALETTE.logo.pin}"/>
+</svg>`;
 
 // prettier-ignore
 const previewTags = ({ title, description, imageUrl }) => html`
@@ -40,12 +49,13 @@ export function webPage({
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title>
+<link rel="icon" href="data:image/svg+xml,${encodeURIComponent(logo(32))}">
 ${!indexed && html`<meta name="robots" content="noindex">`}
 ${previewTags({ title, description: description || TAGLINE, imageUrl })}
 <style>${trusted(PAGE_STYLES + styles.replaceAll('<', '\\3c '))}</style>
 </head>
 <body>
-<header>Lapel</header>
+<header>${logo(32)}Lapel</header>
 <main>${body}${appLink && openInApp(appLink, appLinkKind)}</main>
 <footer>${TAGLINE}</footer>
 </body>
@@ -60,6 +70,7 @@ export const messagePage = ({ status = 200, title, message, appLink }) => ({
     description: message,
     appLink,
     body: html`<div class="centered">
+      ${logo(96)}
       <h1>${title}</h1>
       <p class="secondary">${message}</p>
     </div>`,

@@ -1,0 +1,6 @@
+export const IMAGES = 'images';
+export const imageRecordPath = (imageId) => `${IMAGES}/${imageId}`;
+
+export const IMAGE_FILES = 'imageFiles';
+export const imageFilePath = (imageId, size) =>
+  `${imageRecordPath(imageId)}/${IMAGE_FILES}/${size}`;
