@@ -15,7 +15,7 @@ const UNCOMPILED = [
 
 const common = {
   cacheDirectory: '<rootDir>/.cache/jest',
-  modulePathIgnorePatterns: ['<rootDir>/.cache'],
+  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dev/dist'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
@@ -37,6 +37,9 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/screens/**/*.test.{js,jsx}'],
   transform: { '\\.mjs$': 'babel-jest' },
+  resolver: '<rootDir>/test/screens/support/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/support/nativeModules.js'],
 });
 
 module.exports = { projects: [unit, phone('ios'), phone('android')] };
