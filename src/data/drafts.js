@@ -1,16 +1,22 @@
+import { createSignal } from './signal';
+
 const FOLDER = 'drafts/';
 
 /** What the person has typed and not yet sent. */
 export async function openDrafts(disk) {
-  const texts = await disk.read(FOLDER);
+  const stored = [...(await disk.read(FOLDER))];
+  const values = new Map(stored.map(([key, text]) => [key, JSON.parse(text)]));
+  const changed = createSignal();
   const unsaved = new Set();
   let isSaving = false;
+
+  const entryOf = (key) => [FOLDER + key, JSON.stringify(values.get(key)) ?? null];
 
   // Typing can outrun storage, so each write takes the latest text.
   async function save() {
     isSaving = true;
     while (unsaved.size > 0) {
-      const entries = [...unsaved].map((key) => [FOLDER + key, texts.get(key) ?? null]);
+      const entries = [...unsaved].map(entryOf);
       unsaved.clear();
       // With storage full the draft lives on in memory, and sending it says what is wrong.
       await Promise.allSettled([disk.write(entries)]);
@@ -19,13 +25,14 @@ export async function openDrafts(disk) {
   }
 
   return {
-    get: (key) => (texts.has(key) ? JSON.parse(texts.get(key)) : undefined),
+    subscribe: changed.subscribe,
+    get: (key) => values.get(key),
 
     /** Undefined removes the draft. */
     set(key, value) {
-      if (value === undefined) texts.delete(key);
-      else texts.set(key, JSON.stringify(value));
+      values.set(key, value);
       unsaved.add(key);
+      changed.emit();
       if (!isSaving) save();
     },
   };

@@ -11,3 +11,5 @@ export function createSignal() {
     },
   };
 }
+
+export const neverChanges = () => () => undefined;

@@ -33,7 +33,7 @@ function MainNavigator() {
 export default function SignedInNavigator() {
   const profile = useProfile();
   if (profile.data?.name) return <MainNavigator />;
-  if (profile.data) return <RouteStack routes={setupRoutes} />;
+  if (!profile.isLoading) return <RouteStack routes={setupRoutes} />;
   return (
     <Screen>
       <QueryView query={profile}>{() => null}</QueryView>
