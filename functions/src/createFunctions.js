@@ -59,5 +59,7 @@ export function createFunctions(services, options = {}) {
         onDocumentWritten({ ...background, document, retry: true }, deliverChange),
       ]),
     ),
+    /** Not a function to deploy: the documents that this instance has read and written. */
+    usage: () => server().context().store.usage,
   };
 }
