@@ -44,7 +44,7 @@ const useStyles = themedStyles((colors) => ({
   face: { height: 42, alignItems: 'center', justifyContent: 'center' },
   disc: { width: 42, borderRadius: 21, alignSelf: 'center' },
   tile: { borderRadius: 12, backgroundColor: colors.field },
-  tileText: { fontSize: 14 },
+  tileText: { fontSize: 13.5 },
   current: { borderWidth: 1.5, borderColor: colors.accent },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -22,7 +22,7 @@ export default function TextField({
   above,
   maxLength,
   multiline = false,
-  minLines = 3,
+  minLines = 2,
   onFocus,
   onBlur,
   style,

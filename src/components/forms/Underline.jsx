@@ -6,7 +6,7 @@ export default function Underline({ icon, isActive, error, children }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {icon ? <Icon name={icon} size={20} tone={isActive ? 'accent' : 'icon'} /> : null}
+      {icon ? <Icon name={icon} size={20} tone={isActive && !error ? 'accent' : 'icon'} /> : null}
       {children}
       <View style={[styles.line, isActive && styles.active, error ? styles.invalid : null]} />
     </View>
