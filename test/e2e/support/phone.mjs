@@ -1,0 +1,94 @@
+import { visitorUrl } from '../../../dev/stack/addresses.mjs';
+import { announceAirplaneMode, installAirplaneMode } from './airplaneMode.mjs';
+import { PATIENCE_MS, PHONE_SCREEN } from './browser.mjs';
+import { installCamera, showToCamera } from './camera.mjs';
+import { createConnection } from './connection.mjs';
+import { watchErrors } from './errors.mjs';
+
+const APP_URL = visitorUrl('webExport');
+
+const DEFAULTS = {
+  timezone: 'America/Chicago',
+  locale: 'en-US',
+  colorScheme: 'light',
+  permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+  width: PHONE_SCREEN.width,
+  pixelRatio: 1,
+};
+
+async function createContext(browser, connection, options) {
+  const context = await browser.newContext({
+    proxy: { server: connection.proxyUrl },
+    viewport: { ...PHONE_SCREEN, width: options.width ?? DEFAULTS.width },
+    deviceScaleFactor: options.pixelRatio ?? DEFAULTS.pixelRatio,
+    timezoneId: options.timezone ?? DEFAULTS.timezone,
+    locale: options.locale ?? DEFAULTS.locale,
+    colorScheme: options.colorScheme ?? DEFAULTS.colorScheme,
+    permissions: options.permissions ?? DEFAULTS.permissions,
+    reducedMotion: 'reduce',
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  context.setDefaultNavigationTimeout(3 * PATIENCE_MS);
+  await Promise.all([installAirplaneMode(context), installCamera(context)]);
+  return context;
+}
+
+/** A phone with its own storage, camera and connection, with Lapel installed but not yet open. */
+export async function createPhone({ browser, world }, options = {}) {
+  const connection = await createConnection();
+  const context = await createContext(browser, connection, options);
+  const errors = watchErrors(context);
+  const page = await context.newPage();
+
+  async function restart({ link = '/' } = {}) {
+    // Without this, a link that differs only by its fragment wouldn't load the app afresh.
+    if (link.includes('#')) await page.goto('about:blank');
+    await page.goto(new URL(link, APP_URL).href);
+  }
+
+  async function signIn({ uid }) {
+    const token = await world.auth.createCustomToken(uid);
+    await page.evaluate(async (value) => void (await window.lapelDev.backend.signIn(value)), token);
+  }
+
+  return {
+    page,
+    context,
+    errors: errors.seen,
+    allowError: errors.allow,
+    restart,
+    signIn,
+
+    async open(person, { link } = {}) {
+      await restart({ link });
+      if (person) await signIn(person);
+    },
+    openLink: (url) => page.evaluate((value) => window.lapelDev.openLink(value), url),
+    tab: (name) =>
+      page
+        .getByRole('tab', { name: new RegExp(`^${name}\\b`) })
+        .last()
+        .click(),
+    showToCamera: (subject) => showToCamera(page, subject),
+    /** What a device stand-in recorded: 'shared', 'opened', 'copied', 'calendar' and so on. */
+    recorded: (name) => page.evaluate((key) => window.lapelDev[key], name),
+
+    async setOffline(isOffline = true) {
+      errors.allowNetworkErrors();
+      connection.setCut(isOffline);
+      await announceAirplaneMode(page, isOffline);
+    },
+    /** The phone believes that it is online, and no answer comes. */
+    setHanging(isHanging = true) {
+      errors.allowNetworkErrors();
+      connection.setHanging(isHanging);
+    },
+    setLatency: connection.setLatency,
+
+    async close() {
+      errors.allowNetworkErrors();
+      await context.close();
+      connection.close();
+    },
+  };
+}
