@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import pLimit from 'p-limit';
 import {
   invitePath,
   membershipPath,
@@ -35,8 +34,7 @@ export async function foundOrganization(
   await store.update(orgPath(orgId), { name, ...settings });
   const [org, { inviteCode }] = await store.getAll([orgPath(orgId), invitePath(orgId)]);
 
-  // One at a time, so that members made together don't wait on each other's locks.
-  const oneByOne = pLimit(1);
+  let lastSave = Promise.resolve();
   const save = (uid, { status, tierId, ...fields }) =>
     store.transaction(async (tx) => {
       const numbering = await openNumbering(tx, orgId);
@@ -59,7 +57,9 @@ export async function foundOrganization(
     ...profile
   } = {}) {
     const joiner = person ?? (await world.person(profile));
-    await oneByOne(() => save(joiner.uid, { status, role, tierId, eventIds }));
+    // One at a time, so that members made together don't wait on each other's locks.
+    lastSave = lastSave.then(() => save(joiner.uid, { status, role, tierId, eventIds }));
+    await lastSave;
     return joiner;
   }
 
