@@ -39,5 +39,5 @@ const useStyles = themedStyles((colors) => ({
   },
   filled: { width: 48, height: 48, backgroundColor: colors.accent },
   disabled: { opacity: 0.45 },
-  badge: { position: 'absolute', top: 4, right: 3 },
+  badge: { position: 'absolute', top: 2, right: 1 },
 }));

@@ -1,8 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** Holds the answer back until the dialog has gone, so the asker may open anything next. */
 export default function Question({ Dialog, props, settle }) {
   const [reply, setReply] = useState(null);
+
+  // The sheet beneath may close and take a fading dialog with it; the answer still counts.
+  useEffect(() => (reply ? () => settle(reply.answer) : undefined), [reply, settle]);
+
   return (
     <Dialog
       {...props}

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -58,7 +58,7 @@ export default function SheetPanel({ title, onClose, footer, scroll = true, tall
         ) : (
           <Gutter style={styles.fixedContent}>{children}</Gutter>
         )}
-        {footer ? <Gutter style={styles.footer}>{footer}</Gutter> : null}
+        {footer ? <Gutter style={[styles.footer, tall && styles.ruled]}>{footer}</Gutter> : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -95,4 +95,9 @@ const useStyles = themedStyles((colors) => ({
   content: { gap: space.md, paddingBottom: space.lg },
   fixedContent: { flexGrow: 1, flexShrink: 1, gap: space.sm },
   footer: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.md },
+  ruled: {
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
 }));

@@ -11,6 +11,9 @@ import { Platform } from 'react-native';
 import { FADE_MS } from '../../theme';
 import { LayersContext } from './context';
 
+// A modal that iOS declined to present may never report its dismissal, and would block the rest.
+const DISMISSAL_LIMIT_MS = 500;
+
 /** Takes a modal through waiting its turn, showing, fading out and being dismissed. */
 export function useLayer({ visible, isDialog, onClosed }) {
   const id = useId();
@@ -29,6 +32,8 @@ export function useLayer({ visible, isDialog, onClosed }) {
     else onDismiss();
   });
 
+  const onOverdue = useEffectEvent(onDismiss);
+
   // A layout effect, so that a modal which opens in the same update finds this one leaving.
   useLayoutEffect(() => {
     if (!visible && layers.find(id)) layers.leave(id);
@@ -41,9 +46,12 @@ export function useLayer({ visible, isDialog, onClosed }) {
 
   useEffect(() => {
     if (!layer?.isLeaving) return undefined;
-    const timer = setTimeout(() => onFaded(), FADE_MS);
+    const timer =
+      layer === fadedLayer
+        ? setTimeout(() => onOverdue(), DISMISSAL_LIMIT_MS)
+        : setTimeout(() => onFaded(), FADE_MS);
     return () => clearTimeout(timer);
-  }, [layer]);
+  }, [layer, fadedLayer]);
 
   useEffect(() => () => layers.remove(id), [layers, id]);
 
