@@ -1,3 +1,5 @@
+import { ARGUMENT, shapesOf } from './queryShapes.mjs';
+
 const NAME = '__name__';
 const TTL_FIELD = 'expiresAt';
 const EQUALITY = ['==', 'in'];
@@ -15,37 +17,10 @@ const distinct = (items) => [
 const sorted = (items) =>
   items.toSorted((a, b) => (JSON.stringify(a) < JSON.stringify(b) ? -1 : 1));
 
-/** Stands in for any argument: a query function may call, spread, index or print it. */
-const anything = new Proxy(() => {}, {
-  apply: () => anything,
-  get(target, key) {
-    if (key === Symbol.toPrimitive) return (hint) => (hint === 'string' ? 'x' : 1);
-    if (key === Symbol.iterator) return () => [anything].values();
-    return key === 'length' ? 1 : anything;
-  },
-});
-
-/** What a query function returns for every subset of the arguments that it reads. */
-export function shapesOf(queryFunction) {
-  const names = new Set();
-  const whole = queryFunction(new Proxy({}, { get: (target, key) => names.add(key) && anything }));
-  const subsets = [...names].reduce(
-    (all, name) => all.flatMap((subset) => [subset, { ...subset, [name]: anything }]),
-    [{}],
-  );
-  return subsets.reduce(
-    (shapes, subset) => {
-      try {
-        return [...shapes, queryFunction(subset)];
-      } catch (error) {
-        // The function reached into an argument that this subset lacks, so that one is required.
-        if (error instanceof TypeError) return shapes;
-        throw error;
-      }
-    },
-    [whole],
-  );
-}
+const collectionOf = ({ group, path }) =>
+  String(group ?? path)
+    .split('/')
+    .at(-1);
 
 /** An index's fields for a query: equalities, then its order, then ranges that it left unordered. */
 function fieldsFor({ where = [], orderBy = [] }) {
@@ -82,7 +57,7 @@ function fieldsFor({ where = [], orderBy = [] }) {
 }
 
 function needsOf(query) {
-  const collectionGroup = query.group ?? String(query.path).split('/').at(-1);
+  const collectionGroup = collectionOf(query);
   const queryScope = query.group ? 'COLLECTION_GROUP' : 'COLLECTION';
   const { matched, ordered } = fieldsFor(query);
   const fields = [...matched, ...ordered];
@@ -119,10 +94,15 @@ function overridesFor(singles, storage) {
 
 function checkQuery(name, query, storage) {
   if (!query?.path && !query?.group) throw new Error(`${name} doesn't return a query.`);
-  const collection = query.group ?? String(query.path).split('/').at(-1);
+  const collection = collectionOf(query);
+  if (collection.includes(ARGUMENT) && Object.values(needsOf(query)).flat().length > 0) {
+    throw new Error(`${name} needs an index, so it has to name its collection.`);
+  }
   const unindexed = storage.flatMap(([id, kept]) => (id === collection && kept.unindexed) || []);
-  for (const [field] of [...(query.where ?? []), ...(query.orderBy ?? [])]) {
-    if (typeof field !== 'string') throw new Error(`${name} takes a field's name as an argument.`);
+  for (const [field, how = 'asc'] of [...(query.where ?? []), ...(query.orderBy ?? [])]) {
+    if (typeof field !== 'string' || typeof how !== 'string') {
+      throw new Error(`${name} takes a field, operator or direction as an argument.`);
+    }
     if (unindexed.includes(field.split('.')[0])) {
       throw new Error(`${name} uses ${collection}.${field}, which is declared unindexed.`);
     }

@@ -1,3 +1,4 @@
+import { imageDimensionsFromData } from 'image-dimensions';
 import { z } from 'zod';
 import { HOUR } from '../../shared/dates.js';
 import { imageLink } from '../../shared/links.js';
@@ -9,7 +10,8 @@ import { saveImage } from './imageStore.js';
 
 const ORGANIZATION_USES = ['logo', 'cover', 'post', 'speaker'];
 const UPLOADS_PER_HOUR = 120;
-const START_OF_JPEG = Buffer.from([0xff, 0xd8, 0xff]);
+const LONGEST_EDGE = 1600;
+const END_OF_JPEG = Buffer.from([0xff, 0xd9]);
 const UNREADABLE = "That picture can't be read. Choose another.";
 const TOO_LARGE = 'That picture is too large. Choose another.';
 
@@ -18,7 +20,9 @@ const jpeg = (maxBytes) =>
     .string(UNREADABLE)
     .max(Math.ceil(maxBytes / 3) * 4, TOO_LARGE)
     .transform((base64) => Buffer.from(base64, 'base64'))
-    .refine((bytes) => bytes.indexOf(START_OF_JPEG) === 0, UNREADABLE);
+    .transform((bytes) => ({ bytes, ...imageDimensionsFromData(bytes) }))
+    .refine(({ type, bytes }) => type === 'jpeg' && bytes.includes(END_OF_JPEG), UNREADABLE)
+    .refine(({ width, height }) => Math.max(width, height) <= LONGEST_EDGE, TOO_LARGE);
 
 function mayUpload(input, ctx) {
   if (!input.orgId) return signedIn(input, ctx);
@@ -37,8 +41,10 @@ async function saveNew({ id, use, orgId = null, full, thumbnail }, ctx) {
     use,
     orgId,
     uploaderId: ctx.uid,
+    width: full.width,
+    height: full.height,
     createdAt: ctx.now,
-    files: { full, thumbnail },
+    files: { full: full.bytes, thumbnail: thumbnail.bytes },
   });
 }
 

@@ -34,7 +34,9 @@ export function createSmtpMail({ url, from }) {
           headers,
         });
       } catch (error) {
-        if (!isFinal(error)) throw error;
+        // Wrapped, because nodemailer marks a refused password or sender `permanent` too.
+        if (!isFinal(error))
+          throw new Error(`Mail wasn't sent: ${error.message}`, { cause: error });
         throw new PermanentFailure(`The mail server refused this mail (${error.responseCode}).`);
       }
     },
