@@ -11,7 +11,7 @@ export default defineConfig({
   retries: 0,
   workers: 1,
   timeout: 10 * PATIENCE_MS,
-  expect: { timeout: PATIENCE_MS },
+  expect: { timeout: PATIENCE_MS, toPass: { timeout: PATIENCE_MS } },
   // Plain modules, which Node loads sooner than Playwright's compiler does.
   build: { external: ['**/functions/**', '**/dev/**'] },
   use: {
