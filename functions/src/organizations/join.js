@@ -27,9 +27,9 @@ const admit = inTurns({
       const memberships = new Map(uids.map((uid, index) => [uid, stored[index]]));
 
       joiners.forEach(({ uid, ...joiner }, index) => {
-        const existing = memberships.get(uid);
-        if (hasJoined(existing) || isBarred(existing)) return;
-        const membership = membershipOnJoining({ ...joiner, user: users[index], existing });
+        const [user, existing] = [users[index], memberships.get(uid)];
+        if (!user || hasJoined(existing) || isBarred(existing)) return;
+        const membership = membershipOnJoining({ ...joiner, user, existing });
         membership.memberNumber ??= numbering.next();
         memberships.set(uid, membership);
         tx.set(membershipPath(org.id, uid), membership);
