@@ -96,7 +96,7 @@ test(
     await world.anonymous.run('verifySignInCode', { email, code: used });
     await expectRefusal(used, 'That code was already used. Send a new one.');
 
-    await codeField.fill(await newCode());
+    await codeField.fill(` ${await newCode()} is your Lapel sign-in code`);
     await openMe(phone, { email });
   },
 );

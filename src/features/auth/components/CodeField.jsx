@@ -4,9 +4,9 @@ import { OtpInput } from 'react-native-otp-entry';
 import { Text } from '../../../components';
 import { radius, themedStyles, type, useTheme } from '../../../theme';
 
-/** Six cells for an emailed code. The ref has `clear()` and `focus()`. */
+/** Six cells for an emailed code. It needs a ref object, which gets `clear()` and `focus()`. */
 export default function CodeField({ ref, onFilled, error }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.field}>
@@ -17,7 +17,14 @@ export default function CodeField({ ref, onFilled, error }) {
         onFilled={onFilled}
         hideStick
         focusColor={error ? colors.danger : colors.accent}
-        textInputProps={{ 'aria-label': 'Code', autoComplete: 'one-time-code' }}
+        textInputProps={{
+          'aria-label': 'Code',
+          autoComplete: 'one-time-code',
+          keyboardAppearance: isDark ? 'dark' : 'light',
+          // A pasted code may bring spaces, or the rest of the mail's subject.
+          maxLength: undefined,
+          onChangeText: (text) => ref.current.setValue(text.replace(/\D/g, '')),
+        }}
         textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: 1.4 }}
         theme={{
           containerStyle: styles.cells,
@@ -26,7 +33,7 @@ export default function CodeField({ ref, onFilled, error }) {
         }}
       />
       {error && (
-        <Text variant="secondary" tone="danger" role="alert">
+        <Text variant="secondary" tone="danger" role="alert" aria-live="polite">
           {error}
         </Text>
       )}

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { toast } from '../../../components';
-import { useCommand, useDevice, useSession } from '../../../data';
+import { isRefusal, useCommand, useDevice, useSession } from '../../../data';
 import { useCountdown } from './useCountdown';
 
 const RESEND_SECONDS = 30;
-const SPENT_CODE = ['codeExpired', 'codeUsed', 'codeLocked'];
+const SPENT_CODE = ['codeExpired', 'codeUsed', 'codeLocked', 'credential'];
 
 export function useCodeStep(email) {
   const { haptics } = useDevice();
@@ -17,6 +17,11 @@ export function useCodeStep(email) {
   const [isChecking, setIsChecking] = useState(false);
   const [failure, setFailure] = useState(null);
 
+  function forgetCode() {
+    token.current = null;
+    fieldRef.current?.clear();
+  }
+
   async function submit(code) {
     if (isChecking) return;
     setIsChecking(true);
@@ -27,7 +32,7 @@ export function useCodeStep(email) {
       await session.signIn(token.current);
     } catch (error) {
       haptics.error();
-      if (error.reason?.startsWith('code')) fieldRef.current?.clear();
+      if (isRefusal(error)) forgetCode();
       setFailure({ error, code });
       setIsChecking(false);
     }
@@ -36,8 +41,7 @@ export function useCodeStep(email) {
   async function resend() {
     try {
       await request.run({ email });
-      token.current = null;
-      fieldRef.current?.clear();
+      forgetCode();
       fieldRef.current?.focus();
       setFailure(null);
       countdown.restart();
@@ -47,8 +51,7 @@ export function useCodeStep(email) {
     }
   }
 
-  const reason = failure?.error.reason;
-  const canRetry = failure && !reason?.startsWith('code');
+  const canRetry = failure && !isRefusal(failure.error);
   return {
     fieldRef,
     submit,
@@ -57,6 +60,6 @@ export function useCodeStep(email) {
     retry: canRetry ? () => submit(failure.code) : null,
     resend,
     isResending: request.isBusy,
-    secondsToResend: SPENT_CODE.includes(reason) ? 0 : countdown.secondsLeft,
+    secondsToResend: SPENT_CODE.includes(failure?.error.reason) ? 0 : countdown.secondsLeft,
   };
 }

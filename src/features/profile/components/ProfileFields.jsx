@@ -12,6 +12,11 @@ import { SUGGESTED_INTERESTS } from '../services/interests';
 import SocialLinksField from './SocialLinksField';
 
 export default function ProfileFields({ form }) {
+  const leadsTo = (name) => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(name),
+  });
   return (
     <Stack gap="xl">
       <FormField
@@ -22,9 +27,28 @@ export default function ProfileFields({ form }) {
         use="profile"
         shape="round"
       />
-      <FormField form={form} name="name" label="Name" autoComplete="name" autoCapitalize="words" />
-      <FormField form={form} name="jobTitle" label="Job title" autoCapitalize="words" />
-      <FormField form={form} name="company" label="Company" autoCapitalize="words" />
+      <FormField
+        form={form}
+        name="name"
+        label="Name"
+        autoComplete="name"
+        autoCapitalize="words"
+        {...leadsTo('jobTitle')}
+      />
+      <FormField
+        form={form}
+        name="jobTitle"
+        label="Job title"
+        autoCapitalize="words"
+        {...leadsTo('company')}
+      />
+      <FormField
+        form={form}
+        name="company"
+        label="Company"
+        autoCapitalize="words"
+        {...leadsTo('interests')}
+      />
       <FormField
         form={form}
         name="interests"
