@@ -66,8 +66,9 @@ function changesOnly(fields) {
   return incoming().diff(resource.data).affectedKeys().hasOnly(fields);
 }
 
+// size() counts an emoji as two, where the forms count it as one.
 function isText(value, max) {
-  return value is string && value.size() <= max;
+  return value is string && (value.size() <= max || value.replace('(?s).', 'x').size() <= max);
 }
 
 function isFilledText(value, max) {

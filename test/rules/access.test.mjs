@@ -3,11 +3,14 @@ import { test } from 'node:test';
 import { IN_STANDING, ORG, createRules, membershipOf, read, write } from './support.mjs';
 
 const VALIDATORS = {
-  'isText(value, 3)': { good: ['', 'abc', '陈伟伟'], bad: ['abcd', 3, null, ['a']] },
+  'isText(value, 3)': {
+    good: ['', 'abc', '陈伟伟', '🚲\n🚲'],
+    bad: ['abcd', '🚲🚲🚲🚲', 3, null, ['a']],
+  },
   'isFilledText(value, 3)': { good: ['a'], bad: ['', '  ', 'abcd'] },
   'isList(value, 2)': { good: [[], [1, 'a']], bad: [[1, 2, 3], 'ab', { a: 1 }] },
   'isTextList(value, 2, 3)': {
-    good: [[], ['AI'], ['abc', '陈伟']],
+    good: [[], ['AI'], ['abc', '陈伟'], ['🚲🚲🚲']],
     bad: [['a', 'b', 'c'], ['abcd'], [''], ['a', ''], ['a\nb'], [1], [null], [{ a: 1 }], 'a'],
   },
   'isId(value)': { good: ['a-1'], bad: ['', 'a_b', 'a/b', 'a'.repeat(129)] },
