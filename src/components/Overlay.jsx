@@ -27,6 +27,7 @@ export default function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={!layer.isOnTop && !layer.isLeaving}
       visible={layer.isPresented}
       onRequestClose={onClose}
       onDismiss={layer.onDismiss}

@@ -10,7 +10,7 @@ export default function Outlet({ layerId }) {
     subscribe,
     () => topId((layer) => !layer.isDialog) === layerId,
   );
-  const hostsToast = useSyncExternalStore(subscribe, () => topId(() => true) === layerId);
+  const hostsToast = useSyncExternalStore(subscribe, () => topId() === layerId);
   return (
     <>
       {hostsDialog && dialog}

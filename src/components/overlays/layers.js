@@ -31,7 +31,8 @@ export function createLayers() {
     subscribe,
     enter,
     find: (id) => layers.find((layer) => layer.id === id),
-    topId: (accepts) => layers.findLast((layer) => !layer.isLeaving && accepts(layer))?.id,
+    topId: (accepts = () => true) =>
+      layers.findLast((layer) => !layer.isLeaving && accepts(layer))?.id,
     leave: (id) =>
       replace(layers.map((layer) => (layer.id === id ? { ...layer, isLeaving: true } : layer))),
     remove: (id) => replace(layers.filter((layer) => layer.id !== id)),

@@ -19,6 +19,7 @@ export function useLayer({ visible, isDialog, onClosed }) {
   const id = useId();
   const layers = useContext(LayersContext);
   const layer = useSyncExternalStore(layers.subscribe, () => layers.find(id));
+  const isOnTop = useSyncExternalStore(layers.subscribe, () => layers.topId() === id);
   const [fadedLayer, setFadedLayer] = useState(null);
 
   function onDismiss() {
@@ -57,6 +58,7 @@ export function useLayer({ visible, isDialog, onClosed }) {
 
   return {
     id,
+    isOnTop,
     isMounted: Boolean(layer),
     isPresented: layer !== fadedLayer,
     isLeaving: Boolean(layer?.isLeaving),

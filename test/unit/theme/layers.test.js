@@ -1,7 +1,5 @@
 import { createLayers } from '../../../src/components/overlays/layers';
 
-const any = () => true;
-
 function withOpenSheet() {
   const layers = createLayers();
   layers.enter({ id: 'sheet' });
@@ -11,7 +9,7 @@ function withOpenSheet() {
 test('a dialog opens at once over an open sheet, which stays its host', () => {
   const layers = withOpenSheet();
   layers.enter({ id: 'dialog', isDialog: true });
-  expect(layers.topId(any)).toBe('dialog');
+  expect(layers.topId()).toBe('dialog');
   expect(layers.topId((layer) => !layer.isDialog)).toBe('sheet');
 });
 
@@ -19,9 +17,9 @@ test('a modal waits until the closing one is gone', () => {
   const layers = withOpenSheet();
   layers.leave('sheet');
   layers.enter({ id: 'next' });
-  expect(layers.topId(any)).toBeUndefined();
+  expect(layers.topId()).toBeUndefined();
   layers.remove('sheet');
-  expect(layers.topId(any)).toBe('next');
+  expect(layers.topId()).toBe('next');
 });
 
 test('a modal hidden while it waits never opens', () => {
