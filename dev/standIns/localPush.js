@@ -3,6 +3,7 @@ import { lapelDev } from '../lapelDev';
 
 const POLL_MS = 1000;
 const PERMISSION_KEY = 'lapelDev.pushPermission';
+const CURSOR_KEY = 'lapelDev.pushCursor';
 
 /**
  * A `PushService` that follows the pushes recorded by the stand-in server. Permission starts as
@@ -51,6 +52,7 @@ export function createLocalPush({ standInUrl }) {
       following?.stop();
       following = null;
       received.length = 0;
+      globalThis.localStorage?.removeItem(CURSOR_KEY);
     },
 
     onReceive(handler) {
@@ -61,7 +63,8 @@ export function createLocalPush({ standInUrl }) {
 }
 
 function follow({ standInUrl, userId, deliver }) {
-  let after = Date.now();
+  // Kept, so that what was sent while the app was closed arrives at its next launch.
+  let after = globalThis.localStorage?.getItem(CURSOR_KEY) ?? Date.now();
   let timer;
   let isStopped = false;
 
@@ -78,6 +81,7 @@ function follow({ standInUrl, userId, deliver }) {
     if (isStopped) return;
     answer?.pushes.forEach(({ payload }) => deliver(payload));
     after = answer?.cursor ?? after;
+    globalThis.localStorage?.setItem(CURSOR_KEY, after);
     timer = setTimeout(poll, POLL_MS);
   }
 

@@ -12,7 +12,10 @@ const REVISION_LIFE = 7 * DAY;
  * Rewrites (`changes`) or removes (`remove`) everyone's notification of a cause, with no new push.
  * The revision is kept for a while, so that it also binds a `notify` that is late or repeated.
  */
-export async function reviseNotifications(ctx, { cause, changes = {}, remove = false }) {
+export async function reviseNotifications(
+  ctx,
+  { cause, changes = {}, remove = false, aboutUserId },
+) {
   const id = notificationIdFor(cause);
   const newChanges = contentChanges.parse(changes);
 
@@ -22,7 +25,7 @@ export async function reviseNotifications(ctx, { cause, changes = {}, remove = f
     const revision = {
       remove: isRemoved,
       changes: isRemoved ? {} : { ...earlier?.changes, ...newChanges },
-      aboutUserId: page[0]?.aboutUserId ?? null,
+      aboutUserId: aboutUserId ?? page[0]?.aboutUserId ?? earlier?.aboutUserId ?? null,
       revisedAt: ctx.now,
       expiresAt: new Date(ctx.now.getTime() + REVISION_LIFE),
     };

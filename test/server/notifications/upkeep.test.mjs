@@ -104,3 +104,10 @@ test("erasing a person removes theirs and those that name them, and nobody else'
   assert.equal(await world.store.count({ path: NOTIFICATION_REVISIONS }), 0);
   assert.equal(await pendingPushes(), 0);
 });
+
+test('an edit that nobody was notified of is erased with its author', async () => {
+  const { world } = await createAudience(['mei']);
+  await revise(world, messageFrom('mei', 'Hello'), { changes: { body: 'Hi' }, aboutUserId: 'mei' });
+  await area.personalData.erase({ uid: 'mei' }, world.ctx);
+  assert.equal(await world.store.count({ path: NOTIFICATION_REVISIONS }), 0);
+});

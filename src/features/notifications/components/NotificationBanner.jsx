@@ -30,7 +30,7 @@ export default function NotificationBanner({ notification, onOpen, onDismiss }) 
       role="status"
       aria-label="New notification"
       entering={ENTRANCE}
-      style={[styles.banner, { top: insets.top + space.sm }]}
+      style={[styles.banner, { top: insets.top + space.xs }]}
       {...swipeUp.panHandlers}
     >
       <Touchable onPress={onOpen} style={styles.opener}>
@@ -61,7 +61,7 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: space.xs,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radius.dialog,
+    borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
