@@ -69,8 +69,9 @@ export const makers = {
   },
   members: [
     { uid: 'jurgen', tierId: 'keyholder', role: 'staff', expiresIn: 64 },
-    { uid: 'ada', tierId: 'free', role: 'staff' },
     { uid: 'aylin', tierId: 'keyholder', expiresIn: 41 },
+    // The app opens in a person's oldest membership, and Ada's is Northshore.
+    { uid: 'ada', tierId: 'free', role: 'staff', years: 1 },
     { uid: 'petra', tierId: 'free' },
     { uid: 'lukasz', tierId: 'free' },
     { uid: 'soren', tierId: 'free' },

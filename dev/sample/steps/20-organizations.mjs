@@ -19,6 +19,7 @@ function membershipFor(member, place, { id: orgId, timezone, tiers }, now) {
     approved,
     cancelledBy,
     role = 'member',
+    years = 1 + ((place + 2) % 5),
     expiresIn = 45 + ((place * 37) % 310),
     memberNumber = String(3 + place * 13).padStart(5, '0'),
   } = member;
@@ -26,7 +27,7 @@ function membershipFor(member, place, { id: orgId, timezone, tiers }, now) {
   if (member.guest) return guest;
 
   const expiryDate = expiresIn === null ? null : addDays(dateIn(timezone, now), expiresIn);
-  const startDate = expiryDate && addMonths(expiryDate, -12 * (1 + ((place + 2) % 5)));
+  const startDate = expiryDate && addMonths(expiryDate, -12 * years);
   const tier = { id: tierId, ...tiers[tierId] };
   return {
     ...guest,

@@ -8,7 +8,9 @@ export default function JoinScreen({ navigation, route }) {
   const footer = action && (
     <>
       <Button {...action} />
-      <Button title="Not now" kind="plain" onPress={() => navigation.goBack()} />
+      {!invitation.data.joined && (
+        <Button title="Not now" kind="plain" onPress={() => navigation.goBack()} />
+      )}
     </>
   );
 
