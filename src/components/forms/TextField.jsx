@@ -33,9 +33,10 @@ export default function TextField({
   const { colors, isDark } = useTheme();
   const [isActive, setIsActive] = useState(false);
   const text = value ?? '';
-  const counter = text.length >= maxLength * COUNT_FROM && (
-    <Text variant="secondary" tone={text.length > maxLength ? 'danger' : 'secondary'}>
-      {`${text.length.toLocaleString()} / ${maxLength.toLocaleString()}`}
+  const { length } = [...text];
+  const counter = length >= maxLength * COUNT_FROM && (
+    <Text variant="secondary" tone={length > maxLength ? 'danger' : 'secondary'}>
+      {`${length.toLocaleString()} / ${maxLength.toLocaleString()}`}
     </Text>
   );
 

@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
-import { get, useForm } from 'react-hook-form';
+import { get } from 'react-hook-form';
 import { firstMessage, plainMessage } from './errorMessages';
-import { useFormDraft } from './useFormDraft';
+import { useDraftedForm } from './useDraftedForm';
 
 /** react-hook-form's `useForm` on a zod schema, plus a draft on disk and `submit`. */
 export function useSchemaForm({ schema, defaultValues, draftKey = null }) {
-  const form = useForm({ defaultValues, resolver: zodResolver(schema, { error: plainMessage }) });
-  const clearDraft = useFormDraft(form, draftKey);
+  const resolver = zodResolver(schema, { error: plainMessage });
+  const { form, clearDraft } = useDraftedForm({ draftKey, defaultValues, resolver });
   const [inputs] = useState(() => new Map());
   const isRunning = useRef(false);
 
