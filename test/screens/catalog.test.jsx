@@ -1,15 +1,17 @@
 import { format } from 'node:util';
 import { appUrl } from '@lapel/functions/shared/links';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-// Answers arrive in their own time, as on a phone; the pure entry doesn't demand act() for them.
-import { cleanup, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { createApp } from '../../App';
 import { createDevice } from '../../src/device';
 import { routes } from '../../src/navigation/routes';
 import { areas, entries } from './support/plan';
 import { createSampleBackend } from './support/sampleBackend';
 
-const PATIENCE = { timeout: 30_000 };
+// Answers arrive in their own time, as on a phone, so React mustn't expect act() around them.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+const PATIENCE = { timeout: 30_000, interval: 100 };
 const settings = { publicUrl: 'https://lapel.example' };
 
 function launch({ as = null, link }) {
@@ -40,8 +42,8 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   consoleError.mockRestore();
 });
 

@@ -3,7 +3,8 @@ import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { serialize } from 'node:v8';
 import { refuse } from '@lapel/functions/shared/refusal';
-import { withoutDates } from '../../../src/data/changes';
+import { idOf, parentOf, withoutDates } from '../../../src/data/changes';
+import { changedDocument, expectedChanges } from '../../../src/data/overlay';
 
 async function post(message) {
   const outgoing = request(process.env.SCREENS_BRIDGE, { method: 'POST', agent: false });
@@ -13,10 +14,13 @@ async function post(message) {
 
 /**
  * A backend signed in as `uid` that reads the sample and runs real commands, through the bridge.
+ * Its writes change only what it reads itself, so one screen's read marker can't affect the next.
  * `traffic` tells a test when all has been answered, and what the server threw.
  */
 export function createSampleBackend(uid) {
   const traffic = { unanswered: 0, faults: [] };
+  const commits = [];
+  const watchers = new Set();
 
   async function ask(...message) {
     traffic.unanswered += 1;
@@ -29,15 +33,25 @@ export function createSampleBackend(uid) {
     throw new Error(fault);
   }
 
-  const watchOnce = (method) => (target, onData, onError) => {
-    let isWatching = true;
-    ask(method, target).then(
-      (data) => isWatching && onData(data),
-      (error) => isWatching && onError(error),
-    );
-    return () => {
-      isWatching = false;
-    };
+  const writtenIn = (collection) => commits.flatMap((commit) => commit.get(collection) ?? []);
+
+  const getDocument = async (path) =>
+    changedDocument(await ask('getDocument', path), idOf(path), writtenIn(parentOf(path)));
+
+  const getQuery = async (query) =>
+    (await ask('getQuery', query))
+      .map((record) => changedDocument(record, record.id, writtenIn(query.path)))
+      .filter(Boolean);
+
+  const watching = (read) => (target, onData, onError) => {
+    const refresh = () =>
+      read(target).then(
+        (data) => watchers.has(refresh) && onData(data),
+        (error) => watchers.has(refresh) && onError(error),
+      );
+    watchers.add(refresh);
+    refresh();
+    return () => watchers.delete(refresh);
   };
 
   const backend = {
@@ -45,14 +59,16 @@ export function createSampleBackend(uid) {
       const timer = setTimeout(() => onUser(uid));
       return () => clearTimeout(timer);
     },
-    watchDocument: watchOnce('getDocument'),
-    watchQuery: watchOnce('getQuery'),
-    getDocument: (path) => ask('getDocument', path),
-    getQuery: (query) => ask('getQuery', query),
+    watchDocument: watching(getDocument),
+    watchQuery: watching(getQuery),
+    getDocument,
+    getQuery,
     count: (query) => ask('count', query),
     call: (command, input = {}) => ask('call', uid, command, withoutDates(input)),
-    // Writes wait in the outbox, so that one screen's read marker can't change what the next shows.
-    commit: () => new Promise(() => {}),
+    async commit(changes) {
+      commits.push(expectedChanges({ changes, createdAt: Date.now() }));
+      await Promise.all([...watchers].map((refresh) => refresh()));
+    },
     reconnect: () => Promise.resolve(),
   };
   return { backend, traffic };
