@@ -2,6 +2,10 @@
 export const SERVER_TIME = { $: 'serverTime' };
 export const DELETE_FIELD = { $: 'deleteField' };
 
+/** For a merge into a list of texts, keeping whatever another phone has put there meanwhile. */
+export const addToList = (items) => ({ $: 'addToList', items });
+export const removeFromList = (items) => ({ $: 'removeFromList', items });
+
 export const isMap = (value) => value?.constructor === Object;
 
 /** Rebuilds nested maps and lists, replacing everything else by `convert(value)`. */

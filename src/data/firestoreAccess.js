@@ -1,5 +1,7 @@
 import { Refusal } from '@lapel/functions/shared/refusal';
 import {
+  arrayRemove,
+  arrayUnion,
   collection,
   collectionGroup,
   deleteField,
@@ -37,6 +39,8 @@ const fromStored = (value) => (value instanceof Timestamp ? Math.floor(value.toM
 function toStored(value) {
   if (value?.$ === 'serverTime') return serverTimestamp();
   if (value?.$ === 'deleteField') return deleteField();
+  if (value?.$ === 'addToList') return arrayUnion(...value.items);
+  if (value?.$ === 'removeFromList') return arrayRemove(...value.items);
   return value?.$ === 'instant' ? Timestamp.fromMillis(value.ms) : value;
 }
 

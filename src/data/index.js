@@ -1,9 +1,11 @@
 // How features read and write: live queries over an offline mirror, and one outbox.
 export {
+  addToList,
   createChange,
   DELETE_FIELD,
   mergeChange,
   removeChange,
+  removeFromList,
   SERVER_TIME,
   setChange,
   tombstoneChange,

@@ -17,11 +17,17 @@ export function expectedChanges({ changes, createdAt }, marks) {
   return byCollection;
 }
 
+function mergedValue(old, value) {
+  if (value?.$ === 'addToList') return [...new Set([...(old ?? []), ...value.items])];
+  if (value?.$ === 'removeFromList') return (old ?? []).filter((it) => !value.items.includes(it));
+  return isMap(value) && isMap(old) ? merged(old, value) : value;
+}
+
 function merged(base, fields) {
   const result = { ...base };
   for (const [key, value] of Object.entries(fields)) {
     if (value === undefined) delete result[key];
-    else result[key] = isMap(value) && isMap(result[key]) ? merged(result[key], value) : value;
+    else result[key] = mergedValue(result[key], value);
   }
   return result;
 }

@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+import { dueContacts } from '../services/followUps';
+import { useContacts } from './useContacts';
+import { useToday } from './useToday';
+
+/** The contacts to follow up today or earlier, the longest overdue first. */
+export function useDueFollowUps() {
+  const contacts = useContacts();
+  const today = useToday();
+  return useMemo(
+    () => ({ ...contacts, data: contacts.data && dueContacts(contacts.data, today) }),
+    [contacts, today],
+  );
+}

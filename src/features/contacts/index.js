@@ -1,0 +1,6 @@
+// A person's own contacts, with their notes, tags and follow-ups, and anyone's profile screen.
+export { default as DueFollowUpsRow } from './components/DueFollowUpsRow';
+export { default as QuickNoteSheet } from './components/QuickNoteSheet';
+export { useContactActions } from './hooks/useContactActions';
+export { useContact, useContacts, useNotes } from './hooks/useContacts';
+export { useDueFollowUps } from './hooks/useDueFollowUps';
