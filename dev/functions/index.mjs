@@ -14,4 +14,4 @@ export const sweepNow = onRequest(async (request, response) => {
   response.sendStatus(204);
 });
 
-export const usage = onRequest((request, response) => response.json(functions.usage?.()));
+export const usage = onRequest((request, response) => response.json(functions.usage()));

@@ -2,8 +2,9 @@ import { findChromium } from '../../../dev/stack/prerequisites.mjs';
 
 export const PHONE_SCREEN = { width: 390, height: 844 };
 
-/** Long enough for a busy two-core machine. Nothing that passes waits for it. */
-export const PATIENCE_MS = Number(process.env.E2E_PATIENCE_MS) || 30_000;
+/** How long one step may take: in CI, long enough for a busy two-core machine. */
+export const PATIENCE_MS =
+  Number(process.env.E2E_PATIENCE_MS) || (process.env.CI ? 45_000 : 15_000);
 
 export const launchOptions = () => ({
   executablePath: findChromium(),
