@@ -4,6 +4,7 @@ import { rotateInviteCode } from './invites.js';
 import { joinOrganization, previewInvitation } from './join.js';
 import { copyProfileToMemberships, refreshStatuses } from './upkeep.js';
 
+export { refuseIfAtMembershipLimit, refuseIfBarred } from './admission.js';
 export { openNumbering } from './memberNumbers.js';
 export { cancellationFields, guestMembership, membershipFields } from './membershipFields.js';
 

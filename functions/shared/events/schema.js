@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { dateIn, instantAt, timeIn } from '../dates.js';
+import { amount, calendarDate, clockTime, id, imagePath, tags, text, timeZone } from '../schemas.js';
+
+export const MAX_TICKET_TYPES = 20;
+export const MAX_EVENT_TAGS = 8;
+export const MAX_TITLE = 120;
+export const MAX_DESCRIPTION = 5000;
+const MAX_SEATS = 100_000;
+
+const seats = z
+  .int('Enter a number of seats.')
+  .min(1, 'Enter at least 1.')
+  .max(MAX_SEATS, `Enter at most ${MAX_SEATS.toLocaleString()}.`);
+
+const degrees = (most) => {
+  const error = `Enter a number from -${most} to ${most}.`;
+  return z.number(error).min(-most, error).max(most, error).nullable();
+};
+
+export const ticketTypeSchema = z.object({
+  id,
+  name: text(60).min(1, 'Name this ticket.'),
+  price: amount,
+  quantity: seats,
+  membersOnly: z.boolean(),
+  // With no date, it sells until the event ends.
+  salesEndDate: calendarDate.nullable(),
+  salesEndTime: clockTime,
+});
+
+/** Times travel as the venue's clock shows them, so the editor's own zone never shifts them. */
+export const scheduleSchema = z.object({
+  startDate: calendarDate,
+  startTime: clockTime,
+  endDate: calendarDate,
+  endTime: clockTime,
+  timezone: timeZone,
+});
+
+export const instantsOf = ({ startDate, startTime, endDate, endTime, timezone }) => ({
+  startAt: instantAt({ date: startDate, time: startTime, timezone }),
+  endAt: instantAt({ date: endDate, time: endTime, timezone }),
+});
+
+export const scheduleOf = ({ startAt, endAt, timezone }) => ({
+  startDate: dateIn(timezone, startAt),
+  startTime: timeIn(timezone, startAt),
+  endDate: dateIn(timezone, endAt),
+  endTime: timeIn(timezone, endAt),
+  timezone,
+});
+
+function endsAfterStart(schedule) {
+  const { startAt, endAt } = instantsOf(schedule);
+  return endAt > startAt;
+}
+
+const endsTooEarly = (field) => ({
+  path: [field],
+  error: 'The end must be after the start.',
+  when: ({ value }) => scheduleSchema.safeParse(value).success,
+});
+
+export const eventSchema = scheduleSchema
+  .extend({
+    title: text(MAX_TITLE).min(1, 'Give the event a title.'),
+    description: text(MAX_DESCRIPTION),
+    coverUrl: imagePath.nullable(),
+    tags: tags(MAX_EVENT_TAGS),
+    venueName: text(120),
+    address: text(200),
+    lat: degrees(90),
+    lng: degrees(180),
+    // With none, the ticket types' quantities are the only limit.
+    capacity: seats.nullable(),
+    openToGuests: z.boolean(),
+    ticketTypes: z
+      .array(ticketTypeSchema)
+      .max(MAX_TICKET_TYPES, `Use at most ${MAX_TICKET_TYPES} ticket types.`)
+      .refine(
+        (types) => new Set(types.map((type) => type.id)).size === types.length,
+        'A ticket type is listed twice.',
+      ),
+  })
+  .refine(({ startDate, endDate }) => endDate >= startDate, endsTooEarly('endDate'))
+  .refine(
+    (event) => event.endDate < event.startDate || endsAfterStart(event),
+    endsTooEarly('endTime'),
+  )
+  .refine(({ lat, lng }) => (lat === null) === (lng === null), {
+    path: ['lng'],
+    error: 'Enter both coordinates, or neither.',
+  });
+
+export const BLANK_EVENT = {
+  title: '',
+  description: '',
+  coverUrl: null,
+  tags: [],
+  venueName: '',
+  address: '',
+  lat: null,
+  lng: null,
+  capacity: null,
+  openToGuests: false,
+  ticketTypes: [],
+};
+
+export const BLANK_TICKET_TYPE = {
+  name: '',
+  price: 0,
+  quantity: null,
+  membersOnly: false,
+  salesEndDate: null,
+  salesEndTime: '23:59',
+};

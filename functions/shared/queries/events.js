@@ -1,0 +1,58 @@
+import { MAX_TICKET_TYPES } from '../events/schema.js';
+import { REGISTRATIONS, eventsPath, ticketTypesPath } from '../paths/core.js';
+
+const listed = (status, { orgId, openOnly, tagKeys }) => ({
+  path: eventsPath(orgId),
+  where: [
+    ['status', '==', status],
+    ...(openOnly ? [['openToGuests', '==', true]] : []),
+    ...(tagKeys ? [['tagKeys', 'array-contains-any', tagKeys]] : []),
+  ],
+  limit: 25,
+});
+
+/** The rules let a guest list events only with `openOnly`. */
+export const upcomingEvents = (filter) => ({
+  ...listed('published', filter),
+  orderBy: [['startAt', 'asc']],
+});
+
+export const pastEvents = (filter) => ({
+  ...listed('ended', filter),
+  orderBy: [['startAt', 'desc']],
+});
+
+export const draftEvents = ({ orgId }) => ({
+  ...listed('draft', { orgId }),
+  orderBy: [['startAt', 'asc']],
+});
+
+export const eventsToEnd = ({ now }) => ({
+  group: 'events',
+  where: [
+    ['status', '==', 'published'],
+    ['endAt', '<=', now],
+  ],
+  limit: 200,
+});
+
+export const eventsWithCover = ({ orgId, coverUrl }) => ({
+  path: eventsPath(orgId),
+  where: [['coverUrl', '==', coverUrl]],
+  limit: 1,
+});
+
+export const ticketTypesOf = ({ orgId, eventId }) => ({
+  path: ticketTypesPath(orgId, eventId),
+  orderBy: [['position', 'asc']],
+  limit: MAX_TICKET_TYPES,
+});
+
+export const latestRegistrationsOf = ({ uid }) => ({
+  path: REGISTRATIONS,
+  where: [['userId', '==', uid]],
+  orderBy: [['startAt', 'desc']],
+  limit: 200,
+});
+
+export const storage = { events: { unindexed: ['description'] } };
