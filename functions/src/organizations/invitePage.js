@@ -6,6 +6,7 @@ import { messagePage, notFoundPage, webPage } from '../platform/index.js';
 import { organizationWithCode } from './invites.js';
 
 const STYLES = `
+.card { margin-inline: -12px; }
 .logo { width: 96px; height: 96px; border-radius: 27px; object-fit: cover; }
 .code { padding-left: 6px; font-size: 32px; font-weight: 700; line-height: 42px; letter-spacing: 6px;
   -webkit-user-select: all; user-select: all; }
