@@ -68,8 +68,8 @@ test(
       await expect(page.getByText(message)).toBeVisible();
     }
     async function newCode() {
-      await page.getByRole('button', { name: 'Send a new code', exact: true }).click();
-      await expect(page.getByRole('button', { name: /^Send a new code in/ })).toBeDisabled();
+      await page.getByRole('button', { name: 'Send a new code' }).click();
+      await expect(page.getByText('You can ask for a new code in')).toBeVisible();
       return world.mail.latestCode(email);
     }
 

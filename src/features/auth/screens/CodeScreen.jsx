@@ -1,4 +1,6 @@
 import { CODE_MINUTES } from '@lapel/functions/shared/signIn';
+import { countOf } from '@lapel/functions/shared/text';
+import { StyleSheet } from 'react-native';
 import { Button, Text } from '../../../components';
 import CodeField from '../components/CodeField';
 import SignInStep from '../components/SignInStep';
@@ -20,7 +22,7 @@ export default function CodeScreen({ route }) {
       footer={<NextAction {...step} />}
     >
       <CodeField ref={fieldRef} onFilled={submit} error={error} />
-      <Text variant="secondary">Nothing there? Look in spam, or go back to check the address.</Text>
+      <Text variant="secondary">No email? Look in spam, or check the address.</Text>
     </SignInStep>
   );
 }
@@ -28,14 +30,17 @@ export default function CodeScreen({ route }) {
 function NextAction({ isChecking, retry, resend, isResending, secondsToResend }) {
   if (isChecking) return <Button title="Signing in" busy />;
   if (retry) return <Button title="Try again" onPress={retry} />;
-  const mustWait = secondsToResend > 0;
+  if (secondsToResend === 0) {
+    return <Button kind="tinted" title="Send a new code" busy={isResending} onPress={resend} />;
+  }
   return (
-    <Button
-      kind="tinted"
-      title={mustWait ? `Send a new code in ${secondsToResend} s` : 'Send a new code'}
-      disabled={mustWait}
-      busy={isResending}
-      onPress={resend}
-    />
+    <Text tone="secondary" align="center" style={styles.countdown}>
+      You can ask for a new code in {countOf(secondsToResend, 'second')}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  // As tall as the button that takes its place.
+  countdown: { lineHeight: 22, paddingVertical: 14 },
+});

@@ -17,6 +17,7 @@ export default function EmailScreen() {
         form={form}
         name="email"
         label="Email"
+        placeholder="you@example.com"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

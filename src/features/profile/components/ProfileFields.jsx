@@ -31,6 +31,7 @@ export default function ProfileFields({ form }) {
         form={form}
         name="name"
         label="Name"
+        placeholder="As you'd want it on a badge"
         autoComplete="name"
         autoCapitalize="words"
         {...leadsTo('jobTitle')}
@@ -39,6 +40,7 @@ export default function ProfileFields({ form }) {
         form={form}
         name="jobTitle"
         label="Job title"
+        placeholder="Optional"
         autoCapitalize="words"
         {...leadsTo('company')}
       />
@@ -46,18 +48,11 @@ export default function ProfileFields({ form }) {
         form={form}
         name="company"
         label="Company"
+        placeholder="Optional"
         autoCapitalize="words"
         {...leadsTo('interests')}
       />
-      <FormField
-        form={form}
-        name="interests"
-        as={TagField}
-        label="Interests"
-        hint={`Choose 1 to ${MAX_INTERESTS}. We use them to suggest events.`}
-        max={MAX_INTERESTS}
-        suggestions={SUGGESTED_INTERESTS}
-      />
+      {/* Above a required field, so that nobody is listed without having seen it. */}
       <Card padded={false}>
         <FormField
           form={form}
@@ -68,6 +63,15 @@ export default function ProfileFields({ form }) {
           hint="Fellow members can find your profile. They never see your email there."
         />
       </Card>
+      <FormField
+        form={form}
+        name="interests"
+        as={TagField}
+        label="Interests"
+        hint={`Choose 1 to ${MAX_INTERESTS}. We use them to suggest events.`}
+        max={MAX_INTERESTS}
+        suggestions={SUGGESTED_INTERESTS}
+      />
       <Section title="About you">
         <Stack gap="xl">
           <FormField

@@ -16,7 +16,11 @@ export default function ProfileHeader() {
         <MyAvatar size={72} />
         <Stack gap={2} fill>
           <Text variant="headline">{profile.name}</Text>
-          {role ? <Text tone="secondary">{role}</Text> : null}
+          {role ? (
+            <Text tone="secondary" numberOfLines={2}>
+              {role}
+            </Text>
+          ) : null}
           {account && <Text variant="secondary">{account.email}</Text>}
         </Stack>
       </Inline>
