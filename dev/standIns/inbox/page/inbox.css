@@ -150,6 +150,7 @@ iframe {
 pre {
   overflow: auto;
   padding: 20px;
+  overflow-wrap: anywhere;
   white-space: pre-wrap;
 }
 
