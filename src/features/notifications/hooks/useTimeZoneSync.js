@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { isTimeZone } from '@lapel/functions/shared/dates';
 import { toast } from '../../../components';
 import { useData, useDevice } from '../../../data';
-import { savePreferences } from '../services/preferences';
+import { saveTimeZone } from '../services/preferences';
 import { useForegroundSince } from './useForegroundSince';
 import { usePreferences } from './usePreferences';
 
@@ -22,6 +22,6 @@ export function useTimeZoneSync() {
     const { timezone } = device.locale();
     if (timezone === savedZone || !isTimeZone(timezone)) return;
     savedSince.current = since;
-    savePreferences(data, { timezone }).catch(toast.error);
+    saveTimeZone(data, timezone).catch(toast.error);
   }, [data, device, since, isKnown, savedZone]);
 }
