@@ -1,4 +1,9 @@
-const free = (quantity, fields) => ({ id: 'standard', name: 'Standard', quantity, ...fields });
+const buildFreeTicket = (quantity, fields) => ({
+  id: 'standard',
+  name: 'Standard',
+  quantity,
+  ...fields,
+});
 
 const LIBRARY = { venueName: 'Library Hall', address: '14 Alder Street, Northshore' };
 const BOATHOUSE = { venueName: 'The Boathouse', address: '3 Cannery Wharf, Northshore' };
@@ -31,7 +36,7 @@ export const northshoreEvents = {
     tags: ['Urban design', 'Engagement'],
     venueName: 'Harbor Studio',
     address: '41 Cannery Wharf, Northshore',
-    ticketTypes: [free(60)],
+    ticketTypes: [buildFreeTicket(60)],
   },
   'walking-tour': {
     title: 'Safer streets walking tour',
@@ -43,7 +48,7 @@ export const northshoreEvents = {
     venueName: 'Market Square',
     address: 'Market Street at 2nd Avenue, Northshore',
     openToGuests: true,
-    ticketTypes: [free(18)],
+    ticketTypes: [buildFreeTicket(18)],
   },
   'zoning-basics': {
     title: 'Zoning for beginners',
@@ -52,7 +57,7 @@ export const northshoreEvents = {
     inDays: 28,
     hours: ['12:30', '13:45'],
     ...LIBRARY,
-    ticketTypes: [free(80)],
+    ticketTypes: [buildFreeTicket(80)],
   },
   'awards-dinner': {
     title: 'Annual awards dinner',
@@ -71,7 +76,7 @@ export const northshoreEvents = {
     hours: ['18:30', '21:00'],
     venueName: 'Northshore College',
     address: '900 College Way, Northshore',
-    ticketTypes: [free(50, { membersOnly: true })],
+    ticketTypes: [buildFreeTicket(50, { membersOnly: true })],
   },
   'members-mixer': {
     title: "Members' mixer",
@@ -80,7 +85,7 @@ export const northshoreEvents = {
     inDays: -27,
     hours: ['18:00', '21:00'],
     ...BOATHOUSE,
-    ticketTypes: [free(120)],
+    ticketTypes: [buildFreeTicket(120)],
   },
   'curb-workshop': {
     title: 'Curb data workshop',
@@ -114,6 +119,6 @@ export const makersEvents = {
     venueName: 'The workshop',
     address: 'Werkhof 7, Berlin',
     openToGuests: true,
-    ticketTypes: [free(40)],
+    ticketTypes: [buildFreeTicket(40)],
   },
 };

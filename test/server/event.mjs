@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '../../functions/shared/dates.js';
-import { detailsOf } from '../../functions/shared/events/records.js';
+import { getEventFormValues } from '../../functions/shared/events/records.js';
 import {
   BLANK_EVENT,
   BLANK_TICKET_TYPE,
-  scheduleOf,
+  getScheduleFields,
 } from '../../functions/shared/events/schema.js';
 import { eventPath } from '../../functions/shared/paths/core.js';
-import { ticketTypesOf } from '../../functions/shared/queries/events.js';
+import { buildTicketTypesQuery } from '../../functions/shared/queries/events.js';
 
-function ticketTypeDetails({ salesEndAt, ...fields }, timezone) {
-  const end = salesEndAt && scheduleOf({ startAt: salesEndAt, endAt: salesEndAt, timezone });
+function buildTicketTypeInput({ salesEndAt, ...fields }, timezone) {
+  const end = salesEndAt && getScheduleFields({ startAt: salesEndAt, endAt: salesEndAt, timezone });
   return {
     ...BLANK_TICKET_TYPE,
     id: randomUUID(),
@@ -25,7 +25,7 @@ function ticketTypeDetails({ salesEndAt, ...fields }, timezone) {
  * An event that the staff of a `foundOrganization` saved and published through the real commands:
  * by default a week ahead, for three hours, with 100 free seats. Times are cut to the minute.
  */
-export async function holdEvent(
+export async function createEvent(
   world,
   { orgId, org, staff },
   {
@@ -39,26 +39,26 @@ export async function holdEvent(
   } = {},
 ) {
   const ids = { orgId, eventId };
-  const read = () => world.store.get(eventPath(orgId, eventId));
-  const readTicketTypes = () => world.store.find(ticketTypesOf(ids));
+  const readEvent = () => world.store.get(eventPath(orgId, eventId));
+  const readTicketTypes = () => world.store.find(buildTicketTypesQuery(ids));
 
   await staff.run('saveEvent', {
     ...BLANK_EVENT,
     ...ids,
-    ...scheduleOf({ startAt, endAt, timezone }),
+    ...getScheduleFields({ startAt, endAt, timezone }),
     title: 'Spring Forum',
     venueName: 'Harbor Hall',
     address: '200 Quay Street',
-    ticketTypes: ticketTypes.map((type) => ticketTypeDetails(type, timezone)),
+    ticketTypes: ticketTypes.map((type) => buildTicketTypeInput(type, timezone)),
     ...details,
   });
   if (!draft) await staff.run('publishEvent', ids);
 
   /** Saves the editor's values with these changes, where `startAt` and `endAt` may be instants. */
-  async function change(changes) {
-    const event = await read();
-    const current = detailsOf(event, await readTicketTypes());
-    const schedule = scheduleOf({
+  async function updateEvent(changes) {
+    const event = await readEvent();
+    const current = getEventFormValues(event, await readTicketTypes());
+    const schedule = getScheduleFields({
       ...event,
       startAt: changes.startAt ?? event.startAt,
       endAt: changes.endAt ?? event.endAt,
@@ -69,12 +69,12 @@ export async function holdEvent(
   const types = await readTicketTypes();
   return {
     ...ids,
-    event: await read(),
+    event: await readEvent(),
     ticketTypes: types,
     ticketTypeId: types[0]?.id,
-    read,
+    readEvent,
     readTicketTypes,
-    change,
-    cancel: (reason) => staff.run('cancelEvent', { ...ids, reason }),
+    updateEvent,
+    cancelEvent: (reason) => staff.run('cancelEvent', { ...ids, reason }),
   };
 }

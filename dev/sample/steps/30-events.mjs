@@ -1,20 +1,20 @@
 import { DAY, HOUR, addDays, dateIn } from '../../../functions/shared/dates.js';
-import { fieldsFrom } from '../../../functions/shared/events/records.js';
+import { buildEventRecords } from '../../../functions/shared/events/records.js';
 import {
   BLANK_EVENT,
   BLANK_TICKET_TYPE,
   eventSchema,
-  scheduleOf,
+  getScheduleFields,
 } from '../../../functions/shared/events/schema.js';
 import { ticketTypePath } from '../../../functions/shared/paths/core.js';
-import { newDraft, writeEvent } from '../../../functions/src/events/eventStore.js';
+import { buildDraftFields, writeEvent } from '../../../functions/src/events/eventStore.js';
 import { makersEvents, northshoreEvents } from '../events.mjs';
 import { makers, northshore } from '../organizations.mjs';
 
-function scheduleFor({ inDays, days = 1, hours }, timezone, now) {
+function buildSchedule({ inDays, days = 1, hours }, timezone, now) {
   if (!hours) {
     const startAt = Math.floor(now / HOUR) * HOUR - HOUR;
-    return scheduleOf({ startAt, endAt: startAt + 7 * HOUR, timezone });
+    return getScheduleFields({ startAt, endAt: startAt + 7 * HOUR, timezone });
   }
   const startDate = addDays(dateIn(timezone, now), inDays);
   const [startTime, endTime] = hours;
@@ -25,14 +25,18 @@ function addEvent(writer, { id: orgId, timezone, currency }, [eventId, sample], 
   const details = eventSchema.parse({
     ...BLANK_EVENT,
     ...sample,
-    ...scheduleFor(sample, timezone, now),
+    ...buildSchedule(sample, timezone, now),
     ticketTypes: sample.ticketTypes.map((type) => ({ ...BLANK_TICKET_TYPE, ...type })),
   });
-  const { event, ticketTypes } = fieldsFrom(details, currency);
+  const { event, ticketTypes } = buildEventRecords(details, currency);
   const publishedAt = new Date(Math.min(event.startAt, now) - 30 * DAY);
   const published = { status: now < event.endAt ? 'published' : 'ended', publishedAt };
 
-  const record = { ...newDraft(orgId, publishedAt), ...event, ...(!sample.draft && published) };
+  const record = {
+    ...buildDraftFields(orgId, publishedAt),
+    ...event,
+    ...(!sample.draft && published),
+  };
   writeEvent(writer, { ...record, id: eventId }, publishedAt);
   for (const { id, ...type } of ticketTypes) {
     writer.set(ticketTypePath(orgId, eventId, id), { ...type, orgId, eventId, sold: 0 });

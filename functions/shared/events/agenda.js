@@ -22,7 +22,7 @@ export const sessionSchema = z
       .transform((url) => url?.trim() || null)
       .pipe(httpsUrl.nullable()),
   })
-  .refine((session) => session.endTime > session.startTime || runsPastMidnight(session), {
+  .refine((session) => session.endTime > session.startTime || isOvernightSession(session), {
     path: ['endTime'],
     error: 'The end must be after the start.',
   });
@@ -36,11 +36,11 @@ export const speakerSchema = z.object({
 });
 
 /** An evening session may end in the small hours; any other early end is a slip. */
-const runsPastMidnight = ({ startTime, endTime }) => startTime >= '17:00' && endTime <= '05:00';
+const isOvernightSession = ({ startTime, endTime }) => startTime >= '17:00' && endTime <= '05:00';
 
-export function sessionTimes(session, timezone) {
+export function getSessionInstants(session, timezone) {
   const { date, startTime, endTime } = session;
-  const endDate = runsPastMidnight(session) ? addDays(date, 1) : date;
+  const endDate = isOvernightSession(session) ? addDays(date, 1) : date;
   return {
     startAt: instantAt({ date, time: startTime, timezone }),
     endAt: instantAt({ date: endDate, time: endTime, timezone }),
@@ -48,7 +48,7 @@ export function sessionTimes(session, timezone) {
 }
 
 /** How far the venue's clock moves the agenda. Making an event longer or shorter moves nothing. */
-function agendaShift(before, after) {
+function getAgendaShiftMs(before, after) {
   const moved = (field) =>
     wallClock(after.timezone, after[field]) - wallClock(before.timezone, before[field]);
   const daysMoved = (field) =>
@@ -59,8 +59,8 @@ function agendaShift(before, after) {
 }
 
 /** A session's times once its event has changed from `before` to `after`. */
-export function movedSession(session, before, after) {
-  const shift = agendaShift(before, after);
+export function rescheduleSession(session, before, after) {
+  const shift = getAgendaShiftMs(before, after);
   const move = (instant) => {
     const clock = Number(wallClock(before.timezone, instant)) + shift;
     const { timezone } = after;

@@ -1,3 +1,11 @@
-// What an event's record means: its seats, its place in time and who may see it.
-export { eventSeatsLeft, seatsLeft } from './seats.js';
-export { hasEnded, isLiveRegistration, isUnderWay, isUpcoming, seesEvent } from './status.js';
+// Seat counts, time status and visibility of an event record.
+export { countEventSeatsLeft, countSeatsLeft } from './seats.js';
+export {
+  canViewEvent,
+  hasEnded,
+  hasTimeOrVenueChanged,
+  isInProgress,
+  isLiveRegistration,
+  isPublicEvent,
+  isUpcoming,
+} from './status.js';

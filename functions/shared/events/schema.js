@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { dateIn, instantAt, timeIn } from '../dates.js';
-import { amount, calendarDate, clockTime, id, imagePath, tags, text, timeZone } from '../schemas.js';
+import {
+  amount,
+  calendarDate,
+  clockTime,
+  id,
+  imagePath,
+  tags,
+  text,
+  timeZone,
+} from '../schemas.js';
 
 export const MAX_TICKET_TYPES = 20;
 export const MAX_EVENT_TAGS = 8;
@@ -13,7 +22,7 @@ const seats = z
   .min(1, 'Enter at least 1.')
   .max(MAX_SEATS, `Enter at most ${MAX_SEATS.toLocaleString()}.`);
 
-const degrees = (most) => {
+const buildCoordinateSchema = (most) => {
   const error = `Enter a number from -${most} to ${most}.`;
   return z.number(error).min(-most, error).max(most, error).nullable();
 };
@@ -38,12 +47,12 @@ export const scheduleSchema = z.object({
   timezone: timeZone,
 });
 
-export const instantsOf = ({ startDate, startTime, endDate, endTime, timezone }) => ({
+export const getScheduleInstants = ({ startDate, startTime, endDate, endTime, timezone }) => ({
   startAt: instantAt({ date: startDate, time: startTime, timezone }),
   endAt: instantAt({ date: endDate, time: endTime, timezone }),
 });
 
-export const scheduleOf = ({ startAt, endAt, timezone }) => ({
+export const getScheduleFields = ({ startAt, endAt, timezone }) => ({
   startDate: dateIn(timezone, startAt),
   startTime: timeIn(timezone, startAt),
   endDate: dateIn(timezone, endAt),
@@ -51,12 +60,12 @@ export const scheduleOf = ({ startAt, endAt, timezone }) => ({
   timezone,
 });
 
-function endsAfterStart(schedule) {
-  const { startAt, endAt } = instantsOf(schedule);
+function isEndAfterStart(schedule) {
+  const { startAt, endAt } = getScheduleInstants(schedule);
   return endAt > startAt;
 }
 
-const endsTooEarly = (field) => ({
+const buildEndError = (field) => ({
   path: [field],
   error: 'The end must be after the start.',
   when: ({ value }) => scheduleSchema.safeParse(value).success,
@@ -70,8 +79,8 @@ export const eventSchema = scheduleSchema
     tags: tags(MAX_EVENT_TAGS),
     venueName: text(120),
     address: text(200),
-    lat: degrees(90),
-    lng: degrees(180),
+    lat: buildCoordinateSchema(90),
+    lng: buildCoordinateSchema(180),
     // With none, the ticket types' quantities are the only limit.
     capacity: seats.nullable(),
     openToGuests: z.boolean(),
@@ -83,10 +92,10 @@ export const eventSchema = scheduleSchema
         'A ticket type is listed twice.',
       ),
   })
-  .refine(({ startDate, endDate }) => endDate >= startDate, endsTooEarly('endDate'))
+  .refine(({ startDate, endDate }) => endDate >= startDate, buildEndError('endDate'))
   .refine(
-    (event) => event.endDate < event.startDate || endsAfterStart(event),
-    endsTooEarly('endTime'),
+    (event) => event.endDate < event.startDate || isEndAfterStart(event),
+    buildEndError('endTime'),
   )
   .refine(({ lat, lng }) => (lat === null) === (lng === null), {
     path: ['lng'],

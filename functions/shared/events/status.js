@@ -7,22 +7,22 @@ export const hasEnded = (event, now) =>
   event.status === 'ended' || (event.status === 'published' && now >= event.endAt);
 
 /** For anything with a start and an end: an event, a session or a registration. */
-export const isUnderWay = ({ startAt, endAt }, now) => startAt <= now && now < endAt;
+export const isInProgress = ({ startAt, endAt }, now) => startAt <= now && now < endAt;
 
 export const isLiveRegistration = ({ status }) => status === 'confirmed' || status === 'checkedIn';
 
 /** The same answer as rules/events.rules. */
-export function seesEvent(membership, event) {
+export function canViewEvent(membership, event) {
   if (isStaff(membership)) return true;
   if (!isAffiliated(membership) || event.status === 'draft') return false;
   return !membership.guest || event.openToGuests || membership.eventIds.includes(event.id);
 }
 
 /** Anyone with its link may read it. */
-export const isPublic = (event) => Boolean(event?.openToGuests) && event.status !== 'draft';
+export const isPublicEvent = (event) => Boolean(event?.openToGuests) && event.status !== 'draft';
 
-const WHEN_AND_WHERE = ['startAt', 'endAt', 'venueName', 'address'];
+const TIME_AND_VENUE_FIELDS = ['startAt', 'endAt', 'venueName', 'address'];
 
 /** Whether registrants would need to be told. */
-export const isMove = (before, after) =>
-  WHEN_AND_WHERE.some((field) => before[field].valueOf() !== after[field].valueOf());
+export const hasTimeOrVenueChanged = (before, after) =>
+  TIME_AND_VENUE_FIELDS.some((field) => before[field].valueOf() !== after[field].valueOf());

@@ -1,15 +1,17 @@
 import { eventPath, orgPath, userPath } from './core.js';
 
-export const sessionsPath = (orgId, eventId) => `${eventPath(orgId, eventId)}/sessions`;
-export const sessionPath = (orgId, eventId, sessionId) =>
-  `${sessionsPath(orgId, eventId)}/${sessionId}`;
+export const getSessionsPath = (orgId, eventId) => `${eventPath(orgId, eventId)}/sessions`;
+export const getSessionPath = (orgId, eventId, sessionId) =>
+  `${getSessionsPath(orgId, eventId)}/${sessionId}`;
 
-export const speakersPath = (orgId, eventId) => `${eventPath(orgId, eventId)}/speakers`;
-export const speakerPath = (orgId, eventId, speakerId) =>
-  `${speakersPath(orgId, eventId)}/${speakerId}`;
+export const getSpeakersPath = (orgId, eventId) => `${eventPath(orgId, eventId)}/speakers`;
+export const getSpeakerPath = (orgId, eventId, speakerId) =>
+  `${getSpeakersPath(orgId, eventId)}/${speakerId}`;
 
-export const eventSearchPath = (orgId) => `${orgPath(orgId)}/eventSearch`;
-export const eventSearchEntryPath = (orgId, eventId) => `${eventSearchPath(orgId)}/${eventId}`;
+export const getEventSearchPath = (orgId) => `${orgPath(orgId)}/eventSearch`;
+export const getEventSearchEntryPath = (orgId, eventId) =>
+  `${getEventSearchPath(orgId)}/${eventId}`;
 
-export const starsPath = (uid) => `${userPath(uid)}/starredSessions`;
-export const starPath = (uid, eventId, sessionId) => `${starsPath(uid)}/${eventId}_${sessionId}`;
+export const getStarsPath = (uid) => `${userPath(uid)}/starredSessions`;
+export const getStarPath = (uid, eventId, sessionId) =>
+  `${getStarsPath(uid)}/${eventId}_${sessionId}`;

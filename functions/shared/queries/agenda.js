@@ -1,30 +1,30 @@
 import { MAX_SESSIONS, MAX_SPEAKERS } from '../events/agenda.js';
-import { sessionsPath, speakersPath, starsPath } from '../paths/events.js';
+import { getSessionsPath, getSpeakersPath, getStarsPath } from '../paths/events.js';
 
-export const sessionsOf = ({ orgId, eventId }) => ({
-  path: sessionsPath(orgId, eventId),
+export const buildSessionsQuery = ({ orgId, eventId }) => ({
+  path: getSessionsPath(orgId, eventId),
   orderBy: [['startAt', 'asc']],
   limit: MAX_SESSIONS,
 });
 
-export const speakersOf = ({ orgId, eventId }) => ({
-  path: speakersPath(orgId, eventId),
+export const buildSpeakersQuery = ({ orgId, eventId }) => ({
+  path: getSpeakersPath(orgId, eventId),
   limit: MAX_SPEAKERS,
 });
 
-export const speakersWithPhoto = ({ photoUrl }) => ({
+export const buildSpeakersByPhotoQuery = ({ photoUrl }) => ({
   group: 'speakers',
   where: [['photoUrl', '==', photoUrl]],
   limit: 1,
 });
 
-export const starsAt = ({ uid, eventId }) => ({
-  path: starsPath(uid),
+export const buildEventStarsQuery = ({ uid, eventId }) => ({
+  path: getStarsPath(uid),
   where: [['eventId', '==', eventId]],
   limit: 2 * MAX_SESSIONS,
 });
 
-export const allStarsOf = ({ uid }) => ({ path: starsPath(uid), limit: 5000 });
+export const buildUserStarsQuery = ({ uid }) => ({ path: getStarsPath(uid), limit: 5000 });
 
 export const storage = {
   sessions: { unindexed: ['description'] },

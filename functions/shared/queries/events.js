@@ -1,7 +1,7 @@
 import { MAX_TICKET_TYPES } from '../events/schema.js';
 import { REGISTRATIONS, eventsPath, ticketTypesPath } from '../paths/core.js';
 
-const listed = (status, { orgId, openOnly, tagKeys }) => ({
+const buildEventListQuery = (status, { orgId, openOnly, tagKeys }) => ({
   path: eventsPath(orgId),
   where: [
     ['status', '==', status],
@@ -12,22 +12,22 @@ const listed = (status, { orgId, openOnly, tagKeys }) => ({
 });
 
 /** The rules let a guest list events only with `openOnly`. */
-export const upcomingEvents = (filter) => ({
-  ...listed('published', filter),
+export const buildUpcomingEventsQuery = (filter) => ({
+  ...buildEventListQuery('published', filter),
   orderBy: [['startAt', 'asc']],
 });
 
-export const pastEvents = (filter) => ({
-  ...listed('ended', filter),
+export const buildPastEventsQuery = (filter) => ({
+  ...buildEventListQuery('ended', filter),
   orderBy: [['startAt', 'desc']],
 });
 
-export const draftEvents = ({ orgId }) => ({
-  ...listed('draft', { orgId }),
+export const buildDraftEventsQuery = ({ orgId }) => ({
+  ...buildEventListQuery('draft', { orgId }),
   orderBy: [['startAt', 'asc']],
 });
 
-export const eventsToEnd = ({ now }) => ({
+export const buildEventsToEndQuery = ({ now }) => ({
   group: 'events',
   where: [
     ['status', '==', 'published'],
@@ -36,19 +36,19 @@ export const eventsToEnd = ({ now }) => ({
   limit: 200,
 });
 
-export const eventsWithCover = ({ orgId, coverUrl }) => ({
+export const buildEventsByCoverQuery = ({ orgId, coverUrl }) => ({
   path: eventsPath(orgId),
   where: [['coverUrl', '==', coverUrl]],
   limit: 1,
 });
 
-export const ticketTypesOf = ({ orgId, eventId }) => ({
+export const buildTicketTypesQuery = ({ orgId, eventId }) => ({
   path: ticketTypesPath(orgId, eventId),
   orderBy: [['position', 'asc']],
   limit: MAX_TICKET_TYPES,
 });
 
-export const latestRegistrationsOf = ({ uid }) => ({
+export const buildUserRegistrationsQuery = ({ uid }) => ({
   path: REGISTRATIONS,
   where: [['userId', '==', uid]],
   orderBy: [['startAt', 'desc']],

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { isPublic, isUpcoming } from '../../shared/events/status.js';
+import { isPublicEvent, isUpcoming } from '../../shared/events/status.js';
 import { isAffiliated } from '../../shared/membership.js';
 import { eventPath, membershipPath, orgPath, userPath } from '../../shared/paths/core.js';
-import { ticketTypesOf } from '../../shared/queries/events.js';
+import { buildTicketTypesQuery } from '../../shared/queries/events.js';
 import { refuse } from '../../shared/refusal.js';
 import { id } from '../../shared/schemas.js';
 import {
@@ -15,11 +15,11 @@ import { command, signedIn } from '../platform/index.js';
 const eventIds = z.object({ orgId: id, eventId: id });
 
 /** What anyone with the link may know. A closed event and a missing one both give null. */
-export async function publicEvent(store, ids) {
+export async function readPublicEvent(store, ids) {
   if (!eventIds.safeParse(ids).success) return null;
   const [org, event] = await store.getAll([orgPath(ids.orgId), eventPath(ids.orgId, ids.eventId)]);
-  if (!isPublic(event) || !org || org.closed) return null;
-  const ticketTypes = await store.find(ticketTypesOf(ids));
+  if (!isPublicEvent(event) || !org || org.closed) return null;
+  const ticketTypes = await store.find(buildTicketTypesQuery(ids));
   return { org: { id: org.id, name: org.name, logoUrl: org.logoUrl }, event, ticketTypes };
 }
 
@@ -27,11 +27,18 @@ export async function publicEvent(store, ids) {
 export const viewOpenEvent = command({
   input: eventIds,
   allow: signedIn,
-  run: (ids, { store }) => publicEvent(store, ids),
+  run: (ids, { store }) => readPublicEvent(store, ids),
 });
 
 /** Someone who left keeps their number and dates, so that coming back never renews. */
-const keptFrom = ({ memberNumber, tierId, tier, startDate, expiryDate, eventIds: tickets }) => ({
+const pickRetainedFields = ({
+  memberNumber,
+  tierId,
+  tier,
+  startDate,
+  expiryDate,
+  eventIds: tickets,
+}) => ({
   memberNumber,
   tierId,
   tier,
@@ -45,7 +52,7 @@ export const joinAsGuest = command({
   allow: signedIn,
   async run({ orgId, eventId }, ctx) {
     const { store, uid, now } = ctx;
-    const open = await publicEvent(store, { orgId, eventId });
+    const open = await readPublicEvent(store, { orgId, eventId });
     if (!open || !isUpcoming(open.event, now)) refuse('closed', "This event isn't open to guests.");
 
     await store.transaction(async (tx) => {
@@ -55,7 +62,7 @@ export const joinAsGuest = command({
       if (!existing) await refuseIfAtMembershipLimit({ store: tx, uid });
       tx.set(membershipPath(orgId, uid), {
         ...guestMembership({ orgId, user, now }),
-        ...(existing && keptFrom(existing)),
+        ...(existing && pickRetainedFields(existing)),
       });
     });
   },

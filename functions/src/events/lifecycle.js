@@ -1,23 +1,26 @@
 import { z } from 'zod';
 import { hasEnded } from '../../shared/events/status.js';
 import { eventPath } from '../../shared/paths/core.js';
-import { eventSearchEntryPath } from '../../shared/paths/events.js';
-import { sessionsOf, speakersOf } from '../../shared/queries/agenda.js';
-import { eventsToEnd, ticketTypesOf } from '../../shared/queries/events.js';
+import { getEventSearchEntryPath } from '../../shared/paths/events.js';
+import { buildSessionsQuery, buildSpeakersQuery } from '../../shared/queries/agenda.js';
+import { buildEventsToEndQuery, buildTicketTypesQuery } from '../../shared/queries/events.js';
 import { refuse } from '../../shared/refusal.js';
 import { id, text } from '../../shared/schemas.js';
 import { command, pathOf, staff } from '../platform/index.js';
-import { newDraft, releaseCover, requireEvent, writeEvent } from './eventStore.js';
+import { buildDraftFields, releaseCover, requireEvent, writeEvent } from './eventStore.js';
 
-const PARTS = [ticketTypesOf, sessionsOf, speakersOf];
+const CHILD_QUERY_BUILDERS = [buildTicketTypesQuery, buildSessionsQuery, buildSpeakersQuery];
 
 const eventIds = z.object({ orgId: id, eventId: id });
 
-const partsOf = (tx, ids) => Promise.all(PARTS.map((queryOf) => tx.find(queryOf(ids))));
+const readChildRecords = (tx, ids) =>
+  Promise.all(CHILD_QUERY_BUILDERS.map((buildQuery) => tx.find(buildQuery(ids))));
 
 export function refuseUnlessPublishable(event, now) {
   if (event.ticketQuantity === 0) {
-    refuse('noTickets', 'Add a ticket type, so that people can register.', { field: 'ticketTypes' });
+    refuse('noTickets', 'Add a ticket type, so that people can register.', {
+      field: 'ticketTypes',
+    });
   }
   if (now >= event.endAt) refuse('past', 'This time has already passed.', { field: 'endDate' });
 }
@@ -45,7 +48,11 @@ export const cancelEvent = command({
       if (event.status === 'cancelled') return;
       if (event.status === 'draft') refuse('draft', 'This is still a draft. Delete it instead.');
       if (hasEnded(event, now)) refuse('ended', 'This event has already ended.');
-      writeEvent(tx, { ...event, status: 'cancelled', cancelledAt: now, cancelReason: reason }, now);
+      writeEvent(
+        tx,
+        { ...event, status: 'cancelled', cancelledAt: now, cancelReason: reason },
+        now,
+      );
     }),
 });
 
@@ -57,9 +64,9 @@ export const deleteDraftEvent = command({
       const event = await tx.get(eventPath(orgId, eventId));
       if (!event) return null;
       if (event.status !== 'draft') refuse('published', 'Only a draft can be deleted.');
-      const parts = await partsOf(tx, { orgId, eventId });
+      const parts = await readChildRecords(tx, { orgId, eventId });
       for (const record of [event, ...parts.flat()]) tx.remove(pathOf(record));
-      tx.remove(eventSearchEntryPath(orgId, eventId));
+      tx.remove(getEventSearchEntryPath(orgId, eventId));
       return event;
     });
     if (removed) await releaseCover(ctx, removed);
@@ -74,21 +81,21 @@ export const duplicateEvent = command({
     store.transaction(async (tx) => {
       if (await tx.get(eventPath(orgId, copyId))) return;
       const event = await requireEvent(tx, { orgId, eventId });
-      const parts = await partsOf(tx, { orgId, eventId });
+      const parts = await readChildRecords(tx, { orgId, eventId });
 
-      PARTS.forEach((queryOf, index) => {
-        const { path } = queryOf({ orgId, eventId: copyId });
+      CHILD_QUERY_BUILDERS.forEach((buildQuery, index) => {
+        const { path } = buildQuery({ orgId, eventId: copyId });
         for (const { id: partId, ...part } of parts[index]) {
           tx.set(`${path}/${partId}`, { ...part, eventId: copyId, ...(part.sold && { sold: 0 }) });
         }
       });
-      writeEvent(tx, { ...event, ...newDraft(orgId, now), id: copyId }, now);
+      writeEvent(tx, { ...event, ...buildDraftFields(orgId, now), id: copyId }, now);
     }),
 });
 
 export const endEvents = ({ store, now }) =>
   store.transaction(async (tx) => {
-    for (const event of await tx.find(eventsToEnd({ now }))) {
+    for (const event of await tx.find(buildEventsToEndQuery({ now }))) {
       tx.update(pathOf(event), { status: 'ended', updatedAt: now });
     }
   });

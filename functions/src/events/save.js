@@ -1,18 +1,18 @@
 import { z } from 'zod';
-import { movedSession } from '../../shared/events/agenda.js';
-import { fieldsFrom } from '../../shared/events/records.js';
-import { cannotRemove, tooFewSeats } from '../../shared/events/sales.js';
+import { rescheduleSession } from '../../shared/events/agenda.js';
+import { buildEventRecords } from '../../shared/events/records.js';
+import { getRemovalError, getSeatCountError } from '../../shared/events/sales.js';
 import { eventSchema } from '../../shared/events/schema.js';
 import { eventPath, ticketTypePath } from '../../shared/paths/core.js';
-import { sessionsOf } from '../../shared/queries/agenda.js';
-import { ticketTypesOf } from '../../shared/queries/events.js';
+import { buildSessionsQuery } from '../../shared/queries/agenda.js';
+import { buildTicketTypesQuery } from '../../shared/queries/events.js';
 import { refuse } from '../../shared/refusal.js';
 import { id } from '../../shared/schemas.js';
 import { command, pathOf, staff } from '../platform/index.js';
-import { newDraft, releaseCover, writeEvent } from './eventStore.js';
+import { buildDraftFields, releaseCover, writeEvent } from './eventStore.js';
 import { refuseUnlessPublishable } from './lifecycle.js';
 
-const withId = (records, wanted) => records.find((record) => record.id === wanted);
+const findById = (records, recordId) => records.find((record) => record.id === recordId);
 
 const isRescheduled = (before, after) =>
   ['startAt', 'endAt', 'timezone'].some((name) => before[name].valueOf() !== after[name].valueOf());
@@ -27,15 +27,15 @@ function refuseUnlessEditable(stored, revision) {
 function refuseIfUnderSales(details, stored, storedTypes) {
   const check = (field, message) => message && refuse('sold', message, { field });
   for (const type of storedTypes) {
-    const kept = withId(details.ticketTypes, type.id);
-    const tooFew = kept && tooFewSeats(kept.quantity, type.sold);
-    check('ticketTypes', kept ? tooFew && `${type.name}: ${tooFew}` : cannotRemove(type));
+    const kept = findById(details.ticketTypes, type.id);
+    const tooFew = kept && getSeatCountError(kept.quantity, type.sold);
+    check('ticketTypes', kept ? tooFew && `${type.name}: ${tooFew}` : getRemovalError(type));
   }
-  check('capacity', tooFewSeats(details.capacity, stored?.sold ?? 0));
+  check('capacity', getSeatCountError(details.capacity, stored?.sold ?? 0));
 }
 
 /** New times for an event that people have seen. `movedFrom` is the start first announced. */
-function rescheduled(stored, event, now) {
+function getRescheduleFields(stored, event, now) {
   const announced = stored.movedFrom ?? stored.startAt;
   return {
     status: now < event.endAt ? 'published' : stored.status,
@@ -44,9 +44,9 @@ function rescheduled(stored, event, now) {
 }
 
 function writeTicketTypes(tx, { orgId, eventId }, ticketTypes, storedTypes) {
-  for (const type of storedTypes) if (!withId(ticketTypes, type.id)) tx.remove(pathOf(type));
+  for (const type of storedTypes) if (!findById(ticketTypes, type.id)) tx.remove(pathOf(type));
   for (const { id: typeId, ...type } of ticketTypes) {
-    const sold = withId(storedTypes, typeId)?.sold ?? 0;
+    const sold = findById(storedTypes, typeId)?.sold ?? 0;
     tx.set(ticketTypePath(orgId, eventId, typeId), { ...type, orgId, eventId, sold });
   }
 }
@@ -58,23 +58,23 @@ export const saveEvent = command({
   async run({ orgId, eventId, revision, ...details }, ctx) {
     const { store, org, now } = ctx;
     const ids = { orgId, eventId };
-    const fields = fieldsFrom(details, org.currency);
+    const fields = buildEventRecords(details, org.currency);
 
     const { before, saved } = await store.transaction(async (tx) => {
       const stored = await tx.get(eventPath(orgId, eventId));
-      const storedTypes = stored ? await tx.find(ticketTypesOf(ids)) : [];
+      const storedTypes = stored ? await tx.find(buildTicketTypesQuery(ids)) : [];
       refuseUnlessEditable(stored, revision);
       refuseIfUnderSales(details, stored, storedTypes);
 
-      const event = { ...(stored ?? newDraft(orgId, now)), ...fields.event, id: eventId };
+      const event = { ...(stored ?? buildDraftFields(orgId, now)), ...fields.event, id: eventId };
       const hasNewTimes = stored && isRescheduled(stored, event);
       if (hasNewTimes && stored.status !== 'draft') {
-        Object.assign(event, rescheduled(stored, event, now));
+        Object.assign(event, getRescheduleFields(stored, event, now));
       }
       if (event.status === 'published') refuseUnlessPublishable(event, now);
 
-      for (const session of hasNewTimes ? await tx.find(sessionsOf(ids)) : []) {
-        tx.update(pathOf(session), movedSession(session, stored, event));
+      for (const session of hasNewTimes ? await tx.find(buildSessionsQuery(ids)) : []) {
+        tx.update(pathOf(session), rescheduleSession(session, stored, event));
       }
       writeTicketTypes(tx, ids, fields.ticketTypes, storedTypes);
       return { before: stored, saved: writeEvent(tx, event, now) };
