@@ -14,19 +14,20 @@ export const MAX_DETAIL_LENGTH = 160;
 export const MAX_LIST_ITEMS = 20;
 export const MAX_ITEM_LENGTH = { emails: 254, phones: 60, urls: 500 };
 
-// Imported details are kept as they were written, so these check size and not form.
-const lines = (max) => z.array(text(max).regex(/^.+$/)).max(MAX_LIST_ITEMS);
+// Imported values are stored verbatim, so this validates length and not format.
+const createLineListSchema = (maxLength) =>
+  z.array(text(maxLength).regex(/^.+$/)).max(MAX_LIST_ITEMS);
 
-/** What a person keeps about a contact. rules/contacts.rules holds the same limits. */
+/** The owner-editable fields of a Connection. rules/contacts.rules enforces the same limits. */
 export const connectionSchema = z.object({
   contactUserId: id.nullable(),
   name: personName,
   jobTitle: text(MAX_DETAIL_LENGTH),
   company: text(MAX_DETAIL_LENGTH),
   photoUrl: imagePath.nullable(),
-  emails: lines(MAX_ITEM_LENGTH.emails),
-  phones: lines(MAX_ITEM_LENGTH.phones),
-  urls: lines(MAX_ITEM_LENGTH.urls),
+  emails: createLineListSchema(MAX_ITEM_LENGTH.emails),
+  phones: createLineListSchema(MAX_ITEM_LENGTH.phones),
+  urls: createLineListSchema(MAX_ITEM_LENGTH.urls),
   tags: tags(MAX_TAGS),
   stage: z.enum(STAGES),
   favorite: z.boolean(),
@@ -38,7 +39,7 @@ export const connectionSchema = z.object({
   metOn: calendarDate.nullable(),
 });
 
-/** Phones write only the fields that changed, so a stored record may lack any of these. */
+/** Clients write only the fields that changed, so a stored record may lack any of these. */
 export const BLANK_CONNECTION = {
   contactUserId: null,
   name: '',
@@ -59,12 +60,14 @@ export const BLANK_CONNECTION = {
   metOn: null,
 };
 
-/** A whole Connection, but for `updatedAt`, which its writer sets to the server's time. */
-export function newConnection({ ownerId, now, ...given }) {
-  const fields = Object.entries(BLANK_CONNECTION).map(([key, blank]) => [key, given[key] ?? blank]);
-  const createdAt = new Date(now);
-  const remindAt = given.followUpAt || given.keepInTouchDays ? createdAt : null;
-  return { ...Object.fromEntries(fields), ownerId, createdAt, remindAt };
+/** Returns a complete Connection without `updatedAt`, which the writer sets to the server time. */
+export function createConnection({ ownerId, now, ...fields }) {
+  const connection = { ownerId, createdAt: new Date(now) };
+  for (const [field, defaultValue] of Object.entries(BLANK_CONNECTION)) {
+    connection[field] = fields[field] ?? defaultValue;
+  }
+  const hasFollowUp = Boolean(connection.followUpAt || connection.keepInTouchDays);
+  return { ...connection, remindAt: hasFollowUp ? connection.createdAt : null };
 }
 
-export const contactLink = (contactId) => `/people/${contactId}`;
+export const getContactLink = (contactId) => `/people/${contactId}`;

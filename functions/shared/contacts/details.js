@@ -1,34 +1,39 @@
 import { shortUrl } from '../socialLinks.js';
 import { BLANK_CONNECTION } from './connection.js';
 
-export const digitsOf = (phone) => phone.replace(/\D/g, '');
+export const extractDigits = (phone) => phone.replace(/\D/g, '');
 
-const SPELLINGS = { emails: (email) => email.toLowerCase(), phones: digitsOf, urls: shortUrl };
+const normalizeEmail = (email) => email.toLowerCase();
 
-export const cardLists = ({ emails = [], phones = [], website, socialLinks = [] }) => ({
+/** Maps a card's fields to the three lists of a Connection. */
+export const getCardLists = ({ emails = [], phones = [], website, socialLinks = [] }) => ({
   emails,
   phones,
   urls: [website, ...socialLinks.map(({ url }) => url)].filter(Boolean),
 });
 
-/** A contact as it is shown: the held card's details over the Connection's own. */
-export function contactDetails(connection, heldCard) {
-  const own = { ...BLANK_CONNECTION, ...connection };
-  own.name ||= own.knownAs ?? '';
-  if (!heldCard || heldCard.deleted) return own;
+function mergeLists(cardValues, savedValues, normalizeValue) {
+  const cardKeys = cardValues.map(normalizeValue);
+  const extraValues = savedValues.filter((value) => !cardKeys.includes(normalizeValue(value)));
+  return [...cardValues, ...extraValues];
+}
 
-  const lists = Object.entries(cardLists(heldCard)).map(([field, shared]) => {
-    const onCard = shared.map(SPELLINGS[field]);
-    const others = own[field].filter((value) => !onCard.includes(SPELLINGS[field](value)));
-    return [field, [...shared, ...others]];
-  });
+/** Returns the displayed contact. Fields of `heldCard` take precedence over `connection`. */
+export function mergeContactDetails(connection, heldCard) {
+  const saved = { ...BLANK_CONNECTION, ...connection };
+  saved.name ||= saved.knownAs ?? '';
+  if (!heldCard || heldCard.deleted) return saved;
+
+  const cardLists = getCardLists(heldCard);
   return {
-    ...own,
-    ...Object.fromEntries(lists),
-    contactUserId: heldCard.id ?? own.contactUserId,
-    name: heldCard.name || own.name,
-    jobTitle: heldCard.jobTitle || own.jobTitle,
-    company: heldCard.company || own.company,
+    ...saved,
+    emails: mergeLists(cardLists.emails, saved.emails, normalizeEmail),
+    phones: mergeLists(cardLists.phones, saved.phones, extractDigits),
+    urls: mergeLists(cardLists.urls, saved.urls, shortUrl),
+    contactUserId: heldCard.id ?? saved.contactUserId,
+    name: heldCard.name || saved.name,
+    jobTitle: heldCard.jobTitle || saved.jobTitle,
+    company: heldCard.company || saved.company,
     photoUrl: heldCard.photoUrl ?? null,
     pronouns: heldCard.pronouns ?? '',
     headline: heldCard.headline ?? '',

@@ -1,31 +1,38 @@
 import { addDays, dateIn, HOUR, instantAt } from '../dates.js';
 
-const MORNING = '08:00';
-const FIRST_ZONE_TO_WAKE = 'Pacific/Kiritimati';
-const BETWEEN_ZONE_CHECKS = 3 * HOUR;
+const REMINDER_TIME = '08:00';
+const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
+const TIME_ZONE_CHECK_INTERVAL_MS = 3 * HOUR;
 
-/** A date that was picked wins. An interval counts from the last note or finished follow-up. */
-export function dueDate(contact, timezone) {
+/**
+ * Returns the next follow-up date, or null. `followUpAt` takes precedence; `keepInTouchDays` counts
+ * from the later of the last note and `followedUpOn`. `timezone` defaults to the device's.
+ */
+export function getDueDate(contact, timezone) {
   const { followUpAt, keepInTouchDays, followedUpOn, lastNoteAt, createdAt, updatedAt } = contact;
   if (followUpAt) return followUpAt;
   if (!keepInTouchDays) return null;
-  const noted = dateIn(timezone, lastNoteAt ?? createdAt ?? updatedAt);
-  return addDays(followedUpOn && followedUpOn > noted ? followedUpOn : noted, keepInTouchDays);
+
+  const lastNoteDate = dateIn(timezone, lastNoteAt ?? createdAt ?? updatedAt);
+  const startDate = followedUpOn && followedUpOn > lastNoteDate ? followedUpOn : lastNoteDate;
+  return addDays(startDate, keepInTouchDays);
 }
 
 /**
- * Whether to remind of a date now, or else when to look again. The person may yet travel, so their
- * zone is looked at afresh from the moment that the date's morning begins anywhere.
+ * Returns whether the reminder for `dueDate` is due at `now`, and the next `remindAt`. The owner may
+ * travel, so `timezone` is rechecked once that morning has begun in the earliest time zone.
  */
-export function reminderStep({ date, timezone, now }) {
-  const today = dateIn(timezone, now);
-  if (!date || date < today) return { isDue: false, remindAt: null };
+export function planReminder({ dueDate, timezone, now }) {
+  if (!dueDate || dueDate < dateIn(timezone, now)) return { isDue: false, remindAt: null };
 
-  const morningIn = (zone) => Number(instantAt({ date, time: MORNING, timezone: zone }));
-  const morning = morningIn(timezone);
-  const isAhead = Number(now) < morning;
-  if (!isAhead) return { isDue: date === today, remindAt: null };
+  const getReminderMs = (zone) =>
+    Number(instantAt({ date: dueDate, time: REMINDER_TIME, timezone: zone }));
+  const reminderMs = getReminderMs(timezone);
+  if (Number(now) >= reminderMs) return { isDue: true, remindAt: null };
 
-  const nextCheck = Math.max(morningIn(FIRST_ZONE_TO_WAKE), Number(now) + BETWEEN_ZONE_CHECKS);
-  return { isDue: false, remindAt: new Date(Math.min(morning, nextCheck)) };
+  const nextCheckMs = Math.max(
+    getReminderMs(EARLIEST_TIME_ZONE),
+    Number(now) + TIME_ZONE_CHECK_INTERVAL_MS,
+  );
+  return { isDue: false, remindAt: new Date(Math.min(reminderMs, nextCheckMs)) };
 }

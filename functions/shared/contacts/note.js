@@ -10,13 +10,13 @@ export const noteSchema = z.object({
 });
 
 /**
- * A note, but for `updatedAt`, which its writer sets to the server's time. It carries its contact's
- * name so that it can still be shown if another phone deleted the contact meanwhile.
+ * Returns a note without `updatedAt`, which the writer sets to the server time. `contactName` keeps
+ * the note displayable if another device deleted its contact concurrently.
  */
-export const newNote = ({ contact, kind = 'note', text: words, now }) => ({
+export const createNote = ({ contact, kind = 'note', text: noteText, now }) => ({
   contactId: contact.id,
   contactName: contact.name,
   kind,
-  text: words,
+  text: noteText,
   notedAt: new Date(now),
 });

@@ -1,13 +1,13 @@
 import { userPath } from './core.js';
 
 export const CONNECTIONS = 'connections';
-export const connectionsPath = (uid) => `${userPath(uid)}/${CONNECTIONS}`;
-export const connectionPath = (uid, contactId) => `${connectionsPath(uid)}/${contactId}`;
+export const getConnectionsPath = (uid) => `${userPath(uid)}/${CONNECTIONS}`;
+export const getConnectionPath = (uid, contactId) => `${getConnectionsPath(uid)}/${contactId}`;
 
 export const NOTES = 'notes';
-export const notesPath = (uid) => `${userPath(uid)}/${NOTES}`;
-export const notePath = (uid, noteId) => `${notesPath(uid)}/${noteId}`;
+export const getNotesPath = (uid) => `${userPath(uid)}/${NOTES}`;
+export const getNotePath = (uid, noteId) => `${getNotesPath(uid)}/${noteId}`;
 
 export const HELD_CARDS = 'heldCards';
-export const heldCardsPath = (holderId) => `${userPath(holderId)}/${HELD_CARDS}`;
-export const heldCardPath = (holderId, ownerId) => `${heldCardsPath(holderId)}/${ownerId}`;
+export const getHeldCardsPath = (holderId) => `${userPath(holderId)}/${HELD_CARDS}`;
+export const getHeldCardPath = (holderId, ownerId) => `${getHeldCardsPath(holderId)}/${ownerId}`;

@@ -4,3 +4,10 @@ export { default as QuickNoteSheet } from './components/QuickNoteSheet';
 export { useContactActions } from './hooks/useContactActions';
 export { useContact, useContacts, useNotes } from './hooks/useContacts';
 export { useDueFollowUps } from './hooks/useDueFollowUps';
+export {
+  buildAddContactChanges,
+  buildDeleteContactChanges,
+  buildRestoreContactChanges,
+  buildSetNoteChanges,
+  buildUpdateContactChanges,
+} from './services/contactChanges';

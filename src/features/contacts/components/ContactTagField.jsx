@@ -2,16 +2,16 @@ import { MAX_TAGS } from '@lapel/functions/shared/contacts/connection';
 import { useMemo } from 'react';
 import { TagField } from '../../../components';
 import { useContacts } from '../hooks/useContacts';
-import { hasTag, tagCounts } from '../services/tags';
+import { countTags, includesTag } from '../services/tags';
 
-const STARTERS = ['client', 'partner', 'speaker', 'mentor', 'hiring'];
+const DEFAULT_TAGS = ['client', 'partner', 'speaker', 'mentor', 'hiring'];
 
-/** A tag field that suggests the person's own tags, the most used first. */
+/** A tag field that suggests the user's existing tags, most frequent first. */
 export default function ContactTagField(props) {
   const contacts = useContacts().data;
   const suggestions = useMemo(() => {
-    const tags = tagCounts(contacts ?? []).map(({ label }) => label);
-    return [...tags, ...STARTERS.filter((starter) => !hasTag({ tags }, starter))];
+    const tags = countTags(contacts ?? []).map(({ label }) => label);
+    return [...tags, ...DEFAULT_TAGS.filter((tag) => !includesTag(tags, tag))];
   }, [contacts]);
   return <TagField suggestions={suggestions} max={MAX_TAGS} autoCapitalize="none" {...props} />;
 }

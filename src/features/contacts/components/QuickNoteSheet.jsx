@@ -12,28 +12,28 @@ import { useContactActions } from '../hooks/useContactActions';
 import { useContact } from '../hooks/useContacts';
 import { useNoteDraft } from '../hooks/useNoteDraft';
 import { useToday } from '../hooks/useToday';
-import { followUpPresets } from '../services/followUps';
-import { quickNoteForm } from '../services/forms';
+import { getFollowUpPresets } from '../services/followUps';
+import { quickNoteSchema } from '../services/formSchemas';
 import ContactTagField from './ContactTagField';
 
-/** A note, tags and a follow-up while the meeting is fresh. Other props go to the sheet. */
-export default function QuickNoteSheet({ contactId, ...sheet }) {
+/** Edits a note, tags and the follow-up date of `contactId`. Other props go to the `Sheet`. */
+export default function QuickNoteSheet({ contactId, ...sheetProps }) {
   const contact = useContact(contactId).data;
-  return contact ? <QuickNote key={contactId} contact={contact} {...sheet} /> : null;
+  return contact ? <QuickNote key={contactId} contact={contact} {...sheetProps} /> : null;
 }
 
-function QuickNote({ contact, onClose, children, ...sheet }) {
+function QuickNote({ contact, onClose, children, ...sheetProps }) {
   const actions = useContactActions();
   const today = useToday();
-  // Shared with the profile, where a note that was dismissed half-typed is waiting.
+  // The profile's composer uses the same draft, so dismissing the sheet loses no text.
   const [draft, setDraft, clearDraft] = useNoteDraft(contact.id);
   const form = useSchemaForm({
-    schema: quickNoteForm,
+    schema: quickNoteSchema,
     defaultValues: { text: draft.text, tags: contact.tags, followUpAt: contact.followUpAt },
   });
 
-  const save = form.submit(async ({ text, ...fields }) => {
-    await actions.update(contact, fields, form.formState.defaultValues);
+  const handleSave = form.submit(async ({ text, ...fields }) => {
+    await actions.updateContact(contact, fields, form.formState.defaultValues);
     if (text) await actions.addNote(contact, { kind: draft.kind, text });
     clearDraft();
     form.reset({ ...fields, text: '' });
@@ -43,11 +43,11 @@ function QuickNote({ contact, onClose, children, ...sheet }) {
   const footer = (
     <>
       <FormError form={form} />
-      <Button title="Save" busy={form.isSubmitting} onPress={save} />
+      <Button title="Save" busy={form.isSubmitting} onPress={handleSave} />
     </>
   );
   return (
-    <Sheet title={`Remember ${contact.name}`} footer={footer} onClose={onClose} {...sheet}>
+    <Sheet title={`Remember ${contact.name}`} footer={footer} onClose={onClose} {...sheetProps}>
       <Stack gap="lg">
         {children}
         <FormField
@@ -66,7 +66,7 @@ function QuickNote({ contact, onClose, children, ...sheet }) {
           as={DateField}
           label="Follow up"
           min={today}
-          presets={followUpPresets(today)}
+          presets={getFollowUpPresets(today)}
           clearable
         />
       </Stack>

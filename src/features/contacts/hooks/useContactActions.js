@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useData } from '../../../data';
-import { contactActions } from '../services/contactActions';
+import { createContactActions } from '../services/contactActions';
 
 export function useContactActions() {
   const data = useData();
-  return useMemo(() => contactActions(data), [data]);
+  return useMemo(() => createContactActions(data), [data]);
 }

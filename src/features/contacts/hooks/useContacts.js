@@ -1,28 +1,36 @@
-import { connectionsPath, heldCardsPath, notesPath } from '@lapel/functions/shared/paths/contacts';
+import {
+  getConnectionsPath,
+  getHeldCardsPath,
+  getNotesPath,
+} from '@lapel/functions/shared/paths/contacts';
 import { useMemo } from 'react';
 import { useSyncedCollection, useUid } from '../../../data';
-import { createBook } from '../services/book';
-import { perPerson } from './perPerson';
+import { createContactJoin } from '../services/contactJoin';
+import { createUserScopedHook } from './createUserScopedHook';
 
-const NONE = [];
-const useJoin = perPerson(createBook);
+const NO_RECORDS = [];
+const useContactJoin = createUserScopedHook(createContactJoin);
 
-export const useNotes = () => useSyncedCollection(notesPath(useUid()));
+export const useNotes = () => useSyncedCollection(getNotesPath(useUid()));
 
-function useBook(select) {
+function useJoinedContacts(selectData) {
   const uid = useUid();
-  const join = useJoin();
-  const connections = useSyncedCollection(connectionsPath(uid));
-  const cards = useSyncedCollection(heldCardsPath(uid));
+  const joinContacts = useContactJoin();
+  const connections = useSyncedCollection(getConnectionsPath(uid));
+  const heldCards = useSyncedCollection(getHeldCardsPath(uid));
   const notes = useNotes();
 
-  // A contact that was only just added has no card or notes to wait for.
-  const isPartial =
-    (cards.isLoading || notes.isLoading) && !connections.data?.some(({ isPending }) => isPending);
-  const data =
-    connections.data && !isPartial
-      ? select(join(connections.data, cards.data ?? NONE, notes.data ?? NONE))
-      : undefined;
+  // An unsent contact is shown without waiting for the first sync of cards and notes.
+  const isAwaitingJoin =
+    (heldCards.isLoading || notes.isLoading) &&
+    !connections.data?.some(({ isPending }) => isPending);
+
+  let data;
+  if (connections.data && !isAwaitingJoin) {
+    const cardRecords = heldCards.data ?? NO_RECORDS;
+    data = selectData(joinContacts(connections.data, cardRecords, notes.data ?? NO_RECORDS));
+  }
+
   const { error, isStalled, refetch } = connections;
   const isFresh = connections.isFresh && notes.isFresh;
   return useMemo(
@@ -31,8 +39,9 @@ function useBook(select) {
   );
 }
 
-/** In no order. Each is its `contactDetails`, with `notes` (newest first), `card` and `connection`. */
-export const useContacts = () => useBook((book) => book.contacts);
+/** Unordered. Each is `mergeContactDetails` plus `notes` (newest first), `card` and `connection`. */
+export const useContacts = () => useJoinedContacts(({ contacts }) => contacts);
 
-/** Null for someone who isn't saved. */
-export const useContact = (id) => useBook((book) => book.byId.get(id) ?? null);
+/** `data` is null when `contactId` is not a saved contact. */
+export const useContact = (contactId) =>
+  useJoinedContacts(({ contactsById }) => contactsById.get(contactId) ?? null);

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { dueContacts } from '../services/followUps';
+import { getDueContacts } from '../services/followUps';
 import { useContacts } from './useContacts';
 import { useToday } from './useToday';
 
@@ -8,7 +8,7 @@ export function useDueFollowUps() {
   const contacts = useContacts();
   const today = useToday();
   return useMemo(
-    () => ({ ...contacts, data: contacts.data && dueContacts(contacts.data, today) }),
+    () => ({ ...contacts, data: contacts.data && getDueContacts(contacts.data, today) }),
     [contacts, today],
   );
 }

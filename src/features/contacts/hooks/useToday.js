@@ -1,5 +1,5 @@
 import { dateIn } from '@lapel/functions/shared/dates';
 import { useNow } from '../../../data';
 
-/** The date where the phone is. */
+/** Returns the current date in the device's time zone. */
 export const useToday = () => dateIn(undefined, useNow());

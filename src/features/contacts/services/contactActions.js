@@ -1,49 +1,82 @@
 import { countOf } from '@lapel/functions/shared/text';
 import { newId } from '../../../data';
-import * as changes from './contactChanges';
+import {
+  buildAddContactChanges,
+  buildDeleteContactChanges,
+  buildDeleteNoteChanges,
+  buildEditNoteChanges,
+  buildRestoreContactChanges,
+  buildSetNoteChanges,
+  buildUpdateContactChanges,
+} from './contactChanges';
 
-const CHANGES_PER_WRITE = 400;
+const MAX_BATCH_SIZE = 400;
 
-export const nameOrCount = (contacts) =>
+/** Returns the name of a single contact, or a count such as "3 contacts". */
+export const describeContacts = (contacts) =>
   contacts.length === 1 ? contacts[0].name : countOf(contacts.length, 'contact');
 
-/** Each action shows at once and resolves when it is on disk. */
-export function contactActions(data) {
+/** Each action is applied optimistically and resolves once the outbox has persisted it. */
+export function createContactActions(data) {
   const { uid } = data;
 
-  function write(all, label, text) {
+  /** Splits `changes` into batches. `label` and `text` describe them under Unsent changes. */
+  async function writeChanges(changes, { label, text }) {
     const writes = [];
-    for (let start = 0; start < all.length; start += CHANGES_PER_WRITE) {
-      writes.push(data.write(all.slice(start, start + CHANGES_PER_WRITE), { label, text }));
+    for (let start = 0; start < changes.length; start += MAX_BATCH_SIZE) {
+      writes.push(data.write(changes.slice(start, start + MAX_BATCH_SIZE), { label, text }));
     }
-    return Promise.all(writes);
+    await Promise.all(writes);
   }
 
-  const writeEach = (contacts, verb, changesOf) =>
-    write(contacts.flatMap(changesOf), `${verb} ${nameOrCount(contacts)}`);
-  const writeNote = (contact, all, text) => write(all, `Note about ${contact.name}`, text);
-  const putNote = (contact, note) =>
-    writeNote(contact, changes.putNote(uid, contact, note), note.text);
+  const writeNoteChanges = (contact, changes, text) =>
+    writeChanges(changes, { label: `Note about ${contact.name}`, text });
+
+  const setNote = (contact, note) =>
+    writeNoteChanges(contact, buildSetNoteChanges(uid, contact, note), note.text);
 
   return {
-    /** Takes a Connection's fields and resolves its id: the uid of someone with an account. */
-    async add(fields) {
-      const id = fields.contactUserId ?? newId();
-      await write(changes.addContact(uid, id, fields, Date.now()), `Saving ${fields.name}`);
-      return id;
-    },
-    update: (contact, fields, before) =>
-      writeEach([contact], 'Changing', () => changes.updateContact(uid, contact, fields, before)),
-    updateEach: (contacts, fieldsOf) =>
-      writeEach(contacts, 'Changing', (it) => changes.updateContact(uid, it, fieldsOf(it))),
-    remove: (contacts) => writeEach(contacts, 'Deleting', (it) => changes.removeContact(uid, it)),
-    restore: (contacts) =>
-      writeEach(contacts, 'Restoring', (it) => changes.restoreContact(uid, it, Date.now())),
+    writeChanges,
 
-    addNote: (contact, note) => putNote(contact, { ...note, id: newId(), notedAt: Date.now() }),
+    /** Takes Connection `fields` and resolves the contact id, which is `contactUserId` if set. */
+    async addContact(fields) {
+      const contactId = fields.contactUserId ?? newId();
+      const changes = buildAddContactChanges(uid, contactId, fields, Date.now());
+      await writeChanges(changes, { label: `Saving ${fields.name}` });
+      return contactId;
+    },
+
+    async updateContact(contact, fields, previous) {
+      const changes = buildUpdateContactChanges(uid, contact, fields, previous);
+      await writeChanges(changes, { label: `Changing ${contact.name}` });
+    },
+
+    async updateContacts(contacts, getFields) {
+      const changes = contacts.flatMap((contact) =>
+        buildUpdateContactChanges(uid, contact, getFields(contact)),
+      );
+      await writeChanges(changes, { label: `Changing ${describeContacts(contacts)}` });
+    },
+
+    async deleteContacts(contacts) {
+      const changes = contacts.flatMap((contact) => buildDeleteContactChanges(uid, contact));
+      await writeChanges(changes, { label: `Deleting ${describeContacts(contacts)}` });
+    },
+
+    async restoreContacts(contacts) {
+      const now = Date.now();
+      const changes = contacts.flatMap((contact) => buildRestoreContactChanges(uid, contact, now));
+      await writeChanges(changes, { label: `Restoring ${describeContacts(contacts)}` });
+    },
+
+    addNote: (contact, fields) => setNote(contact, { notedAt: Date.now(), ...fields, id: newId() }),
+
     editNote: (contact, note, fields) =>
-      writeNote(contact, changes.editNote(uid, contact, note, fields), fields.text),
-    removeNote: (contact, note) => writeNote(contact, changes.removeNote(uid, contact, note)),
-    restoreNote: putNote,
+      writeNoteChanges(contact, buildEditNoteChanges(uid, contact, note, fields), fields.text),
+
+    deleteNote: (contact, note) =>
+      writeNoteChanges(contact, buildDeleteNoteChanges(uid, contact, note)),
+
+    restoreNote: setNote,
   };
 }

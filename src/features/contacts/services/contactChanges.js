@@ -1,6 +1,6 @@
-import { MAX_TAGS, newConnection } from '@lapel/functions/shared/contacts/connection';
-import { newNote } from '@lapel/functions/shared/contacts/note';
-import { connectionPath, notePath } from '@lapel/functions/shared/paths/contacts';
+import { createConnection, MAX_TAGS } from '@lapel/functions/shared/contacts/connection';
+import { createNote } from '@lapel/functions/shared/contacts/note';
+import { getConnectionPath, getNotePath } from '@lapel/functions/shared/paths/contacts';
 import { refuse } from '@lapel/functions/shared/refusal';
 import {
   addToList,
@@ -13,87 +13,99 @@ import {
   tombstoneChange,
 } from '../../../data';
 
-const stamped = (fields) => ({ ...fields, updatedAt: SERVER_TIME });
-const without = (items, others) => items.filter((item) => !others.includes(item));
-const hasAny = (fields) => Object.keys(fields).length > 0;
+/** A `remindAt` of now makes the server's sweep recompute the contact's next reminder. */
+const RESCHEDULE_REMINDER = { remindAt: SERVER_TIME };
+const REMINDER_FIELDS = ['followUpAt', 'followedUpOn', 'keepInTouchDays'];
 
-// Should another phone have deleted the contact, this brings it back under its name.
-const edit = (uid, { id, name, contactUserId }, fields) =>
-  mergeChange(
-    connectionPath(uid, id),
-    stamped({
-      ...fields,
-      ...(contactUserId && { contactUserId }),
-      knownAs: fields.name ?? name,
-      deleted: DELETE_FIELD,
-    }),
-  );
+const addTimestamp = (fields) => ({ ...fields, updatedAt: SERVER_TIME });
 
-/** Asks the server's sweep to work out this contact's next reminder. */
-const REVIEW_REMINDER = { remindAt: SERVER_TIME };
-const MOVES_REMINDER = ['followUpAt', 'followedUpOn', 'keepInTouchDays'];
+const subtractItems = (items, excluded) => items.filter((item) => !excluded.includes(item));
 
-/** Writes only what differs from `before`, and lists item by item, so two phones' edits both hold. */
-export function updateContact(uid, contact, fields, before = contact) {
-  if (fields.tags?.length > Math.max(MAX_TAGS, contact.tags?.length ?? 0)) {
+const hasFields = (fields) => Object.keys(fields).length > 0;
+
+/** If another device deleted `contact`, the merge clears the tombstone and `knownAs` names it. */
+function buildMergeChange(uid, contact, fields) {
+  const identity = { knownAs: fields.name ?? contact.name, deleted: DELETE_FIELD };
+  if (contact.contactUserId) identity.contactUserId = contact.contactUserId;
+  return mergeChange(getConnectionPath(uid, contact.id), addTimestamp({ ...fields, ...identity }));
+}
+
+/**
+ * Writes only the `fields` that differ from `previous`, and lists item by item, so concurrent edits
+ * from two devices both apply.
+ */
+export function buildUpdateContactChanges(uid, contact, fields, previous = contact) {
+  if (fields.tags?.length > Math.max(MAX_TAGS, contact.tags.length)) {
     refuse('tooManyTags', `${contact.name} can have at most ${MAX_TAGS} tags.`);
   }
-  const [removed, written] = [{}, {}];
+  // One merge can't both add to and remove from a list, so removals are a separate change.
+  const removals = {};
+  const updates = {};
   for (const [field, value] of Object.entries(fields)) {
     if (Array.isArray(value)) {
-      const [gone, added] = [without(before[field], value), without(value, before[field])];
-      if (gone.length > 0) removed[field] = removeFromList(gone);
-      if (added.length > 0) written[field] = addToList(added);
-    } else if (value !== before[field]) {
-      written[field] = value;
-      if (MOVES_REMINDER.includes(field)) Object.assign(written, REVIEW_REMINDER);
+      const removedItems = subtractItems(previous[field], value);
+      const addedItems = subtractItems(value, previous[field]);
+      if (removedItems.length > 0) removals[field] = removeFromList(removedItems);
+      if (addedItems.length > 0) updates[field] = addToList(addedItems);
+    } else if (value !== previous[field]) {
+      updates[field] = value;
+      if (REMINDER_FIELDS.includes(field)) Object.assign(updates, RESCHEDULE_REMINDER);
     }
   }
-  return [removed, written].filter(hasAny).map((changed) => edit(uid, contact, changed));
+  return [removals, updates]
+    .filter(hasFields)
+    .map((changedFields) => buildMergeChange(uid, contact, changedFields));
 }
 
-export function addContact(uid, id, fields, now) {
-  const connection = newConnection({ ...fields, ownerId: uid, now });
-  if (!connection.contactUserId) return [setChange(connectionPath(uid, id), stamped(connection))];
-  // A scan or another phone may have saved this person already, so blanks are left unwritten.
-  return updateContact(uid, { ...connection, id }, connection, newConnection({ now }));
+export function buildAddContactChanges(uid, contactId, fields, now) {
+  const connection = createConnection({ ...fields, ownerId: uid, now });
+  if (!connection.contactUserId) {
+    return [setChange(getConnectionPath(uid, contactId), addTimestamp(connection))];
+  }
+  // An exchange or another device may have saved this user already, so defaults are not written.
+  const defaults = createConnection({ now });
+  return buildUpdateContactChanges(uid, { ...connection, id: contactId }, connection, defaults);
 }
 
-const noteChange = (uid, contact, { id, kind, text, notedAt, originId }) =>
-  setChange(
-    notePath(uid, id),
-    stamped({ ...newNote({ contact, kind, text, now: notedAt }), originId }),
-  );
+function buildNoteChange(uid, contact, { id, kind, text, notedAt, originId }) {
+  const note = createNote({ contact, kind, text, now: notedAt });
+  return setChange(getNotePath(uid, id), addTimestamp({ ...note, originId }));
+}
 
-const afterNoting = (uid, contact) =>
-  contact.keepInTouchDays ? [edit(uid, contact, REVIEW_REMINDER)] : [];
+/** `keepInTouchDays` counts from the last note, so any note change can move the reminder. */
+const buildRescheduleChanges = (uid, contact) =>
+  contact.keepInTouchDays ? [buildMergeChange(uid, contact, RESCHEDULE_REMINDER)] : [];
 
-export const putNote = (uid, contact, note) => [
-  noteChange(uid, contact, note),
-  ...afterNoting(uid, contact),
+/** `note` is `{ id, kind, text, notedAt }`. */
+export const buildSetNoteChanges = (uid, contact, note) => [
+  buildNoteChange(uid, contact, note),
+  ...buildRescheduleChanges(uid, contact),
 ];
 
-export const removeNote = (uid, contact, note) => [
-  tombstoneChange(notePath(uid, note.id)),
-  ...afterNoting(uid, contact),
+export const buildDeleteNoteChanges = (uid, contact, note) => [
+  tombstoneChange(getNotePath(uid, note.id)),
+  ...buildRescheduleChanges(uid, contact),
 ];
 
-/** An edit is a new note in the old one's place, so no other edit or deletion can overwrite it. */
-export const editNote = (uid, contact, note, fields) => [
-  tombstoneChange(notePath(uid, note.id)),
-  ...putNote(uid, contact, { ...note, ...fields, id: newId(), originId: note.originId ?? note.id }),
-];
-
-export const removeContact = (uid, { id, notes }) => [
-  ...notes.map((note) => tombstoneChange(notePath(uid, note.id))),
-  tombstoneChange(connectionPath(uid, id)),
-];
-
-export function restoreContact(uid, contact, now) {
-  const { id, name, connection, createdAt = now, notes } = contact;
-  const restored = newConnection({ name, ...connection, ownerId: uid, now: createdAt });
+/** Replaces `note` with a new document, so a concurrent edit or deletion can't overwrite the text. */
+export function buildEditNoteChanges(uid, contact, note, fields) {
+  const revision = { ...note, ...fields, id: newId(), originId: note.originId ?? note.id };
   return [
-    setChange(connectionPath(uid, id), stamped(restored)),
-    ...notes.map((note) => noteChange(uid, contact, note)),
+    tombstoneChange(getNotePath(uid, note.id)),
+    ...buildSetNoteChanges(uid, contact, revision),
+  ];
+}
+
+export const buildDeleteContactChanges = (uid, contact) => [
+  ...contact.notes.map((note) => tombstoneChange(getNotePath(uid, note.id))),
+  tombstoneChange(getConnectionPath(uid, contact.id)),
+];
+
+export function buildRestoreContactChanges(uid, contact, now) {
+  const { id, name, connection, createdAt = now, notes } = contact;
+  const restored = createConnection({ name, ...connection, ownerId: uid, now: createdAt });
+  return [
+    setChange(getConnectionPath(uid, id), addTimestamp(restored)),
+    ...notes.map((note) => buildNoteChange(uid, contact, note)),
   ];
 }

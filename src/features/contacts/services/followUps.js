@@ -1,9 +1,9 @@
-import { dueDate } from '@lapel/functions/shared/contacts/followUps';
+import { getDueDate } from '@lapel/functions/shared/contacts/followUps';
 import { addDays, addMonths, daysBetween } from '@lapel/functions/shared/dates';
 import { formatDate } from '@lapel/functions/shared/format';
 import { countOf } from '@lapel/functions/shared/text';
 
-export const INTERVALS = [
+export const INTERVAL_OPTIONS = [
   { value: 7, label: 'Every week' },
   { value: 14, label: 'Every 2 weeks' },
   { value: 30, label: 'Every month' },
@@ -12,10 +12,12 @@ export const INTERVALS = [
   { value: 365, label: 'Every year' },
 ];
 
-export const intervalLabel = (days) =>
-  INTERVALS.find(({ value }) => value === days)?.label ?? `Every ${countOf(days, 'day')}`;
+export function formatInterval(dayCount) {
+  const option = INTERVAL_OPTIONS.find(({ value }) => value === dayCount);
+  return option?.label ?? `Every ${countOf(dayCount, 'day')}`;
+}
 
-export const followUpPresets = (today) => [
+export const getFollowUpPresets = (today) => [
   { label: 'Today', value: today },
   { label: 'Tomorrow', value: addDays(today, 1) },
   { label: 'In 3 days', value: addDays(today, 3) },
@@ -23,24 +25,26 @@ export const followUpPresets = (today) => [
   { label: 'Next month', value: addMonths(today, 1) },
 ];
 
-export function isDue(contact, today) {
-  const date = dueDate(contact);
-  return date !== null && date <= today;
+export function isFollowUpDue(contact, today) {
+  const dueDate = getDueDate(contact);
+  return dueDate !== null && dueDate <= today;
 }
 
-/** The longest overdue first. */
-export const dueContacts = (contacts, today) =>
-  contacts
-    .filter((contact) => isDue(contact, today))
-    .sort((a, b) => daysBetween(dueDate(b), dueDate(a)));
+const compareByDueDate = (a, b) => daysBetween(getDueDate(b), getDueDate(a));
 
-/** "8 Mar", with the year if it isn't this one. */
-export const shortDate = (date, today) =>
-  formatDate(date, { style: date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium' });
+/** Returns the contacts due on or before `today`, earliest due date first. */
+export const getDueContacts = (contacts, today) =>
+  contacts.filter((contact) => isFollowUpDue(contact, today)).sort(compareByDueDate);
 
-export function dueStatus(date, today) {
-  const days = daysBetween(today, date);
-  if (days < 0) return { label: `${countOf(-days, 'day')} late`, tone: 'danger' };
-  if (days === 0) return { label: 'Today', tone: 'warning' };
-  return { label: days === 1 ? 'Tomorrow' : `In ${countOf(days, 'day')}` };
+/** Returns "8 Mar", with the year when it differs from that of `today`. */
+export function formatShortDate(date, today) {
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatDate(date, { style: isCurrentYear ? 'short' : 'medium' });
+}
+
+export function getDueStatus(dueDate, today) {
+  const daysLeft = daysBetween(today, dueDate);
+  if (daysLeft < 0) return { label: `${countOf(-daysLeft, 'day')} late`, tone: 'danger' };
+  if (daysLeft === 0) return { label: 'Today', tone: 'warning' };
+  return { label: daysLeft === 1 ? 'Tomorrow' : `In ${countOf(daysLeft, 'day')}` };
 }

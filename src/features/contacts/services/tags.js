@@ -1,20 +1,25 @@
 import { fold, sameText, uniqueTexts } from '@lapel/functions/shared/text';
 
-/** `{ label, count }` for each text, the commonest first. "AI" and "ai" count as one. */
-export function tally(texts) {
-  const counts = new Map();
-  for (const label of texts) {
-    const key = fold(label);
-    if (!counts.has(key)) counts.set(key, { id: key, label, count: 0 });
-    counts.get(key).count += 1;
+const compareByCount = (a, b) => b.count - a.count || (a.id < b.id ? -1 : 1);
+
+/** Returns `{ id, label, count }` per folded label, most frequent first. */
+export function countLabels(labels) {
+  const entriesById = new Map();
+  for (const label of labels) {
+    const id = fold(label);
+    if (!entriesById.has(id)) entriesById.set(id, { id, label, count: 0 });
+    entriesById.get(id).count += 1;
   }
-  return [...counts.values()].sort((a, b) => b.count - a.count || (a.id < b.id ? -1 : 1));
+  return [...entriesById.values()].sort(compareByCount);
 }
 
-export const tagCounts = (contacts) => tally(contacts.flatMap(({ tags }) => uniqueTexts(tags)));
+export const countTags = (contacts) =>
+  countLabels(contacts.flatMap(({ tags }) => uniqueTexts(tags)));
 
-export const hasTag = ({ tags }, tag) => tags.some((other) => sameText(other, tag));
+export const includesTag = (tags, tag) => tags.some((other) => sameText(other, tag));
 
-export const retagged = ({ tags }, { remove = [], add = [] }) => ({
-  tags: uniqueTexts([...tags.filter((tag) => !hasTag({ tags: remove }, tag)), ...add]),
-});
+/** Returns `tags` without `removedTags` and with `addedTags`, ignoring case and accents. */
+export function applyTagChanges(tags, { removedTags = [], addedTags = [] }) {
+  const remainingTags = tags.filter((tag) => !includesTag(removedTags, tag));
+  return uniqueTexts([...remainingTags, ...addedTags]);
+}

@@ -44,6 +44,6 @@ export const tagNameForm = z.object({ name: text(MAX_TAG_LENGTH).min(1, 'Enter a
 
 export const noteForm = noteSchema.extend({ date: calendarDate });
 
-export const quickNoteForm = connectionSchema
+export const quickNoteSchema = connectionSchema
   .pick({ tags: true, followUpAt: true })
   .extend({ text: text(MAX_NOTE_LENGTH) });
