@@ -1,29 +1,40 @@
 import { MAX_TICKET_TYPES } from '../events/schema.js';
 import { REGISTRATIONS, eventsPath, ticketTypesPath } from '../paths/core.js';
 
-const buildEventListQuery = (status, { orgId, openOnly, tagKeys }) => ({
+export const EVENT_PAGE_SIZE = 25;
+const MAX_RECOMMENDATION_CANDIDATES = 100;
+
+const buildEventListQuery = (statusFilter, { orgId, openOnly, tagKeys }) => ({
   path: eventsPath(orgId),
   where: [
-    ['status', '==', status],
+    statusFilter,
     ...(openOnly ? [['openToGuests', '==', true]] : []),
     ...(tagKeys ? [['tagKeys', 'array-contains-any', tagKeys]] : []),
   ],
-  limit: 25,
+  limit: EVENT_PAGE_SIZE,
 });
 
-/** The rules let a guest list events only with `openOnly`. */
+/** The rules let a guest list events only with `filter.openOnly`. */
 export const buildUpcomingEventsQuery = (filter) => ({
-  ...buildEventListQuery('published', filter),
+  ...buildEventListQuery(['status', '==', 'published'], filter),
   orderBy: [['startAt', 'asc']],
 });
 
-export const buildPastEventsQuery = (filter) => ({
-  ...buildEventListQuery('ended', filter),
-  orderBy: [['startAt', 'desc']],
+export const buildRecommendationCandidatesQuery = (filter) => ({
+  ...buildUpcomingEventsQuery(filter),
+  limit: MAX_RECOMMENDATION_CANDIDATES,
 });
 
-export const buildDraftEventsQuery = ({ orgId }) => ({
-  ...buildEventListQuery('draft', { orgId }),
+export function buildPastEventsQuery(filter) {
+  const statuses = filter.includeCancelled ? ['ended', 'cancelled'] : ['ended'];
+  return {
+    ...buildEventListQuery(['status', 'in', statuses], filter),
+    orderBy: [['startAt', 'desc']],
+  };
+}
+
+export const buildDraftEventsQuery = (filter) => ({
+  ...buildEventListQuery(['status', '==', 'draft'], filter),
   orderBy: [['startAt', 'asc']],
 });
 

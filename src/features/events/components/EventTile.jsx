@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { Card, Cover, Stack, Text } from '../../../components';
+import { space } from '../../../theme';
+import { useOpenEvent } from '../hooks/useOpenEvent';
+import { formatStart } from '../services/labels';
+
+const TILE_WIDTH = 232;
+
+/** A card of a horizontal rail. With `isFullWidth` it fills its container instead. */
+export default function EventTile({ event, caption, now, isFullWidth }) {
+  const openEvent = useOpenEvent();
+  return (
+    <Card padded={false} onPress={() => openEvent(event)} style={!isFullWidth && styles.tile}>
+      <Cover id={event.id} path={event.coverUrl} height={isFullWidth ? 104 : 76} />
+      <Stack gap={2} style={styles.text}>
+        <Text variant="label" tone="accent" numberOfLines={2}>
+          {formatStart(event, now)}
+        </Text>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {event.title}
+        </Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {caption}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: TILE_WIDTH },
+  text: { paddingHorizontal: space.md, paddingVertical: 10 },
+});
