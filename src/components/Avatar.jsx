@@ -1,8 +1,8 @@
 import { pickBySeed } from '@lapel/functions/shared/coverArt';
+import { initialsOf } from '@lapel/functions/shared/initials';
 import { StyleSheet, View } from 'react-native';
 import { avatarColors } from '../theme';
 import Icon from './Icon';
-import { initialsOf } from './initials';
 import Picture from './Picture';
 import Text from './Text';
 

@@ -1,4 +1,4 @@
-import { initialsOf } from '../../../src/components/initials';
+import { initialsOf } from '@lapel/functions/shared/initials';
 
 test.each([
   ['Ada Okafor', 'AO'],
