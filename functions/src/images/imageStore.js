@@ -1,5 +1,7 @@
+import { imageLink } from '../../shared/links.js';
 import { imageFilePath, imageRecordPath } from '../../shared/paths/images.js';
 import { imagePath } from '../../shared/schemas.js';
+import { randomToken } from '../platform/index.js';
 
 // The one module that knows where an image's bytes live.
 
@@ -49,4 +51,25 @@ export async function deleteImage(ctx, claim) {
   if (!(await ownsImage(ctx, claim))) return false;
   await ctx.store.batch((writer) => removeImage(writer, idIn(claim.path)));
   return true;
+}
+
+/** Copies the image at `path` to a new id that `orgId` owns. Returns its path, or null if it is gone. */
+export async function copyImage(ctx, { path, use, orgId }) {
+  const [full, thumbnail] = await Promise.all([
+    readImage(ctx, { path }),
+    readImage(ctx, { path, thumbnail: true }),
+  ]);
+  if (!full || !thumbnail) return null;
+  const id = randomToken();
+  await saveImage(ctx, {
+    id,
+    use,
+    orgId,
+    uploaderId: null,
+    width: full.width,
+    height: full.height,
+    createdAt: ctx.now,
+    files: { full: full.bytes, thumbnail: thumbnail.bytes },
+  });
+  return imageLink(id);
 }

@@ -2,6 +2,6 @@ import { pages } from './pages.js';
 import { personalData } from './personalData.js';
 import { uploadImage } from './uploadImage.js';
 
-export { deleteImage, ownsImage, readImage } from './imageStore.js';
+export { copyImage, deleteImage, ownsImage, readImage } from './imageStore.js';
 
 export const area = { commands: { uploadImage }, pages, personalData };

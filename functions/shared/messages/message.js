@@ -1,0 +1,42 @@
+export const MAX_MESSAGE_LENGTH = 4000;
+export const DELETED_MESSAGE_TEXT = 'Message deleted';
+export const DELETED_ACCOUNT_NAME = 'Deleted account';
+
+const MAX_EXCERPT_LENGTH = 140;
+
+export const EMPTY_MESSAGE_CONTENT = {
+  text: '',
+  imageUrl: null,
+  imageAspectRatio: null,
+  card: null,
+  replyToId: null,
+  quote: null,
+};
+
+/** Merging these fields into a message deletes it. The trigger then removes its copies and image. */
+export const DELETED_MESSAGE_FIELDS = { ...EMPTY_MESSAGE_CONTENT, deleted: true };
+
+/** Counts code points, as the rules do. */
+export const countCharacters = (text) => [...text].length;
+
+function getMessageKind(message) {
+  if (message.deleted) return 'deleted';
+  if (message.card) return 'card';
+  return message.imageUrl ? 'photo' : 'text';
+}
+
+const FALLBACK_TEXTS = { deleted: DELETED_MESSAGE_TEXT, card: 'Business card', photo: 'Photo' };
+
+function truncateToLine(text) {
+  const characters = [...text.replace(/\s+/g, ' ').trim()];
+  if (characters.length <= MAX_EXCERPT_LENGTH) return characters.join('');
+  return `${characters.slice(0, MAX_EXCERPT_LENGTH - 1).join('')}…`;
+}
+
+/** Returns the one-line copy of `message` that previews, quotes and notifications show. */
+export function buildExcerpt(message) {
+  const { id, senderId, senderName, sentAt } = message;
+  const kind = getMessageKind(message);
+  const text = truncateToLine(message.text) || (FALLBACK_TEXTS[kind] ?? '');
+  return { id, senderId, senderName, sentAt, kind, text };
+}

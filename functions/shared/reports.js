@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { text } from './schemas.js';
+
+export const MAX_REPORT_DETAILS_LENGTH = 500;
+
+export const REPORT_REASON_LABELS = {
+  spam: 'Spam or advertising',
+  harassment: 'Harassment or abuse',
+  scam: 'Scam or fraud',
+  inappropriate: 'Inappropriate content',
+  other: 'Something else',
+};
+
+export const reportSchema = z.object({
+  reason: z.enum(Object.keys(REPORT_REASON_LABELS), 'Choose a reason.'),
+  details: text(MAX_REPORT_DETAILS_LENGTH),
+});
