@@ -10,9 +10,10 @@ import { createFirebaseBackend } from '../src/data/firebaseBackend';
 import { lapelDev } from './lapelDev';
 import { withMeter } from './meter';
 import { createLocalPush } from './standIns/localPush';
+import { createLocalPaymentSheet } from './standIns/payments/sheet';
 
 // Required, not imported: each side's libraries fail to load on the other.
-const { host, persistence, device } =
+const { host, persistence, device, showPaymentDialog } =
   Platform.OS === 'web' ? require('./inBrowser') : require('./onPhone');
 
 const standInUrl = `http://${host}:5051`;
@@ -39,6 +40,6 @@ registerRootComponent(
     backend,
     device,
     push: createLocalPush({ standInUrl }),
-    paymentSheet: null,
+    paymentSheet: createLocalPaymentSheet({ standInUrl, showPaymentDialog }),
   }),
 );

@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 import { createDevice } from '../src/device';
 
+export { showPaymentDialog } from './standIns/payments/phoneDialog';
+
 /** The computer that serves the bundle also runs the emulators. */
 export const [host] = Constants.expoConfig.hostUri.split(':');
 export const persistence = getReactNativePersistence(AsyncStorage);

@@ -1,6 +1,6 @@
 import './systemSheet.css';
 
-function element(tag, properties, ...children) {
+function createElement(tag, properties, ...children) {
   const node = Object.assign(document.createElement(tag), properties);
   node.append(...children.filter(Boolean));
   return node;
@@ -8,26 +8,30 @@ function element(tag, properties, ...children) {
 
 /**
  * Draws, over the app, what a phone's system would show. `action` is `{ label, href, download }`
- * or `{ label, onclick }`. Resolves once the sheet has closed.
+ * or `{ label, onclick }`, and `secondaryAction` is `{ label, onclick }`. Resolves once the sheet
+ * has closed.
  */
-export function showSystemSheet({ name, title, lines = [], imageUrl, action }) {
+export function showSystemSheet({ name, title, lines = [], imageUrl, action, secondaryAction }) {
   const { label, ...behaviour } = action ?? {};
-  const sheet = element(
+  const sheet = createElement(
     'dialog',
     { className: 'system-sheet', role: 'dialog', ariaLabel: name },
-    element('h2', {}, name),
-    element(
+    createElement('h2', {}, name),
+    createElement(
       'section',
       {},
-      imageUrl && element('img', { src: imageUrl, alt: '' }),
-      title && element('strong', {}, title),
-      ...lines.filter(Boolean).map((line) => element('p', {}, line)),
+      imageUrl && createElement('img', { src: imageUrl, alt: '' }),
+      title && createElement('strong', {}, title),
+      ...lines.filter(Boolean).map((line) => createElement('p', {}, line)),
     ),
-    element(
+    createElement(
       'footer',
       { onclick: () => sheet.close() },
-      element('button', {}, 'Close'),
-      action && element(action.href ? 'a' : 'button', { className: 'main', ...behaviour }, label),
+      createElement('button', {}, 'Close'),
+      secondaryAction &&
+        createElement('button', { onclick: secondaryAction.onclick }, secondaryAction.label),
+      action &&
+        createElement(action.href ? 'a' : 'button', { className: 'main', ...behaviour }, label),
     ),
   );
   document.body.append(sheet);

@@ -1,5 +1,6 @@
 import express from 'express';
 import { inboxRoutes } from './inbox/routes.mjs';
+import { createPaymentRoutes } from './payments/routes.mjs';
 
 /** The app is served from this same host on another port; no other site may read the inbox. */
 function allowTheApp(request, response, next) {
@@ -17,5 +18,6 @@ export function createStandInServer() {
   const server = express();
   server.use(allowTheApp, express.json({ limit: '10mb' }));
   server.use(inboxRoutes());
+  server.use('/payments', createPaymentRoutes());
   return server;
 }

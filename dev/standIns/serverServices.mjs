@@ -1,5 +1,7 @@
 import { localUrl, visitorUrl } from '../stack/addresses.mjs';
 import { requestJson } from '../stack/requestJson.mjs';
+import { remoteProvider } from './payments/remoteProvider.mjs';
+import { createLocalPaymentService } from './payments/service.mjs';
 
 const deliver = (path, body) =>
   requestJson(`${localUrl('inbox')}${path}`, { method: 'POST', body });
@@ -9,5 +11,5 @@ export const localServices = () => ({
   settings: { publicUrl: process.env.LAPEL_DEV_PUBLIC_URL ?? visitorUrl('publicOrigin') },
   mail: { send: (message) => deliver('/mail', message) },
   push: { send: (userId, payload) => deliver('/pushes', { userId, payload }) },
-  payments: null,
+  payments: createLocalPaymentService(remoteProvider),
 });

@@ -29,6 +29,7 @@ export function createServer({
 
   const context = ({ uid = null, headers } = {}) => ({
     ...services,
+    paymentPurposes: registry.paymentPurposes,
     now: clock(),
     uid,
     callerKey: uid ?? callerAddress(headers),

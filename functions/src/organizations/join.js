@@ -1,7 +1,7 @@
 import { statusOf } from '../../shared/membership.js';
 import { awaitedStep, joinSchema } from '../../shared/organization.js';
 import { membershipPath, tierPath, userPath } from '../../shared/paths/core.js';
-import { command, signedIn } from '../platform/index.js';
+import { command, createBatchQueue, signedIn } from '../platform/index.js';
 import {
   hasJoined,
   isBarred,
@@ -9,14 +9,13 @@ import {
   refuseIfAtMembershipLimit,
   refuseIfBarred,
 } from './admission.js';
-import { inTurns } from './inTurns.js';
 import { organizationWithCode } from './invites.js';
 import { openNumbering } from './memberNumbers.js';
 
 /** A whole hall may scan the code at once, and every joiner needs the same counter. */
-const admit = inTurns({
-  size: 100,
-  settle(joiners) {
+const admitJoiner = createBatchQueue({
+  batchSize: 100,
+  processBatch(joiners) {
     const [{ store, org }] = joiners;
     const uids = joiners.map(({ uid }) => uid);
 
@@ -83,7 +82,7 @@ export const joinOrganization = command({
   async run({ code }, ctx) {
     const { store, uid, now } = ctx;
     const { org, tier } = await invitationFor(ctx, code);
-    const membership = await admit(org.id, { store, org, tier, uid, now });
+    const membership = await admitJoiner(org.id, { store, org, tier, uid, now });
     refuseIfBarred(membership, org);
     return { orgId: org.id, name: org.name, ...outcomeOf(membership, org, now) };
   },

@@ -1,5 +1,6 @@
 // What every area builds on. Nothing here imports an area, so any of them may load first.
 export { affiliated, anyone, inStanding, signedIn, staff } from './access.js';
+export { createBatchQueue } from './batchQueue.js';
 export { command } from './commands.js';
 export { cancelJob, rescheduleJob, startJob } from './jobs.js';
 export { PermanentFailure } from './failures.js';

@@ -32,6 +32,7 @@ export function registerAreas(areas) {
     jobs: tableOf(areas, 'jobs'),
     pages: tableOf(areas, 'pages'),
     webhooks: tableOf(areas, 'webhooks'),
+    paymentPurposes: tableOf(areas, 'paymentPurposes'),
     sweeps: listOf(areas, 'sweeps'),
     triggers,
     watched: Object.fromEntries(triggers.map(({ key }) => [functionNameOf(key), key])),
