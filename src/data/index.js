@@ -18,6 +18,7 @@ export { useDebouncedValue } from './hooks/useDebouncedValue';
 export { useDraft } from './hooks/useDraft';
 export { useCommandQuery, useCount } from './hooks/useFetchedRead';
 export { useImageUri } from './hooks/useImageUri';
+export { useKeptDocuments } from './hooks/useKeptDocuments';
 export { useCollection, useDocument } from './hooks/useLiveRead';
 export { useNow } from './hooks/useNow';
 export { useOnRefusal, useOutbox } from './hooks/useOutbox';

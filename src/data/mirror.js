@@ -40,6 +40,8 @@ export async function openMirror(disk) {
 
     get: (key) => (entries.has(key) ? JSON.parse(entries.get(key).json) : undefined),
 
+    isKept: (key) => Boolean(entries.get(key)?.keep),
+
     /** Once any reader has asked to `keep` an entry, it is never evicted. */
     async put(key, value, { keep = false } = {}) {
       const known = entries.get(key);
