@@ -41,11 +41,11 @@ export function createLineReader(text) {
     let line = '';
     let segment = firstSegment;
     while (offset < text.length) {
-      const endsWithEquals = segment.endsWith('=');
+      const endsWithEquals = segment.trimEnd().endsWith('=');
       if (endsWithEquals) isQuotedPrintable ??= QUOTED_PRINTABLE_HEADER.test(firstSegment);
 
       if (endsWithEquals && isQuotedPrintable) {
-        line += segment.slice(0, -1);
+        line += segment.trimEnd().slice(0, -1);
         if (!hasContinuation()) return line;
         segment = readPhysicalLine();
       } else if (text[offset] === ' ' || text[offset] === '\t') {

@@ -12,7 +12,11 @@ const FIRST_CARD = /^\ufeff?([ \t]*)BEGIN: ?VCARD[ \t]*$/im;
 const IGNORED_PROPERTY =
   /^([\w-]+\.)?([A-Z\d-]+|[Xx]-[\w-]+|adr|bday|label|photo|prodid|rev|role|uid)[;:]/;
 
-export const isVCardText = (text) => FIRST_CARD.test(text.slice(0, HEAD_LENGTH));
+export function isVCardText(text) {
+  const cardIndex = text.slice(0, HEAD_LENGTH).search(FIRST_CARD);
+  // After a quotation mark, the card is the content of a CSV cell.
+  return cardIndex >= 0 && !text.slice(0, cardIndex).includes('"');
+}
 
 /** Cards pasted from a document can be indented as a whole, which would read as one folded line. */
 function removeIndentation(text) {
