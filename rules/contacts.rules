@@ -1,5 +1,5 @@
-// Contacts and notes are their owner's alone. They sync by `updatedAt`, so a deletion is a
-// tombstone, which holds nothing else.
+// Only the owner reads or writes contacts and notes. They sync by `updatedAt`, so a deletion is a
+// tombstone with no content.
 
 function isSyncedWrite(uid, id) {
   return isLiveOwner(uid) && isId(id) && isServerTime(incoming().updatedAt);
@@ -14,7 +14,7 @@ match /users/{uid}/connections/{contactId} {
     return incoming().get(field, null) == null;
   }
 
-  // An edit that meets a deletion leaves only `knownAs` and the edited fields.
+  // An edit merged into a tombstone leaves only `knownAs` and the edited fields.
   function isPerson(contact) {
     return isFilledText(contact.get('name', contact.get('knownAs', '')), 80)
       && isText(contact.get('knownAs', ''), 80)
@@ -26,14 +26,15 @@ match /users/{uid}/connections/{contactId} {
       && isTextList(contact.get('urls', []), 20, 500);
   }
 
-  // Two phones may each add the 30 tags that the app allows.
+  // Two devices may each add the 30 tags that the app allows.
   function isRelationship(contact) {
     return isTextList(contact.get('tags', []), 60, 40)
       && contact.get('stage', 'new') in ['new', 'followUp', 'engaged', 'closed']
       && contact.get('favorite', false) is bool
       && isText(contact.get('metAt', ''), 160)
       && (isUnset('metAtEventId') || isId(contact.metAtEventId))
-      && (isUnset('metOn') || isDate(contact.metOn));
+      && (isUnset('metOn') || isDate(contact.metOn))
+      && (isUnset('cardSeenAt') || contact.cardSeenAt is int);
   }
 
   function isFollowUp(contact) {
@@ -47,7 +48,8 @@ match /users/{uid}/connections/{contactId} {
   function isConnection(contact) {
     return hasOnly(['ownerId', 'contactUserId', 'name', 'knownAs', 'jobTitle', 'company', 'photoUrl',
         'emails', 'phones', 'urls', 'tags', 'stage', 'favorite', 'followUpAt', 'followedUpOn',
-        'keepInTouchDays', 'remindAt', 'metAt', 'metAtEventId', 'metOn', 'createdAt', 'updatedAt'])
+        'keepInTouchDays', 'remindAt', 'metAt', 'metAtEventId', 'metOn', 'cardSeenAt', 'createdAt',
+        'updatedAt'])
       && contact.get('ownerId', uid) == uid
       && contact.get('contactUserId', null) in [null, contactId]
       && contact.get('createdAt', request.time) is timestamp

@@ -58,6 +58,7 @@ export const BLANK_CONNECTION = {
   metAt: '',
   metAtEventId: null,
   metOn: null,
+  cardSeenAt: null,
 };
 
 /** Returns a complete Connection without `updatedAt`, which the writer sets to the server time. */

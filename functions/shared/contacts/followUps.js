@@ -1,4 +1,5 @@
 import { addDays, dateIn, HOUR, instantAt } from '../dates.js';
+import { calendarDate } from '../schemas.js';
 
 const REMINDER_TIME = '08:00';
 const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
@@ -23,7 +24,9 @@ export function getDueDate(contact, timezone) {
  * travel, so `timezone` is rechecked once that morning has begun in the earliest time zone.
  */
 export function planReminder({ dueDate, timezone, now }) {
-  if (!dueDate || dueDate < dateIn(timezone, now)) return { isDue: false, remindAt: null };
+  // The rules check only a date's format, so `dueDate` can be a day that doesn't exist.
+  const isValidDate = calendarDate.safeParse(dueDate).success;
+  if (!isValidDate || dueDate < dateIn(timezone, now)) return { isDue: false, remindAt: null };
 
   const getReminderMs = (zone) =>
     Number(instantAt({ date: dueDate, time: REMINDER_TIME, timezone: zone }));

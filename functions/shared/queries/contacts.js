@@ -1,4 +1,4 @@
-import { CONNECTIONS, NOTES, getNotesPath } from '../paths/contacts.js';
+import { CONNECTIONS, getConnectionsPath, getNotesPath, NOTES } from '../paths/contacts.js';
 
 export const storage = {
   [CONNECTIONS]: { unindexed: ['emails', 'phones', 'urls', 'tags'] },
@@ -12,6 +12,7 @@ export const buildDueRemindersQuery = ({ now, limit }) => ({
   limit,
 });
 
+/** Other users' Connections whose `contactUserId` is `uid`. */
 export const buildConnectionsToUserQuery = ({ uid, limit }) => ({
   group: CONNECTIONS,
   where: [['contactUserId', '==', uid]],
@@ -24,3 +25,16 @@ export const buildLatestNoteQuery = ({ uid, contactId }) => ({
   orderBy: [['notedAt', 'desc']],
   limit: 1,
 });
+
+const buildPageQuery = (path, { afterId, limit }) => ({
+  path,
+  orderBy: [['__name__', 'asc']],
+  startAfter: afterId && [afterId],
+  limit,
+});
+
+export const buildConnectionsPageQuery = ({ uid, afterId, limit }) =>
+  buildPageQuery(getConnectionsPath(uid), { afterId, limit });
+
+export const buildNotesPageQuery = ({ uid, afterId, limit }) =>
+  buildPageQuery(getNotesPath(uid), { afterId, limit });

@@ -1,0 +1,76 @@
+import { getSearchEntry, normalizeText } from './search.js';
+
+const CONTEXT_LENGTH = 14;
+const MAX_SNIPPET_LENGTH = 120;
+
+/** Returns the index of `term` in `keywords`, which starts with a space, or -1. */
+function findTerm(keywords, term) {
+  const wordIndex = keywords.indexOf(term.wordPrefix);
+  if (wordIndex >= 0) return wordIndex + 1;
+  return term.allowsInfix ? keywords.indexOf(term.text) : -1;
+}
+
+const hasTerm = (line, term) => findTerm(line.keywords, term) >= 0;
+
+/**
+ * Returns the `{ field, text }` line that matches the most `terms` missing from the name, or null
+ * when the name matches all of them.
+ */
+export function findMatchedLine(contact, terms) {
+  const [nameLine, ...otherLines] = getSearchEntry(contact).lines;
+  const remainingTerms = terms.filter((term) => !hasTerm(nameLine, term));
+
+  let bestLine = null;
+  let bestMatchCount = 0;
+  for (const line of otherLines) {
+    const matchCount = remainingTerms.filter((term) => hasTerm(line, term)).length;
+    if (matchCount > bestMatchCount) {
+      bestLine = line;
+      bestMatchCount = matchCount;
+    }
+  }
+  return bestLine;
+}
+
+/** Returns one flag per character. Normalizing changes lengths ("ß" is "ss"), hence the index map. */
+function flagMatches(characters, terms) {
+  let keywords = ' ';
+  const sourceIndexes = [0];
+  characters.forEach((character, index) => {
+    keywords += normalizeText(character);
+    while (sourceIndexes.length < keywords.length) sourceIndexes.push(index);
+  });
+
+  const flags = characters.map(() => false);
+  for (const term of terms) {
+    const start = findTerm(keywords, term);
+    if (start < 0) continue;
+    flags.fill(true, sourceIndexes[start], sourceIndexes[start + term.text.length - 1] + 1);
+  }
+  return flags;
+}
+
+/** Starts at a word boundary at most `CONTEXT_LENGTH` characters before `matchIndex`. */
+function findSnippetStart(characters, matchIndex) {
+  if (matchIndex <= 2 * CONTEXT_LENGTH) return 0;
+  const contextStart = matchIndex - CONTEXT_LENGTH;
+  const spaceIndex = characters.indexOf(' ', contextStart);
+  return spaceIndex >= 0 && spaceIndex < matchIndex ? spaceIndex + 1 : contextStart;
+}
+
+/** Splits `text` into `{ text, isMatch }` segments of one line that shows its first match. */
+export function buildSnippet(text, terms) {
+  // A combining mark stays with its base character, so that a segment boundary can't detach it.
+  const characters = text.replace(/\s+/g, ' ').match(/.\p{M}*/gu) ?? [];
+  const flags = flagMatches(characters, terms);
+  const start = findSnippetStart(characters, flags.indexOf(true));
+  const end = Math.min(characters.length, start + MAX_SNIPPET_LENGTH);
+
+  const segments = start > 0 ? [{ text: '…', isMatch: false }] : [];
+  for (let index = start; index < end; index += 1) {
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.isMatch === flags[index]) lastSegment.text += characters[index];
+    else segments.push({ text: characters[index], isMatch: flags[index] });
+  }
+  return segments;
+}
