@@ -1,4 +1,5 @@
 // A person's own contacts, with their notes, tags and follow-ups, and anyone's profile screen.
+export { default as ContactsPane } from './components/list/ContactsPane';
 export { default as DueFollowUpsRow } from './components/DueFollowUpsRow';
 export { default as QuickNoteSheet } from './components/QuickNoteSheet';
 export { useContactActions } from './hooks/useContactActions';

@@ -45,3 +45,9 @@ export const useContacts = () => useJoinedContacts(({ contacts }) => contacts);
 /** `data` is null when `contactId` is not a saved contact. */
 export const useContact = (contactId) =>
   useJoinedContacts(({ contactsById }) => contactsById.get(contactId) ?? null);
+
+/** Returns the card that `ownerId` shares with the user, or null. It outlives a deleted contact. */
+export function useHeldCard(ownerId) {
+  const heldCards = useSyncedCollection(getHeldCardsPath(useUid())).data;
+  return heldCards?.find(({ id }) => id === ownerId) ?? null;
+}

@@ -6,6 +6,7 @@ import {
   buildDeleteNoteChanges,
   buildEditNoteChanges,
   buildRestoreContactChanges,
+  buildRevertUpdateChanges,
   buildSetNoteChanges,
   buildUpdateContactChanges,
 } from './contactChanges';
@@ -38,11 +39,19 @@ export function createContactActions(data) {
   return {
     writeChanges,
 
-    /** Takes Connection `fields` and resolves the contact id, which is `contactUserId` if set. */
-    async addContact(fields) {
+    /**
+     * Saves Connection `fields`, and `noteText` as a first note in the same batch. Resolves the
+     * contact id, which is `contactUserId` if set.
+     */
+    async addContact(fields, { noteText } = {}) {
       const contactId = fields.contactUserId ?? newId();
-      const changes = buildAddContactChanges(uid, contactId, fields, Date.now());
-      await writeChanges(changes, { label: `Saving ${fields.name}` });
+      const now = Date.now();
+      const changes = buildAddContactChanges(uid, contactId, fields, now);
+      if (noteText) {
+        const note = { id: newId(), text: noteText, notedAt: now };
+        changes.push(...buildSetNoteChanges(uid, { id: contactId, name: fields.name }, note));
+      }
+      await writeChanges(changes, { label: `Saving ${fields.name}`, text: noteText });
       return contactId;
     },
 
@@ -54,6 +63,14 @@ export function createContactActions(data) {
     async updateContacts(contacts, getFields) {
       const changes = contacts.flatMap((contact) =>
         buildUpdateContactChanges(uid, contact, getFields(contact)),
+      );
+      await writeChanges(changes, { label: `Changing ${describeContacts(contacts)}` });
+    },
+
+    /** Undoes `updateContacts`, given the same arguments. */
+    async revertUpdates(contacts, getFields) {
+      const changes = contacts.flatMap((contact) =>
+        buildRevertUpdateChanges(uid, contact, getFields(contact)),
       );
       await writeChanges(changes, { label: `Changing ${describeContacts(contacts)}` });
     },

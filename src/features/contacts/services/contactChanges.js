@@ -57,6 +57,17 @@ export function buildUpdateContactChanges(uid, contact, fields, previous = conta
     .map((changedFields) => buildMergeChange(uid, contact, changedFields));
 }
 
+/** Restores the values that `contact` had before `appliedFields` were written to it. */
+export function buildRevertUpdateChanges(uid, contact, appliedFields) {
+  const previousEntries = Object.keys(appliedFields).map((field) => [field, contact[field]]);
+  return buildUpdateContactChanges(
+    uid,
+    contact,
+    Object.fromEntries(previousEntries),
+    appliedFields,
+  );
+}
+
 export function buildAddContactChanges(uid, contactId, fields, now) {
   const connection = createConnection({ ...fields, ownerId: uid, now });
   if (!connection.contactUserId) {

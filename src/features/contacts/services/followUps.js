@@ -3,6 +3,8 @@ import { addDays, addMonths, daysBetween } from '@lapel/functions/shared/dates';
 import { formatDate } from '@lapel/functions/shared/format';
 import { countOf } from '@lapel/functions/shared/text';
 
+export const PUSH_REASON = 'Get a reminder on the morning of each follow-up.';
+
 export const INTERVAL_OPTIONS = [
   { value: 7, label: 'Every week' },
   { value: 14, label: 'Every 2 weeks' },

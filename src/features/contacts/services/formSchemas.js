@@ -13,36 +13,42 @@ import {
 } from '@lapel/functions/shared/schemas';
 import { z } from 'zod';
 
-const phone = text(MAX_ITEM_LENGTH.phones).regex(/(\d.*){3}/, 'Enter a phone number.');
+const phone = text(MAX_ITEM_LENGTH.phones).regex(/(\d\D*){3}/, 'Enter a phone number.');
 
-/** Blank rows are dropped, and what an import brought in stays acceptable as it is. */
-const rowsOf = (schema, saved) =>
-  z
-    .array(
-      z.string().transform((value, context) => {
-        if (!value.trim() || saved.includes(value)) return value.trim();
-        const { data, error } = schema.safeParse(value);
-        if (error) context.addIssue(error.issues[0].message);
-        return data;
-      }),
-    )
+/** Drops blank and repeated rows. `savedValues` skip `rowSchema`, since imports aren't validated. */
+function createRowListSchema(rowSchema, savedValues) {
+  function parseRow(value, context) {
+    if (!value.trim() || savedValues.includes(value)) return value.trim();
+    const { data, error } = rowSchema.safeParse(value);
+    if (error) context.addIssue(error.issues[0].message);
+    return data;
+  }
+
+  return z
+    .array(z.string().transform(parseRow))
     .max(MAX_LIST_ITEMS)
     .transform((values) => [...new Set(values.filter(Boolean))]);
+}
 
-export const detailsForm = (saved) =>
+export const createContactFormSchema = (savedFields) =>
   connectionSchema
     .pick({ name: true, jobTitle: true, company: true, metAt: true, metOn: true })
     .extend({
-      emails: rowsOf(email, saved.emails),
-      phones: rowsOf(phone, saved.phones),
-      urls: rowsOf(httpsUrl, saved.urls),
+      emails: createRowListSchema(email, savedFields.emails),
+      phones: createRowListSchema(phone, savedFields.phones),
+      urls: createRowListSchema(httpsUrl, savedFields.urls),
+      firstNote: text(MAX_NOTE_LENGTH),
     });
 
-export const tagsForm = connectionSchema.pick({ tags: true });
+export const tagsSchema = connectionSchema.pick({ tags: true });
 
-export const tagNameForm = z.object({ name: text(MAX_TAG_LENGTH).min(1, 'Enter a name.') });
+export const tagNameSchema = z.object({
+  name: text(MAX_TAG_LENGTH)
+    .min(1, 'Enter a name.')
+    .regex(/^[^,]*$/, "A tag can't contain a comma."),
+});
 
-export const noteForm = noteSchema.extend({ date: calendarDate });
+export const noteEditSchema = noteSchema.extend({ date: calendarDate });
 
 export const quickNoteSchema = connectionSchema
   .pick({ tags: true, followUpAt: true })

@@ -23,3 +23,14 @@ export function applyTagChanges(tags, { removedTags = [], addedTags = [] }) {
   const remainingTags = tags.filter((tag) => !includesTag(removedTags, tag));
   return uniqueTexts([...remainingTags, ...addedTags]);
 }
+
+/** Returns the tags that every one of `contacts` has. */
+export function getCommonTags(contacts) {
+  const candidateTags = contacts[0]?.tags ?? [];
+  return candidateTags.filter((tag) => contacts.every(({ tags }) => includesTag(tags, tag)));
+}
+
+export const diffTags = (previousTags, nextTags) => ({
+  removedTags: previousTags.filter((tag) => !includesTag(nextTags, tag)),
+  addedTags: nextTags.filter((tag) => !includesTag(previousTags, tag)),
+});

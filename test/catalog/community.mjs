@@ -1,0 +1,39 @@
+const MY_CONTACTS = {
+  route: 'Community',
+  as: 'ada',
+  link: '/community?pane=contacts',
+  shows: 'Álvaro Núñez',
+};
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+
+export default [
+  { ...MY_CONTACTS, name: 'My contacts' },
+  { ...MY_CONTACTS, name: 'My contacts, none', as: 'victor', shows: 'No contacts yet' },
+  { ...MY_CONTACTS, name: 'My contacts, tagged', link: '/community?pane=contacts&tag=transit' },
+  {
+    ...MY_CONTACTS,
+    name: 'My contacts, tag filter',
+    act: (page) => pressButton(page, 'Tag: Any tag'),
+  },
+  {
+    ...MY_CONTACTS,
+    name: 'My contacts, search',
+    act: (page) => page.getByRole('searchbox').fill('bus'),
+  },
+  {
+    ...MY_CONTACTS,
+    name: 'My contacts, add menu',
+    act: (page) => pressButton(page, 'Add a contact'),
+  },
+  {
+    ...MY_CONTACTS,
+    name: 'My contacts, selection',
+    async act(page) {
+      await pressButton(page, 'More options');
+      await pressButton(page, 'Select contacts');
+      await page.getByRole('checkbox', { name: 'Bea Lindqvist' }).click();
+      await page.getByRole('checkbox', { name: 'Bilal Haddad' }).click();
+    },
+  },
+];
