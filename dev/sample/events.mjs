@@ -8,7 +8,7 @@ const buildFreeTicket = (quantity, fields) => ({
 const LIBRARY = { venueName: 'Library Hall', address: '14 Alder Street, Northshore' };
 const BOATHOUSE = { venueName: 'The Boathouse', address: '3 Cannery Wharf, Northshore' };
 
-// `inDays` counts from today. The event with no `hours` is under way whenever the sample loads.
+// `inDays` counts from today. The event with no `hours` is in progress whenever the sample loads.
 export const northshoreEvents = {
   'cities-forward': {
     title: 'Cities Forward',

@@ -6,8 +6,7 @@ import {
   eventSchema,
   getScheduleFields,
 } from '../../../functions/shared/events/schema.js';
-import { ticketTypePath } from '../../../functions/shared/paths/core.js';
-import { buildDraftFields, writeEvent } from '../../../functions/src/events/eventStore.js';
+import { buildDraftFields, writeEvent, writeTicketTypes } from '../../../functions/src/events/eventStore.js';
 import { makersEvents, northshoreEvents } from '../events.mjs';
 import { makers, northshore } from '../organizations.mjs';
 
@@ -38,9 +37,7 @@ function addEvent(writer, { id: orgId, timezone, currency }, [eventId, sample], 
     ...(!sample.draft && published),
   };
   writeEvent(writer, { ...record, id: eventId }, publishedAt);
-  for (const { id, ...type } of ticketTypes) {
-    writer.set(ticketTypePath(orgId, eventId, id), { ...type, orgId, eventId, sold: 0 });
-  }
+  writeTicketTypes(writer, { orgId, eventId }, ticketTypes);
 }
 
 export default function addEvents({ store, now }) {

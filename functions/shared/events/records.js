@@ -1,66 +1,78 @@
 import { dateIn, instantAt, timeIn } from '../dates.js';
 import { fold } from '../text.js';
-import {
-  BLANK_EVENT,
-  BLANK_TICKET_TYPE,
-  getScheduleInstants,
-  getScheduleFields,
-} from './schema.js';
+import { BLANK_TICKET_TYPE, getScheduleFields, getScheduleInstants } from './schema.js';
 
-// Between the editor's values (`details`) and the stored records.
+// Converts between the editor's values (`eventSchema`) and the stored records.
 
-function getSalesEnd({ salesEndDate: date, salesEndTime: time }, { endAt, timezone }) {
-  return date ? new Date(Math.min(instantAt({ date, time, timezone }), endAt)) : endAt;
+function buildTicketTypeRecord({ salesEndDate, salesEndTime, ...fields }, { endAt, timezone }) {
+  if (!salesEndDate) return { ...fields, salesEndAt: endAt };
+  const salesEndAt = instantAt({ date: salesEndDate, time: salesEndTime, timezone });
+  return { ...fields, salesEndAt: salesEndAt < endAt ? salesEndAt : endAt };
 }
 
-/** The fields that staff decide. `sold` and `status` are never among them. */
-export function buildEventRecords(details, currency) {
-  const { startDate, startTime, endDate, endTime, ticketTypes: types, ...plain } = details;
-  const times = { ...getScheduleInstants(details), timezone: details.timezone };
-  const ticketTypes = types.map(({ salesEndDate, salesEndTime, ...type }, position) => ({
-    ...type,
-    currency,
-    position,
-    salesEndAt: getSalesEnd({ salesEndDate, salesEndTime }, times),
-  }));
-  const summary = (pick, field) =>
-    types.length > 0 ? pick(...ticketTypes.map((type) => type[field])) : null;
-  const ticketQuantity = types.reduce((sum, type) => sum + type.quantity, 0);
-
+/** Denormalized onto the event, so that a list needs no read of its ticket types. */
+function summarizeTicketTypes(ticketTypes, endAt) {
+  if (ticketTypes.length === 0) {
+    return { ticketQuantity: 0, lowestPrice: null, highestPrice: null, salesEndAt: endAt };
+  }
+  const prices = ticketTypes.map((type) => type.price);
   return {
-    ticketTypes,
-    event: {
-      ...plain,
-      ...times,
-      tagKeys: details.tags.map(fold),
-      capacity: details.capacity ?? ticketQuantity,
-      hasOwnCapacity: details.capacity !== null,
-      // A list shows these without reading each event's ticket types.
-      currency,
-      ticketQuantity,
-      lowestPrice: summary(Math.min, 'price'),
-      highestPrice: summary(Math.max, 'price'),
-      salesEndAt: new Date(summary(Math.max, 'salesEndAt') ?? times.endAt),
-    },
+    ticketQuantity: ticketTypes.reduce((sum, type) => sum + type.quantity, 0),
+    lowestPrice: Math.min(...prices),
+    highestPrice: Math.max(...prices),
+    salesEndAt: new Date(Math.max(...ticketTypes.map((type) => type.salesEndAt))),
   };
 }
 
-const pickFields = (blank, record) =>
-  Object.fromEntries(Object.entries(blank).map(([name, empty]) => [name, record[name] ?? empty]));
+/** Returns `{ event, ticketTypes }` with the fields that staff set, so without `sold` or `status`. */
+export function buildEventRecords(values, currency) {
+  const { startDate, startTime, endDate, endTime, ticketTypes: typeValues, ...fields } = values;
+  const { startAt, endAt } = getScheduleInstants(values);
+  const ticketTypes = typeValues.map((type, position) => ({
+    ...buildTicketTypeRecord(type, { endAt, timezone: values.timezone }),
+    currency,
+    position,
+  }));
+  const summary = summarizeTicketTypes(ticketTypes, endAt);
+
+  const event = {
+    ...fields,
+    ...summary,
+    startAt,
+    endAt,
+    currency,
+    tagKeys: values.tags.map(fold),
+    capacity: values.capacity ?? summary.ticketQuantity,
+    hasExplicitCapacity: values.capacity !== null,
+  };
+  return { event, ticketTypes };
+}
+
+function getTicketTypeFormValues(ticketType, { endAt, timezone }) {
+  const { id, name, price, quantity, membersOnly, salesEndAt } = ticketType;
+  const values = { ...BLANK_TICKET_TYPE, id, name, price, quantity, membersOnly };
+  if (salesEndAt >= endAt) return values;
+  return {
+    ...values,
+    salesEndDate: dateIn(timezone, salesEndAt),
+    salesEndTime: timeIn(timezone, salesEndAt),
+  };
+}
 
 export function getEventFormValues(event, ticketTypes) {
-  const { timezone, endAt } = event;
+  const { title, description, coverUrl, tags, venueName, address, lat, lng, openToGuests } = event;
   return {
-    ...pickFields(BLANK_EVENT, event),
+    title,
+    description,
+    coverUrl,
+    tags,
+    venueName,
+    address,
+    lat,
+    lng,
+    openToGuests,
     ...getScheduleFields(event),
-    capacity: event.hasOwnCapacity ? event.capacity : null,
-    ticketTypes: ticketTypes.map((type) => ({
-      id: type.id,
-      ...pickFields(BLANK_TICKET_TYPE, type),
-      ...(type.salesEndAt < endAt && {
-        salesEndDate: dateIn(timezone, type.salesEndAt),
-        salesEndTime: timeIn(timezone, type.salesEndAt),
-      }),
-    })),
+    capacity: event.hasExplicitCapacity ? event.capacity : null,
+    ticketTypes: ticketTypes.map((type) => getTicketTypeFormValues(type, event)),
   };
 }

@@ -1,11 +1,13 @@
 import { countOf } from '../text.js';
 
-// What sales forbid an edit to do. Each gives the sentence to show, or null.
+// Constraints that sales put on an edit. Each function returns the message to show, or null.
 
-export const getSeatCountError = (seats, sold) =>
-  seats !== null && seats < sold
-    ? `${countOf(sold, 'seat is', 'seats are')} already taken, so this can't be lower.`
-    : null;
+/** A null `seatCount` means no limit. */
+export function getSeatCountError(seatCount, soldCount) {
+  if (seatCount === null || seatCount >= soldCount) return null;
+  return `${countOf(soldCount, 'seat is', 'seats are')} already taken, so this can't be lower.`;
+}
 
-export const getRemovalError = ({ name, sold }) =>
-  sold > 0 ? `"${name}" has sales, so it can't be removed. End its sales instead.` : null;
+export function getRemovalError({ name, sold }) {
+  return sold > 0 ? `"${name}" has sales, so it can't be removed. End its sales instead.` : null;
+}

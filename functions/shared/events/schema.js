@@ -13,32 +13,37 @@ import {
 
 export const MAX_TICKET_TYPES = 20;
 export const MAX_EVENT_TAGS = 8;
-export const MAX_TITLE = 120;
-export const MAX_DESCRIPTION = 5000;
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_DESCRIPTION_LENGTH = 5000;
+export const MAX_CANCEL_REASON_LENGTH = 300;
 const MAX_SEATS = 100_000;
 
-const seats = z
+const seatCount = z
   .int('Enter a number of seats.')
   .min(1, 'Enter at least 1.')
   .max(MAX_SEATS, `Enter at most ${MAX_SEATS.toLocaleString()}.`);
 
-const buildCoordinateSchema = (most) => {
-  const error = `Enter a number from -${most} to ${most}.`;
-  return z.number(error).min(-most, error).max(most, error).nullable();
+const buildCoordinateSchema = (limit) => {
+  const error = `Enter a number from -${limit} to ${limit}.`;
+  return z.number(error).min(-limit, error).max(limit, error).nullable();
 };
+
+export const eventIdsSchema = z.object({ orgId: id, eventId: id });
+
+export const cancellationSchema = z.object({ reason: text(MAX_CANCEL_REASON_LENGTH).default('') });
 
 export const ticketTypeSchema = z.object({
   id,
   name: text(60).min(1, 'Name this ticket.'),
   price: amount,
-  quantity: seats,
+  quantity: seatCount,
   membersOnly: z.boolean(),
-  // With no date, it sells until the event ends.
+  // Null keeps the ticket on sale until the event ends.
   salesEndDate: calendarDate.nullable(),
   salesEndTime: clockTime,
 });
 
-/** Times travel as the venue's clock shows them, so the editor's own zone never shifts them. */
+/** Wall-clock values in `timezone`, so the zone of the editor's phone never shifts them. */
 export const scheduleSchema = z.object({
   startDate: calendarDate,
   startTime: clockTime,
@@ -73,16 +78,16 @@ const buildEndError = (field) => ({
 
 export const eventSchema = scheduleSchema
   .extend({
-    title: text(MAX_TITLE).min(1, 'Give the event a title.'),
-    description: text(MAX_DESCRIPTION),
+    title: text(MAX_TITLE_LENGTH).min(1, 'Give the event a title.'),
+    description: text(MAX_DESCRIPTION_LENGTH),
     coverUrl: imagePath.nullable(),
     tags: tags(MAX_EVENT_TAGS),
     venueName: text(120),
     address: text(200),
     lat: buildCoordinateSchema(90),
     lng: buildCoordinateSchema(180),
-    // With none, the ticket types' quantities are the only limit.
-    capacity: seats.nullable(),
+    // Null leaves the ticket types' quantities as the only limit.
+    capacity: seatCount.nullable(),
     openToGuests: z.boolean(),
     ticketTypes: z
       .array(ticketTypeSchema)

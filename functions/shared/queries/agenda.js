@@ -7,14 +7,20 @@ export const buildSessionsQuery = ({ orgId, eventId }) => ({
   limit: MAX_SESSIONS,
 });
 
+export const buildSpeakerSessionsQuery = ({ orgId, eventId, speakerId }) => ({
+  path: getSessionsPath(orgId, eventId),
+  where: [['speakerIds', 'array-contains', speakerId]],
+  limit: MAX_SESSIONS,
+});
+
 export const buildSpeakersQuery = ({ orgId, eventId }) => ({
   path: getSpeakersPath(orgId, eventId),
   limit: MAX_SPEAKERS,
 });
 
-export const buildSpeakersByPhotoQuery = ({ photoUrl }) => ({
+export const buildSpeakersByPhotoQuery = ({ orgId, photoUrl }) => ({
   group: 'speakers',
-  where: [['photoUrl', '==', photoUrl]],
+  where: [['orgId', '==', orgId], ['photoUrl', '==', photoUrl]],
   limit: 1,
 });
 
@@ -24,7 +30,7 @@ export const buildEventStarsQuery = ({ uid, eventId }) => ({
   limit: 2 * MAX_SESSIONS,
 });
 
-export const buildUserStarsQuery = ({ uid }) => ({ path: getStarsPath(uid), limit: 5000 });
+export const buildUserStarsQuery = ({ uid, limit }) => ({ path: getStarsPath(uid), limit });
 
 export const storage = {
   sessions: { unindexed: ['description'] },

@@ -1,9 +1,10 @@
-import { eventPath } from '../../shared/paths/core.js';
+import { eventPath, ticketTypePath } from '../../shared/paths/core.js';
 import { getEventSearchEntryPath } from '../../shared/paths/events.js';
-import { buildEventsByCoverQuery } from '../../shared/queries/events.js';
+import { buildSessionsQuery, buildSpeakersByPhotoQuery, buildSpeakersQuery } from '../../shared/queries/agenda.js';
+import { buildEventsByCoverQuery, buildTicketTypesQuery } from '../../shared/queries/events.js';
 import { refuse } from '../../shared/refusal.js';
 import { deleteImage } from '../images/index.js';
-import { prefixMap } from '../platform/index.js';
+import { pathOf, prefixMap } from '../platform/index.js';
 
 const MAX_PREFIXES = 600;
 
@@ -24,7 +25,20 @@ export async function requireEvent(reader, { orgId, eventId }) {
   return event ?? refuse('notFound', 'That event no longer exists.');
 }
 
-/** Writes a whole record and its search entry. Read it in the same transaction, for its `sold`. */
+export function assertNotCancelled(event) {
+  if (event.status === 'cancelled') refuse('cancelled', "A cancelled event can't be changed.");
+}
+
+export async function readChildRecords(reader, ids) {
+  const [ticketTypes, sessions, speakers] = await Promise.all([
+    reader.find(buildTicketTypesQuery(ids)),
+    reader.find(buildSessionsQuery(ids)),
+    reader.find(buildSpeakersQuery(ids)),
+  ]);
+  return { ticketTypes, sessions, speakers };
+}
+
+/** Replaces the record and its search entry. `event` must have been read in `tx`, to keep `sold`. */
 export function writeEvent(tx, { id, ...event }, now) {
   const { orgId, title, tags, venueName, address, description } = event;
   const revision = event.revision + 1;
@@ -37,9 +51,27 @@ export function writeEvent(tx, { id, ...event }, now) {
   return { eventId: id, status: event.status, revision };
 }
 
-/** A duplicate shares its original's cover, so the image goes with the last event to show it. */
+/** Replaces `storedTypes` with `ticketTypes`, keeping the `sold` of each type that remains. */
+export function writeTicketTypes(tx, { orgId, eventId }, ticketTypes, storedTypes = []) {
+  for (const storedType of storedTypes) {
+    if (!ticketTypes.some((type) => type.id === storedType.id)) tx.remove(pathOf(storedType));
+  }
+  for (const { id, ...type } of ticketTypes) {
+    const sold = storedTypes.find((storedType) => storedType.id === id)?.sold ?? 0;
+    tx.set(ticketTypePath(orgId, eventId, id), { ...type, orgId, eventId, sold });
+  }
+}
+
+// A duplicated event shares its original's images, so each is deleted with its last reference.
+
 export async function releaseCover(ctx, { orgId, coverUrl }) {
-  if (!coverUrl || (await ctx.store.count(buildEventsByCoverQuery({ orgId, coverUrl }))) > 0)
-    return;
-  await deleteImage(ctx, { path: coverUrl, orgId, use: 'cover' });
+  if (!coverUrl) return;
+  const referenceCount = await ctx.store.count(buildEventsByCoverQuery({ orgId, coverUrl }));
+  if (referenceCount === 0) await deleteImage(ctx, { path: coverUrl, orgId, use: 'cover' });
+}
+
+export async function releaseSpeakerPhoto(ctx, { orgId, photoUrl }) {
+  if (!photoUrl) return;
+  const referenceCount = await ctx.store.count(buildSpeakersByPhotoQuery({ orgId, photoUrl }));
+  if (referenceCount === 0) await deleteImage(ctx, { path: photoUrl, orgId, use: 'speaker' });
 }

@@ -1,3 +1,4 @@
+import { renderEventPage } from './eventPage.js';
 import { joinAsGuest, viewOpenEvent } from './guests.js';
 import {
   cancelEvent,
@@ -9,7 +10,7 @@ import {
 import { saveEvent } from './save.js';
 import { searchEvents } from './search.js';
 
-export { requireEvent } from './eventStore.js';
+export { assertNotCancelled, releaseSpeakerPhoto, requireEvent } from './eventStore.js';
 
 export const area = {
   commands: {
@@ -23,4 +24,5 @@ export const area = {
     joinAsGuest,
   },
   sweeps: { endEvents },
+  pages: { 'GET /e/:orgId/:eventId': renderEventPage },
 };
