@@ -18,6 +18,8 @@ export const MAX_DESCRIPTION_LENGTH = 5000;
 export const MAX_CANCEL_REASON_LENGTH = 300;
 const MAX_SEATS = 100_000;
 
+export const NO_TICKET_TYPES_MESSAGE = 'Add a ticket type, so that people can register.';
+
 const seatCount = z
   .int('Enter a number of seats.')
   .min(1, 'Enter at least 1.')

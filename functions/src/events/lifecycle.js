@@ -1,5 +1,5 @@
 import { buildEventRecords, getEventFormValues } from '../../shared/events/records.js';
-import { cancellationSchema, eventIdsSchema } from '../../shared/events/schema.js';
+import { NO_TICKET_TYPES_MESSAGE, cancellationSchema, eventIdsSchema } from '../../shared/events/schema.js';
 import { hasEnded } from '../../shared/events/status.js';
 import { eventPath } from '../../shared/paths/core.js';
 import { getEventSearchEntryPath, getSessionPath, getSpeakerPath } from '../../shared/paths/events.js';
@@ -18,8 +18,7 @@ import {
 } from './eventStore.js';
 
 export function assertHasTicketTypes(event) {
-  if (event.ticketQuantity > 0) return;
-  refuse('noTickets', 'Add a ticket type, so that people can register.');
+  if (event.ticketQuantity === 0) refuse('noTickets', NO_TICKET_TYPES_MESSAGE);
 }
 
 export function assertEndsInFuture(event, now) {

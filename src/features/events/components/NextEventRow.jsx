@@ -1,17 +1,24 @@
+import { DAY } from '@lapel/functions/shared/dates';
 import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { isInProgress } from '@lapel/functions/shared/events/status';
 import { useNavigation } from '@react-navigation/native';
-import { Button, DateTile, Row } from '../../../components';
+import { DateTile, Row } from '../../../components';
 import { useNow } from '../../../data';
+import { useKeepEventOffline } from '../hooks/useEvent';
 import { formatStart } from '../services/labels';
+import TicketButton from './TicketButton';
+
+const PREFETCH_WINDOW_MS = 3 * DAY;
 
 export default function NextEventRow({ registration }) {
   const navigation = useNavigation();
   const now = useNow();
-  const { id: registrationId, orgId, eventId, eventTitle, startAt, timezone } = registration;
+  const { orgId, eventId, eventTitle, startAt, timezone, venueName } = registration;
+  useKeepEventOffline({ orgId, eventId }, startAt - now < PREFETCH_WINDOW_MS);
+
   const start = formatStart(registration, now, 'weekdayShort');
   const subtitle = isInProgress(registration, now)
-    ? joinLabels(start, registration.venueName)
+    ? joinLabels(start, venueName)
     : joinLabels('Your next event', start);
 
   return (
@@ -20,15 +27,7 @@ export default function NextEventRow({ registration }) {
       title={eventTitle}
       subtitle={subtitle}
       lines={2}
-      trailing={
-        <Button
-          title="Ticket"
-          label={`Ticket for ${eventTitle}`}
-          kind="tinted"
-          size="small"
-          onPress={() => navigation.navigate('Ticket', { registrationId })}
-        />
-      }
+      trailing={<TicketButton registration={registration} />}
       onPress={() => navigation.navigate('EventDetail', { orgId, eventId })}
     />
   );

@@ -52,3 +52,11 @@ export const useSessions = (ids, options) =>
 
 export const useSpeakers = (ids, options) =>
   useChildRecords(ids, 'speakers', buildSpeakersQuery, options);
+
+/** While `isEnabled`, pins the event and its agenda in the mirror, for a venue with no signal. */
+export function useKeepEventOffline({ orgId, eventId }, isEnabled) {
+  const ids = { orgId, eventId: isEnabled ? eventId : null };
+  useEvent(ids, { keep: true });
+  useSessions(ids, { keep: true });
+  useSpeakers(ids, { keep: true });
+}

@@ -2,11 +2,12 @@ import { isLiveRegistration } from '@lapel/functions/shared/events/status';
 
 export const isHold = (registration) => registration.status === 'pendingPayment';
 
+export const filterByEvent = (registrations, { orgId, eventId }) =>
+  registrations.filter((registration) => registration.orgId === orgId && registration.eventId === eventId);
+
 /** The registration that represents the user at an event: a live one, else a hold, else null. */
-export function findRegistration(registrations, { orgId, eventId }) {
-  const matches = registrations.filter(
-    (registration) => registration.orgId === orgId && registration.eventId === eventId,
-  );
+export function findRegistration(registrations, ids) {
+  const matches = filterByEvent(registrations, ids);
   return matches.find(isLiveRegistration) ?? matches.find(isHold) ?? null;
 }
 

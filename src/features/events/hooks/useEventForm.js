@@ -1,0 +1,111 @@
+import { buildEventRecords } from '@lapel/functions/shared/events/records';
+import { NO_TICKET_TYPES_MESSAGE, eventSchema } from '@lapel/functions/shared/events/schema';
+import { hasTimeOrVenueChanged } from '@lapel/functions/shared/events/status';
+import { refuse } from '@lapel/functions/shared/refusal';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { toast, useDialogs, useSchemaForm } from '../../../components';
+import { newId, useCommand } from '../../../data';
+import { useActiveOrg } from '../../organizations';
+import { buildPreviewRecords } from '../services/editorValues';
+import { useConfirmPublish } from './useConfirmPublish';
+
+const MOVE_CONFIRMATION = {
+  title: 'Move this event?',
+  message: 'Everyone who has registered will be told its new time or venue.',
+  action: 'Move event',
+  cancel: 'Keep editing',
+};
+
+/** `stored` is the live `{ event, ticketTypes }`, or null for an event that is not saved yet. */
+export function useEventForm({ stored, defaultValues }) {
+  const navigation = useNavigation();
+  const { orgId, org } = useActiveOrg();
+  const { confirm } = useDialogs();
+  const confirmPublish = useConfirmPublish();
+  const saveCommand = useCommand('saveEvent', { refreshes: ['searchEvents'] });
+  const [eventId] = useState(() => stored?.event.id ?? newId());
+  const [runningAction, setRunningAction] = useState(null);
+  const [preview, setPreview] = useState(null);
+  const form = useSchemaForm({
+    schema: eventSchema,
+    defaultValues,
+    draftKey: `event:${orgId}:${stored ? eventId : 'new'}`,
+  });
+
+  const ids = { orgId, eventId };
+  const currency = stored?.event.currency ?? org.currency;
+
+  // `runningAction` stays set after success, so the closing screen doesn't report its own write.
+  async function saveValues(values, action) {
+    setRunningAction(action);
+    try {
+      const revision = stored?.event.revision;
+      await saveCommand.run({ ...values, ...ids, revision, publish: action === 'publish' });
+    } catch (error) {
+      setRunningAction(null);
+      throw error;
+    }
+  }
+
+  function showDetail(message) {
+    navigation.popTo('EventDetail', ids);
+    toast.show(message);
+  }
+
+  const submitChanges = form.submit(async (values) => {
+    await saveValues(values, 'save');
+    showDetail(stored ? 'Changes saved.' : 'Draft saved.');
+  });
+
+  const submitPublication = form.submit(async (values) => {
+    await saveValues(values, 'publish');
+    showDetail('Event published.');
+  });
+
+  function needsMoveConfirmation(values) {
+    if (stored?.event.status !== 'published' || stored.event.sold === 0) return false;
+    return hasTimeOrVenueChanged(stored.event, buildEventRecords(values, currency).event);
+  }
+
+  // `form.validate` keeps the draft on disk, so declining a confirmation loses nothing.
+  const saveEvent = form.validate(async (values) => {
+    if (needsMoveConfirmation(values) && !(await confirm(MOVE_CONFIRMATION))) return;
+    await submitChanges();
+  });
+
+  const publishEvent = form.validate(async (values) => {
+    if (values.ticketTypes.length === 0) refuse('noTickets', NO_TICKET_TYPES_MESSAGE);
+    if (await confirmPublish(values)) await submitPublication();
+  });
+
+  const openPreview = form.validate((values) => {
+    Keyboard.dismiss();
+    setPreview(buildPreviewRecords({ values, ...ids, currency, stored }));
+  });
+
+  /** Sessions and speakers belong to a stored event, so a new event is saved as a draft first. */
+  function openAgendaRoute(routeName) {
+    if (stored) return navigation.navigate(routeName, ids);
+    const submitDraft = form.submit(async (values) => {
+      await saveValues(values, 'save');
+      navigation.setParams(ids);
+      navigation.navigate(routeName, ids);
+      toast.show('Draft saved.');
+    });
+    return submitDraft();
+  }
+
+  return {
+    form,
+    currency,
+    runningAction,
+    preview,
+    openPreview,
+    closePreview: () => setPreview(null),
+    saveEvent,
+    publishEvent,
+    openAgendaRoute,
+  };
+}
