@@ -55,7 +55,8 @@ export const sessionsByEvent = {
     welcome: { title: 'Coffee and welcome', hours: [0, 0.5], room: 'Foyer' },
     keynote: {
       title: 'Sixty miles of bus lanes in four years',
-      description: 'What Eastbridge did first, what it would skip next time, and how it kept the shopkeepers on side.',
+      description:
+        'What Eastbridge did first, what it would skip next time, and how it kept the shopkeepers on side.',
       hours: [0.5, 1.5],
       room: 'Main hall',
       speakerIds: ['imani'],
@@ -84,8 +85,18 @@ export const sessionsByEvent = {
       room: 'Studio 2',
       speakerIds: ['mei'],
     },
-    shade: { title: 'Shade is infrastructure', hours: [24.5, 25.5], room: 'Main hall', speakerIds: ['chloe'] },
-    flooding: { title: 'A working port and higher water', hours: [26, 27], room: 'Main hall', speakerIds: ['layla'] },
+    shade: {
+      title: 'Shade is infrastructure',
+      hours: [24.5, 25.5],
+      room: 'Main hall',
+      speakerIds: ['chloe'],
+    },
+    flooding: {
+      title: 'A working port and higher water',
+      hours: [26, 27],
+      room: 'Main hall',
+      speakerIds: ['layla'],
+    },
     closing: {
       title: 'Closing panel: what we start on Monday',
       hours: [30.5, 32],
@@ -95,8 +106,18 @@ export const sessionsByEvent = {
   },
   'open-studio': {
     doors: { title: 'Doors open', hours: [0, 1], room: 'Front desk' },
-    model: { title: 'A walk around the model', hours: [1, 3], room: 'Model room', speakerIds: ['wei'] },
-    drawing: { title: 'Draw on the plan', hours: [3, 6], room: 'Long table', speakerIds: ['wei', 'chloe'] },
+    model: {
+      title: 'A walk around the model',
+      hours: [1, 3],
+      room: 'Model room',
+      speakerIds: ['wei'],
+    },
+    drawing: {
+      title: 'Draw on the plan',
+      hours: [3, 6],
+      room: 'Long table',
+      speakerIds: ['wei', 'chloe'],
+    },
     review: { title: 'What we heard today', hours: [6, 7], room: 'Model room' },
   },
   'curb-workshop': {

@@ -6,7 +6,11 @@ import {
   eventSchema,
   getScheduleFields,
 } from '../../../functions/shared/events/schema.js';
-import { buildDraftFields, writeEvent, writeTicketTypes } from '../../../functions/src/events/eventStore.js';
+import {
+  buildDraftFields,
+  writeEvent,
+  writeTicketTypes,
+} from '../../../functions/src/events/eventStore.js';
 import { makersEvents, northshoreEvents } from '../events.mjs';
 import { makers, northshore } from '../organizations.mjs';
 

@@ -1,6 +1,10 @@
 import { HOUR } from '../../../functions/shared/dates.js';
 import { eventPath } from '../../../functions/shared/paths/core.js';
-import { getSessionPath, getSpeakerPath, getStarPath } from '../../../functions/shared/paths/events.js';
+import {
+  getSessionPath,
+  getSpeakerPath,
+  getStarPath,
+} from '../../../functions/shared/paths/events.js';
 import { sessionsByEvent, speakers } from '../agendas.mjs';
 import { northshore } from '../organizations.mjs';
 

@@ -30,7 +30,8 @@ export function groupSessionsByDay(sessions, timezone) {
 /** The first other session in `sessions` that overlaps `session`, or undefined. */
 export const findOverlappingSession = (session, sessions) =>
   sessions.find(
-    (other) => other.id !== session.id && other.startAt < session.endAt && session.startAt < other.endAt,
+    (other) =>
+      other.id !== session.id && other.startAt < session.endAt && session.startAt < other.endAt,
   );
 
 export const formatSpeakerNames = (speakers) => speakers.map((speaker) => speaker.name).join(', ');

@@ -20,7 +20,10 @@ export const buildSpeakersQuery = ({ orgId, eventId }) => ({
 
 export const buildSpeakersByPhotoQuery = ({ orgId, photoUrl }) => ({
   group: 'speakers',
-  where: [['orgId', '==', orgId], ['photoUrl', '==', photoUrl]],
+  where: [
+    ['orgId', '==', orgId],
+    ['photoUrl', '==', photoUrl],
+  ],
   limit: 1,
 });
 

@@ -18,7 +18,9 @@ function assertDateWithinEvent(date, event) {
 
 /** Drops duplicates and the ids of speakers deleted since the form was opened. */
 async function findExistingSpeakerIds(tx, { orgId, eventId, speakerIds }) {
-  const paths = [...new Set(speakerIds)].map((speakerId) => getSpeakerPath(orgId, eventId, speakerId));
+  const paths = [...new Set(speakerIds)].map((speakerId) =>
+    getSpeakerPath(orgId, eventId, speakerId),
+  );
   const speakers = await tx.getAll(paths);
   return speakers.filter(Boolean).map((speaker) => speaker.id);
 }
@@ -41,7 +43,17 @@ export const saveSession = command({
 
       const speakerIds = await findExistingSpeakerIds(tx, input);
       const { startAt, endAt } = getSessionInstants(input, event.timezone);
-      tx.set(path, { orgId, eventId, title, description, startAt, endAt, room, speakerIds, presentationUrl });
+      tx.set(path, {
+        orgId,
+        eventId,
+        title,
+        description,
+        startAt,
+        endAt,
+        room,
+        speakerIds,
+        presentationUrl,
+      });
     }),
 });
 

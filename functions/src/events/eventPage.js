@@ -1,6 +1,16 @@
 import { coverSvg } from '../../shared/coverArt.js';
-import { attachSpeakers, formatSpeakerNames, groupSessionsByDay } from '../../shared/events/agendaView.js';
-import { describeAvailability, formatPriceRange, formatTicketPrice, formatVenueTime, joinLabels } from '../../shared/events/labels.js';
+import {
+  attachSpeakers,
+  formatSpeakerNames,
+  groupSessionsByDay,
+} from '../../shared/events/agendaView.js';
+import {
+  describeAvailability,
+  formatPriceRange,
+  formatTicketPrice,
+  formatVenueTime,
+  joinLabels,
+} from '../../shared/events/labels.js';
 import { eventIdsSchema } from '../../shared/events/schema.js';
 import { hasSeatsOnSale } from '../../shared/events/seats.js';
 import { hasEnded, isUpcoming } from '../../shared/events/status.js';
@@ -43,22 +53,29 @@ function renderTicketTypes({ event, ticketTypes }, now) {
       <strong>${formatTicketPrice(type)}</strong>
     </li>`;
   return html`<h2>Tickets</h2>
-    <ul class="card list">${ticketTypes.map(renderTicketType)}</ul>`;
+    <ul class="card list">
+      ${ticketTypes.map(renderTicketType)}
+    </ul>`;
 }
 
 function renderAgenda({ event, sessions, speakers }) {
   const { timezone } = event;
   const renderSession = (session) =>
     html`<li>
-      <time datetime="${session.startAt.toISOString()}">${formatTime(session.startAt, { timezone })}</time>
+      <time datetime="${session.startAt.toISOString()}"
+        >${formatTime(session.startAt, { timezone })}</time
+      >
       ${renderTextPair(session.title, joinLabels(session.room, formatSpeakerNames(session.speakers)))}
     </li>`;
   const renderDay = (day) =>
     html`<h3>${formatDate(day.date, { style: 'full' })}</h3>
-      <ul class="card list">${day.sessions.map(renderSession)}</ul>`;
+      <ul class="card list">
+        ${day.sessions.map(renderSession)}
+      </ul>`;
 
   const days = groupSessionsByDay(attachSpeakers(sessions, speakers), timezone);
-  return html`<h2>Agenda</h2>${days.map(renderDay)}`;
+  return html`<h2>Agenda</h2>
+    ${days.map(renderDay)}`;
 }
 
 function renderBody(view, now) {
@@ -75,7 +92,9 @@ function renderBody(view, now) {
     <p class="secondary">Hosted by ${org.name}</p>
     ${statusText && html`<p class="notice">${statusText}</p>`}
     <div>${event.tags.map((tag) => html`<span class="pill">${tag}</span>`)}</div>
-    <ul class="card list"><li>${renderTextPair(formatVenueTime(event, now), venue)}</li></ul>
+    <ul class="card list">
+      <li>${renderTextPair(formatVenueTime(event, now), venue)}</li>
+    </ul>
     ${hasSeatsOnSale(event, now) && html`<p><a class="button" href="${registerUrl}">Register in the app</a></p>`}
     <p class="description">${event.description}</p>
     ${isUpcoming(event, now) && renderTicketTypes(view, now)}
@@ -98,7 +117,12 @@ export async function renderEventPage({ params }, { store, settings, now }) {
   const imagePath = event.coverUrl ?? org.logoUrl;
   return webPage({
     title: event.status === 'cancelled' ? `Cancelled: ${event.title}` : event.title,
-    description: joinLabels(formatVenueTime(event, now), event.venueName, formatPriceRange(event), `Hosted by ${org.name}`),
+    description: joinLabels(
+      formatVenueTime(event, now),
+      event.venueName,
+      formatPriceRange(event),
+      `Hosted by ${org.name}`,
+    ),
     imageUrl: imagePath && `${settings.publicUrl}${imagePath}`,
     appLink,
     appLinkKind: 'tinted',

@@ -1,6 +1,10 @@
 import { eventPath, ticketTypePath } from '../../shared/paths/core.js';
 import { getEventSearchEntryPath } from '../../shared/paths/events.js';
-import { buildSessionsQuery, buildSpeakersByPhotoQuery, buildSpeakersQuery } from '../../shared/queries/agenda.js';
+import {
+  buildSessionsQuery,
+  buildSpeakersByPhotoQuery,
+  buildSpeakersQuery,
+} from '../../shared/queries/agenda.js';
 import { buildEventsByCoverQuery, buildTicketTypesQuery } from '../../shared/queries/events.js';
 import { refuse } from '../../shared/refusal.js';
 import { deleteImage } from '../images/index.js';

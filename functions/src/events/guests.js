@@ -50,8 +50,8 @@ export const joinAsGuest = command({
     const { store, uid, now } = ctx;
     const publicEvent = await readPublicEvent(store, { orgId, eventId });
     if (!publicEvent || !isUpcoming(publicEvent.event, now)) {
-refuse('closed', "This event isn't open to guests.");
-}
+      refuse('closed', "This event isn't open to guests.");
+    }
 
     await store.transaction(async (tx) => {
       const [user, existing] = await tx.getAll([userPath(uid), membershipPath(orgId, uid)]);

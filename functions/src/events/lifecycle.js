@@ -1,8 +1,16 @@
 import { buildEventRecords, getEventFormValues } from '../../shared/events/records.js';
-import { NO_TICKET_TYPES_MESSAGE, cancellationSchema, eventIdsSchema } from '../../shared/events/schema.js';
+import {
+  NO_TICKET_TYPES_MESSAGE,
+  cancellationSchema,
+  eventIdsSchema,
+} from '../../shared/events/schema.js';
 import { hasEnded } from '../../shared/events/status.js';
 import { eventPath } from '../../shared/paths/core.js';
-import { getEventSearchEntryPath, getSessionPath, getSpeakerPath } from '../../shared/paths/events.js';
+import {
+  getEventSearchEntryPath,
+  getSessionPath,
+  getSpeakerPath,
+} from '../../shared/paths/events.js';
 import { buildEventsToEndQuery } from '../../shared/queries/events.js';
 import { refuse } from '../../shared/refusal.js';
 import { id } from '../../shared/schemas.js';

@@ -10,7 +10,13 @@ import { buildSessionsQuery } from '../../shared/queries/agenda.js';
 import { buildTicketTypesQuery } from '../../shared/queries/events.js';
 import { refuse } from '../../shared/refusal.js';
 import { command, pathOf, staff } from '../platform/index.js';
-import { assertNotCancelled, buildDraftFields, releaseCover, writeEvent, writeTicketTypes } from './eventStore.js';
+import {
+  assertNotCancelled,
+  buildDraftFields,
+  releaseCover,
+  writeEvent,
+  writeTicketTypes,
+} from './eventStore.js';
 import { assertEndsInFuture, assertHasTicketTypes, assertPublishable } from './lifecycle.js';
 
 // `stored` and `edited` are each `{ event, ticketTypes }`. `stored.event` is null for a new event.

@@ -23,21 +23,27 @@ export function useSchemaForm({ schema, defaultValues, draftKey = null }) {
     if (!isPlaced) form.setError('root', { message: firstMessage(errors) });
   }
 
-  const submit = (handler) => async () => {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    inputs.forEach((input) => input.current?.commit?.());
-    try {
-      await form.handleSubmit(async (values) => {
-        await handler(values);
-        clearDraft();
-      }, showUnplaced)();
-    } catch (error) {
-      showFailure(error);
-    } finally {
-      isRunning.current = false;
+  /** `handler` is skipped, and the draft kept, when `confirm(values)` resolves false. */
+  function submit(handler, { confirm, keepDraft = false } = {}) {
+    async function handleValid(values) {
+      if (confirm && !(await confirm(values))) return;
+      await handler(values);
+      if (!keepDraft) clearDraft();
     }
-  };
+
+    return async function handlePress() {
+      if (isRunning.current) return;
+      isRunning.current = true;
+      inputs.forEach((input) => input.current?.commit?.());
+      try {
+        await form.handleSubmit(handleValid, showUnplaced)();
+      } catch (error) {
+        showFailure(error);
+      } finally {
+        isRunning.current = false;
+      }
+    };
+  }
 
   function discard() {
     form.reset();

@@ -1,6 +1,17 @@
-import { MAX_CANCEL_REASON_LENGTH, cancellationSchema } from '@lapel/functions/shared/events/schema';
+import {
+  MAX_CANCEL_REASON_LENGTH,
+  cancellationSchema,
+} from '@lapel/functions/shared/events/schema';
 import { countOf } from '@lapel/functions/shared/text';
-import { Button, FormError, FormField, Sheet, Text, toast, useSchemaForm } from '../../../components';
+import {
+  Button,
+  FormError,
+  FormField,
+  Sheet,
+  Text,
+  toast,
+  useSchemaForm,
+} from '../../../components';
 import { useCommand } from '../../../data';
 
 export default function CancelEventSheet({ event, visible, onClose }) {
@@ -26,7 +37,12 @@ export default function CancelEventSheet({ event, visible, onClose }) {
       footer={
         <>
           <FormError form={form} />
-          <Button kind="danger" title="Cancel event" busy={form.isSubmitting} onPress={cancelEvent} />
+          <Button
+            kind="danger"
+            title="Cancel event"
+            busy={form.isSubmitting}
+            onPress={cancelEvent}
+          />
           <Button kind="plain" title="Keep event" onPress={onClose} />
         </>
       }

@@ -19,7 +19,13 @@ export default function DraftActions({ event }) {
 
   return (
     <Inline>
-      <Button kind="tinted" title="Edit" label="Edit event" onPress={openEditor} style={styles.button} />
+      <Button
+        kind="tinted"
+        title="Edit"
+        label="Edit event"
+        onPress={openEditor}
+        style={styles.button}
+      />
       <Button
         title="Publish"
         disabled={event.ticketQuantity === 0}

@@ -16,12 +16,17 @@ export default function EventDescription({ text }) {
   return (
     <View>
       {/* Android ignores `numberOfLines` on selectable text. */}
-      <Text selectable={!isCollapsed} numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
+      <Text
+        selectable={!isCollapsed}
+        numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+      >
         {text}
       </Text>
       {isCollapsed && (
         <Touchable onPress={() => setExpanded(true)} style={styles.expand}>
-          <Text tone="accent" weight="medium">Read more</Text>
+          <Text tone="accent" weight="medium">
+            Read more
+          </Text>
         </Touchable>
       )}
     </View>

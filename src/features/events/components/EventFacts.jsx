@@ -14,7 +14,8 @@ export default function EventFacts({ event, now }) {
   const { venueName, address, lat, lng } = event;
   // A venue with only a name, such as "Online", has nothing to show on a map.
   const hasLocation = Boolean(address) || lat !== null;
-  const openMap = () => device.links.openMap({ name: venueName, address, lat, lng }).catch(toast.error);
+  const openMap = () =>
+    device.links.openMap({ name: venueName, address, lat, lng }).catch(toast.error);
 
   return (
     <View style={styles.facts}>
@@ -41,7 +42,17 @@ export default function EventFacts({ event, now }) {
           title={venueName || address || 'Pinned location'}
           subtitle={venueName ? address : null}
           lines={4}
-          trailing={hasLocation && <Button title="Maps" label="Open in Maps" kind="tinted" size="small" onPress={openMap} />}
+          trailing={
+            hasLocation && (
+              <Button
+                title="Maps"
+                label="Open in Maps"
+                kind="tinted"
+                size="small"
+                onPress={openMap}
+              />
+            )
+          }
         />
       )}
     </View>

@@ -12,14 +12,29 @@ export default function EventOverview({ event, hostName, now, children }) {
   const matchingTags = findMatchingTags(event, useInterests());
   return (
     <Stack gap="lg">
-      <Cover id={event.id} path={event.coverUrl} height={event.coverUrl ? 200 : 156} style={styles.cover} />
+      <Cover
+        id={event.id}
+        path={event.coverUrl}
+        height={event.coverUrl ? 200 : 156}
+        style={styles.cover}
+      />
       <Stack gap="sm">
-        {hostName ? <Text variant="label" tone="accent">Hosted by {hostName}</Text> : null}
-        <Text role="heading" variant="hero">{event.title}</Text>
+        {hostName ? (
+          <Text variant="label" tone="accent">
+            Hosted by {hostName}
+          </Text>
+        ) : null}
+        <Text role="heading" variant="hero">
+          {event.title}
+        </Text>
         {event.tags.length > 0 && (
           <Inline wrap gap={6}>
             {event.tags.map((tag) => (
-              <Pill key={tag} label={tag} tone={matchingTags.includes(tag) ? 'accent' : 'neutral'} />
+              <Pill
+                key={tag}
+                label={tag}
+                tone={matchingTags.includes(tag) ? 'accent' : 'neutral'}
+              />
             ))}
           </Inline>
         )}

@@ -20,7 +20,11 @@ export default function EventRow({ item: { event, groupLabel }, now, showsTicket
         subtitle={joinLabels(formatStartTime(event), event.venueName)}
         lines={2}
         trailing={
-          showsTicket && hasTicket ? <TicketButton registration={registration} /> : <Pill {...getEventBadge(event, registration, now)} />
+          showsTicket && hasTicket ? (
+            <TicketButton registration={registration} />
+          ) : (
+            <Pill {...getEventBadge(event, registration, now)} />
+          )
         }
         onPress={() => openEvent(event)}
       />

@@ -14,8 +14,18 @@ export default function EventSearchResults({ text }) {
     <EventList
       events={search.events}
       keyboardDismissMode="on-drag"
-      empty={{ icon: 'search-outline', title: 'No events match', hint: 'Try a title, a topic or a venue.' }}
-      footer={footnote && <Text variant="secondary" align="center">{footnote}</Text>}
+      empty={{
+        icon: 'search-outline',
+        title: 'No events match',
+        hint: 'Try a title, a topic or a venue.',
+      }}
+      footer={
+        footnote && (
+          <Text variant="secondary" align="center">
+            {footnote}
+          </Text>
+        )
+      }
     />
   );
 }

@@ -15,7 +15,12 @@ export default function EventSegment({ segment, emptyAction }) {
   return (
     <>
       {tagOptions.length > 0 && (
-        <ChipBar label="Filter by interest" options={[ALL_TAGS, ...tagOptions]} value={tagKey} onChange={setTagKey} />
+        <ChipBar
+          label="Filter by interest"
+          options={[ALL_TAGS, ...tagOptions]}
+          value={tagKey}
+          onChange={setTagKey}
+        />
       )}
       <EventList
         key={tagKey}

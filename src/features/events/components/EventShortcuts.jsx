@@ -14,10 +14,26 @@ export default function EventShortcuts({ event, hasTicket }) {
   return (
     <ActionTiles
       actions={[
-        { icon: 'list-outline', title: 'Agenda', onPress: () => navigation.navigate('Agenda', ids) },
-        { icon: 'mic-outline', title: 'Speakers', onPress: () => navigation.navigate('Speakers', ids) },
-        hasUpdates && { icon: 'megaphone-outline', title: 'Updates', onPress: () => openRoute('EventUpdates') },
-        hasRoom && { icon: 'chatbubbles-outline', title: 'Event room', onPress: () => openRoute('EventRoom') },
+        {
+          icon: 'list-outline',
+          title: 'Agenda',
+          onPress: () => navigation.navigate('Agenda', ids),
+        },
+        {
+          icon: 'mic-outline',
+          title: 'Speakers',
+          onPress: () => navigation.navigate('Speakers', ids),
+        },
+        hasUpdates && {
+          icon: 'megaphone-outline',
+          title: 'Updates',
+          onPress: () => openRoute('EventUpdates'),
+        },
+        hasRoom && {
+          icon: 'chatbubbles-outline',
+          title: 'Event room',
+          onPress: () => openRoute('EventRoom'),
+        },
       ]}
     />
   );

@@ -5,7 +5,13 @@ import { Notice } from '../../../components';
 export default function EventStatusNotice({ event, now }) {
   const { status, movedFrom, timezone, cancelReason } = event;
   if (status === 'draft') {
-    return <Notice tone="neutral" icon="eye-off-outline" message="This is a draft. Only staff can see it." />;
+    return (
+      <Notice
+        tone="neutral"
+        icon="eye-off-outline"
+        message="This is a draft. Only staff can see it."
+      />
+    );
   }
   if (status === 'cancelled') {
     return <Notice tone="danger" title="This event was cancelled" message={cancelReason} />;

@@ -37,7 +37,12 @@ export default function EventTickets({ event, registrations, now, onRegister }) 
         </Section>
       )}
       {isOffered && (
-        <Section title="Tickets" action={canBuyMore && { title: 'Get more', label: 'Get more tickets', onPress: onRegister }}>
+        <Section
+          title="Tickets"
+          action={
+            canBuyMore && { title: 'Get more', label: 'Get more tickets', onPress: onRegister }
+          }
+        >
           <QueryView compact query={ticketTypes} empty={NO_TICKET_TYPES}>
             {(types) => <TicketTypeList event={event} ticketTypes={types} now={now} />}
           </QueryView>

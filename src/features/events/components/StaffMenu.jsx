@@ -8,7 +8,12 @@ export default function StaffMenu({ event }) {
   const { openMenu, isBusy } = useStaffMenu(event, { onCancelEvent: () => setCancelOpen(true) });
   return (
     <>
-      <IconButton icon="ellipsis-vertical" label="Manage event" disabled={isBusy} onPress={openMenu} />
+      <IconButton
+        icon="ellipsis-vertical"
+        label="Manage event"
+        disabled={isBusy}
+        onPress={openMenu}
+      />
       <CancelEventSheet event={event} visible={isCancelOpen} onClose={() => setCancelOpen(false)} />
     </>
   );

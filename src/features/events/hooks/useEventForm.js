@@ -49,41 +49,34 @@ export function useEventForm({ stored, defaultValues }) {
     }
   }
 
-  function showDetail(message) {
-    navigation.popTo('EventDetail', ids);
-    toast.show(message);
-  }
-
-  const submitChanges = form.submit(async (values) => {
+  async function saveEvent(values) {
     await saveValues(values, 'save');
-    showDetail(stored ? 'Changes saved.' : 'Draft saved.');
-  });
-
-  const submitPublication = form.submit(async (values) => {
-    await saveValues(values, 'publish');
-    showDetail('Event published.');
-  });
-
-  function needsMoveConfirmation(values) {
-    if (stored?.event.status !== 'published' || stored.event.sold === 0) return false;
-    return hasTimeOrVenueChanged(stored.event, buildEventRecords(values, currency).event);
+    navigation.popTo('EventDetail', ids);
+    toast.show(stored ? 'Changes saved.' : 'Draft saved.');
   }
 
-  // `form.validate` keeps the draft on disk, so declining a confirmation loses nothing.
-  const saveEvent = form.validate(async (values) => {
-    if (needsMoveConfirmation(values) && !(await confirm(MOVE_CONFIRMATION))) return;
-    await submitChanges();
-  });
+  async function publishEvent(values) {
+    await saveValues(values, 'publish');
+    navigation.popTo('EventDetail', ids);
+    toast.show('Event published.');
+  }
 
-  const publishEvent = form.validate(async (values) => {
+  function confirmMove(values) {
+    const hasRegistrants = stored?.event.status === 'published' && stored.event.sold > 0;
+    const { event } = buildEventRecords(values, currency);
+    if (!hasRegistrants || !hasTimeOrVenueChanged(stored.event, event)) return true;
+    return confirm(MOVE_CONFIRMATION);
+  }
+
+  function confirmPublication(values) {
     if (values.ticketTypes.length === 0) refuse('noTickets', NO_TICKET_TYPES_MESSAGE);
-    if (await confirmPublish(values)) await submitPublication();
-  });
+    return confirmPublish(values);
+  }
 
-  const openPreview = form.validate((values) => {
+  function openPreview(values) {
     Keyboard.dismiss();
     setPreview(buildPreviewRecords({ values, ...ids, currency, stored }));
-  });
+  }
 
   /** Sessions and speakers belong to a stored event, so a new event is saved as a draft first. */
   function openAgendaRoute(routeName) {
@@ -102,10 +95,10 @@ export function useEventForm({ stored, defaultValues }) {
     currency,
     runningAction,
     preview,
-    openPreview,
+    openPreview: form.submit(openPreview, { keepDraft: true }),
     closePreview: () => setPreview(null),
-    saveEvent,
-    publishEvent,
+    saveEvent: form.submit(saveEvent, { confirm: confirmMove }),
+    publishEvent: form.submit(publishEvent, { confirm: confirmPublication }),
     openAgendaRoute,
   };
 }

@@ -1,4 +1,7 @@
-import { buildPastEventsQuery, buildUpcomingEventsQuery } from '@lapel/functions/shared/queries/events';
+import {
+  buildPastEventsQuery,
+  buildUpcomingEventsQuery,
+} from '@lapel/functions/shared/queries/events';
 import { useCommandQuery, useDebouncedValue, useNow } from '../../../data';
 import { useActiveOrg } from '../../organizations';
 import { filterByText, removeDuplicateEvents, sortUpcomingFirst } from '../services/listItems';

@@ -1,9 +1,19 @@
 import { isUpcoming } from '@lapel/functions/shared/events/status';
-import { buildDraftEventsQuery, buildPastEventsQuery, buildUpcomingEventsQuery } from '@lapel/functions/shared/queries/events';
+import {
+  buildDraftEventsQuery,
+  buildPastEventsQuery,
+  buildUpcomingEventsQuery,
+} from '@lapel/functions/shared/queries/events';
 import { useState } from 'react';
 import { useNow } from '../../../data';
 import { useActiveOrg } from '../../organizations';
-import { addJustEndedEvents, buildRegisteredEvents, buildTagOptions, filterByTag, sortUpcomingFirst } from '../services/listItems';
+import {
+  addJustEndedEvents,
+  buildRegisteredEvents,
+  buildTagOptions,
+  filterByTag,
+  sortUpcomingFirst,
+} from '../services/listItems';
 import { useEventList } from './useEventLists';
 import { useInterests } from './useRecommendedEvents';
 import { useMyRegistrations } from './useRegistrations';

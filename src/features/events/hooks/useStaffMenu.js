@@ -42,11 +42,28 @@ export function useStaffMenu(event, { onCancelEvent }) {
     const isDraft = event.status === 'draft';
     const isOpen = isUpcoming(event, Date.now());
     return [
-      event.status !== 'cancelled' && { icon: 'create-outline', label: 'Edit event', run: () => openRoute('EventEditor') },
-      !isDraft && { icon: 'megaphone-outline', label: 'Post about this event', run: () => openRoute('ComposePost') },
-      isOpen && { icon: 'ticket-outline', label: 'Issue a ticket', run: () => openRoute('IssueTicket') },
+      event.status !== 'cancelled' && {
+        icon: 'create-outline',
+        label: 'Edit event',
+        run: () => openRoute('EventEditor'),
+      },
+      !isDraft && {
+        icon: 'megaphone-outline',
+        label: 'Post about this event',
+        run: () => openRoute('ComposePost'),
+      },
+      isOpen && {
+        icon: 'ticket-outline',
+        label: 'Issue a ticket',
+        run: () => openRoute('IssueTicket'),
+      },
       { icon: 'copy-outline', label: 'Duplicate', run: duplicateEvent },
-      isOpen && { icon: 'close-circle-outline', label: 'Cancel event', danger: true, run: onCancelEvent },
+      isOpen && {
+        icon: 'close-circle-outline',
+        label: 'Cancel event',
+        danger: true,
+        run: onCancelEvent,
+      },
       isDraft && { icon: 'trash-outline', label: 'Delete draft', danger: true, run: deleteDraft },
     ].filter(Boolean);
   }

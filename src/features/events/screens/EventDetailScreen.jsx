@@ -35,7 +35,11 @@ export default function EventDetailScreen({ route }) {
     const fallbackQuery = isRefusal(query.error) ? { data: null } : query;
     return (
       <Screen scroll>
-        <QueryView query={fallbackQuery} empty={EVENT_UNAVAILABLE} skeleton={<Skeleton shape="card" count={2} />} />
+        <QueryView
+          query={fallbackQuery}
+          empty={EVENT_UNAVAILABLE}
+          skeleton={<Skeleton shape="card" count={2} />}
+        />
       </Screen>
     );
   }
@@ -59,7 +63,9 @@ export default function EventDetailScreen({ route }) {
       scroll
       actions={
         <>
-          {event.status !== 'draft' && <IconButton icon="share-outline" label="Share" onPress={() => shareEvent(event)} />}
+          {event.status !== 'draft' && (
+            <IconButton icon="share-outline" label="Share" onPress={() => shareEvent(event)} />
+          )}
           {isStaff && <StaffMenu event={event} />}
         </>
       }
@@ -68,7 +74,12 @@ export default function EventDetailScreen({ route }) {
       <EventOverview event={event} hostName={host?.data?.name} now={now}>
         <EventShortcuts event={event} hasTicket={hasTicket} />
       </EventOverview>
-      <EventTickets event={event} registrations={liveRegistrations} now={now} onRegister={openRegistration} />
+      <EventTickets
+        event={event}
+        registrations={liveRegistrations}
+        now={now}
+        onRegister={openRegistration}
+      />
     </Screen>
   );
 }

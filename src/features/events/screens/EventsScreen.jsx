@@ -17,7 +17,8 @@ export default function EventsScreen({ navigation, route }) {
   const [searchText, setSearchText] = useState('');
 
   const segments = isStaff ? STAFF_SEGMENTS : MEMBER_SEGMENTS;
-  const segment = segments.find(({ value }) => value === route.params?.segment)?.value ?? 'upcoming';
+  const segment =
+    segments.find(({ value }) => value === route.params?.segment)?.value ?? 'upcoming';
   const selectSegment = (value) => navigation.setParams({ segment: value });
   const openEditor = () => navigation.navigate('EventEditor');
 
@@ -27,7 +28,8 @@ export default function EventsScreen({ navigation, route }) {
   }
 
   function getEmptyAction() {
-    if (segment === 'registered') return { title: 'Browse events', onPress: () => selectSegment('upcoming') };
+    if (segment === 'registered')
+      return { title: 'Browse events', onPress: () => selectSegment('upcoming') };
     return isStaff && segment !== 'past' ? { title: 'Create an event', onPress: openEditor } : null;
   }
 
@@ -41,9 +43,19 @@ export default function EventsScreen({ navigation, route }) {
       actions={[searchAction]}
       top={
         isSearchOpen ? (
-          <SearchBar autoFocus placeholder="Search all events" value={searchText} onChange={setSearchText} />
+          <SearchBar
+            autoFocus
+            placeholder="Search all events"
+            value={searchText}
+            onChange={setSearchText}
+          />
         ) : (
-          <Segments label="Events to show" options={segments} value={segment} onChange={selectSegment} />
+          <Segments
+            label="Events to show"
+            options={segments}
+            value={segment}
+            onChange={selectSegment}
+          />
         )
       }
       fab={isStaff && !isSearchOpen && { icon: 'add', label: 'New event', onPress: openEditor }}

@@ -6,7 +6,14 @@ const DEFAULT_LEAD_TIME_MS = 14 * DAY;
 
 export function buildNewEventValues(timezone, now) {
   const date = dateIn(timezone, now + DEFAULT_LEAD_TIME_MS);
-  return { ...BLANK_EVENT, startDate: date, startTime: '18:00', endDate: date, endTime: '20:00', timezone };
+  return {
+    ...BLANK_EVENT,
+    startDate: date,
+    startTime: '18:00',
+    endDate: date,
+    endTime: '20:00',
+    timezone,
+  };
 }
 
 const parseWallClock = (date, time) => Date.parse(`${date}T${time}:00Z`);
@@ -14,7 +21,8 @@ const parseWallClock = (date, time) => Date.parse(`${date}T${time}:00Z`);
 /** The `endDate` and `endTime` that keep the duration of `previous` for the start of `next`. */
 export function shiftEnd(previous, next) {
   const shiftMs =
-    parseWallClock(next.startDate, next.startTime) - parseWallClock(previous.startDate, previous.startTime);
+    parseWallClock(next.startDate, next.startTime) -
+    parseWallClock(previous.startDate, previous.startTime);
   const end = parseWallClock(previous.endDate, previous.endTime) + shiftMs;
   return { endDate: dateIn('UTC', end), endTime: timeIn('UTC', end) };
 }

@@ -1,5 +1,10 @@
 import { dateIn } from '@lapel/functions/shared/dates';
-import { hasEnded, isInProgress, isLiveRegistration, isUpcoming } from '@lapel/functions/shared/events/status';
+import {
+  hasEnded,
+  isInProgress,
+  isLiveRegistration,
+  isUpcoming,
+} from '@lapel/functions/shared/events/status';
 import { formatDate } from '@lapel/functions/shared/format';
 import { fold, words } from '@lapel/functions/shared/text';
 import { isHold } from './registrations';
@@ -43,7 +48,12 @@ export function buildTagOptions(events, interests) {
   for (const tag of events.flatMap((event) => event.tags)) {
     const value = fold(tag);
     if (!optionsByKey.has(value)) {
-      optionsByKey.set(value, { value, label: tag, isInterest: interestKeys.includes(value), eventCount: 0 });
+      optionsByKey.set(value, {
+        value,
+        label: tag,
+        isInterest: interestKeys.includes(value),
+        eventCount: 0,
+      });
     }
     optionsByKey.get(value).eventCount += 1;
   }
@@ -63,7 +73,18 @@ export function buildRegisteredEvents(registrations, knownEvents) {
     const { orgId, eventId, eventTitle, startAt, endAt, timezone, venueName } = registration;
     const { tags = [], tagKeys = [] } = knownEvents.find((event) => event.id === eventId) ?? {};
     const status = isEventCancelled(registration) ? 'cancelled' : 'published';
-    return { id: eventId, orgId, title: eventTitle, status, startAt, endAt, timezone, venueName, tags, tagKeys };
+    return {
+      id: eventId,
+      orgId,
+      title: eventTitle,
+      status,
+      startAt,
+      endAt,
+      timezone,
+      venueName,
+      tags,
+      tagKeys,
+    };
   });
   return removeDuplicateEvents(events);
 }

@@ -3,7 +3,9 @@ import { isLiveRegistration } from '@lapel/functions/shared/events/status';
 export const isHold = (registration) => registration.status === 'pendingPayment';
 
 export const filterByEvent = (registrations, { orgId, eventId }) =>
-  registrations.filter((registration) => registration.orgId === orgId && registration.eventId === eventId);
+  registrations.filter(
+    (registration) => registration.orgId === orgId && registration.eventId === eventId,
+  );
 
 /** The registration that represents the user at an event: a live one, else a hold, else null. */
 export function findRegistration(registrations, ids) {

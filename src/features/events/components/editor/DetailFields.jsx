@@ -1,4 +1,8 @@
-import { MAX_DESCRIPTION_LENGTH, MAX_EVENT_TAGS, MAX_TITLE_LENGTH } from '@lapel/functions/shared/events/schema';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_EVENT_TAGS,
+  MAX_TITLE_LENGTH,
+} from '@lapel/functions/shared/events/schema';
 import { uniqueTexts } from '@lapel/functions/shared/text';
 import { FormField, PhotoField, TagField } from '../../../../components';
 import { useActiveOrg } from '../../../organizations';
@@ -8,12 +12,29 @@ import { useUpcomingEvents } from '../../hooks/useEventLists';
 export default function DetailFields({ form }) {
   const { orgId } = useActiveOrg();
   const { data: events = [] } = useUpcomingEvents();
-  const suggestions = uniqueTexts([...new Set(events.flatMap((event) => event.tags)), ...SUGGESTED_INTERESTS]);
+  const suggestions = uniqueTexts([
+    ...new Set(events.flatMap((event) => event.tags)),
+    ...SUGGESTED_INTERESTS,
+  ]);
 
   return (
     <>
-      <FormField form={form} name="coverUrl" as={PhotoField} label="Cover" use="cover" orgId={orgId} shape="wide" />
-      <FormField form={form} name="title" label="Title" placeholder="What is it called?" maxLength={MAX_TITLE_LENGTH} />
+      <FormField
+        form={form}
+        name="coverUrl"
+        as={PhotoField}
+        label="Cover"
+        use="cover"
+        orgId={orgId}
+        shape="wide"
+      />
+      <FormField
+        form={form}
+        name="title"
+        label="Title"
+        placeholder="What is it called?"
+        maxLength={MAX_TITLE_LENGTH}
+      />
       <FormField
         form={form}
         name="description"

@@ -1,5 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { Button, Card, FormError, Inline, MenuRow, Notice, Screen, Section, Stack } from '../../../../components';
+import {
+  Button,
+  Card,
+  FormError,
+  Inline,
+  MenuRow,
+  Notice,
+  Screen,
+  Section,
+  Stack,
+} from '../../../../components';
 import { useEventForm } from '../../hooks/useEventForm';
 import DetailFields from './DetailFields';
 import DiscardButton from './DiscardButton';
@@ -51,7 +61,15 @@ export default function EventForm({ stored, defaultValues, isOutdated, onReload 
     <Screen
       scroll
       title={stored ? 'Edit event' : 'New event'}
-      actions={<Button kind="plain" size="small" icon="eye-outline" title="Preview" onPress={editor.openPreview} />}
+      actions={
+        <Button
+          kind="plain"
+          size="small"
+          icon="eye-outline"
+          title="Preview"
+          onPress={editor.openPreview}
+        />
+      }
       offlineNote="Your edits are kept on this phone."
       footer={footer}
     >
@@ -59,11 +77,25 @@ export default function EventForm({ stored, defaultValues, isOutdated, onReload 
         <DetailFields form={form} />
         <ScheduleFields form={form} isDraft={isDraft} />
         <VenueFields form={form} />
-        <TicketFields form={form} currency={editor.currency} storedTypes={stored?.ticketTypes ?? []} />
+        <TicketFields
+          form={form}
+          currency={editor.currency}
+          storedTypes={stored?.ticketTypes ?? []}
+        />
         <Section title="Program">
           <Card divided>
-            <MenuRow icon="list-outline" title="Sessions" hint="Times, rooms and presentations" onPress={() => editor.openAgendaRoute('Agenda')} />
-            <MenuRow icon="mic-outline" title="Speakers" hint="Photos and biographies" onPress={() => editor.openAgendaRoute('Speakers')} />
+            <MenuRow
+              icon="list-outline"
+              title="Sessions"
+              hint="Times, rooms and presentations"
+              onPress={() => editor.openAgendaRoute('Agenda')}
+            />
+            <MenuRow
+              icon="mic-outline"
+              title="Speakers"
+              hint="Photos and biographies"
+              onPress={() => editor.openAgendaRoute('Speakers')}
+            />
           </Card>
         </Section>
         <DiscardButton form={form} />

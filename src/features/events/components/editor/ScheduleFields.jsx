@@ -1,13 +1,24 @@
 import { instantAt } from '@lapel/functions/shared/dates';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { DateField, FormField, Inline, Section, Stack, TimeField, TimeZoneField } from '../../../../components';
+import {
+  DateField,
+  FormField,
+  Inline,
+  Section,
+  Stack,
+  TimeField,
+  TimeZoneField,
+} from '../../../../components';
 import { shiftEnd, shiftSalesEndDate } from '../../services/editorValues';
 
 const FIELD_NAMES = ['startDate', 'startTime', 'endDate', 'endTime', 'timezone'];
 
 export default function ScheduleFields({ form, isDraft }) {
-  const [startDate, startTime, endDate, endTime, timezone] = useWatch({ control: form.control, name: FIELD_NAMES });
+  const [startDate, startTime, endDate, endTime, timezone] = useWatch({
+    control: form.control,
+    name: FIELD_NAMES,
+  });
   const setField = (name, value) => form.setValue(name, value, { shouldDirty: true });
   const validateEnd = () => form.trigger(['endDate', 'endTime']);
 
@@ -20,7 +31,10 @@ export default function ScheduleFields({ form, isDraft }) {
     // A deadline that has been announced stays where it is.
     if (isDraft) {
       form.getValues('ticketTypes').forEach(({ salesEndDate }, index) => {
-        setField(`ticketTypes.${index}.salesEndDate`, shiftSalesEndDate(salesEndDate, previous, next));
+        setField(
+          `ticketTypes.${index}.salesEndDate`,
+          shiftSalesEndDate(salesEndDate, previous, next),
+        );
       });
     }
     validateEnd();
@@ -49,8 +63,23 @@ export default function ScheduleFields({ form, isDraft }) {
           />
         </Inline>
         <Inline gap="lg" align="flex-start">
-          <FormField form={form} name="endDate" as={DateField} label="End date" timezone={timezone} onChange={validateEnd} style={styles.date} />
-          <FormField form={form} name="endTime" as={TimeField} label="End time" onChange={validateEnd} style={styles.time} />
+          <FormField
+            form={form}
+            name="endDate"
+            as={DateField}
+            label="End date"
+            timezone={timezone}
+            onChange={validateEnd}
+            style={styles.date}
+          />
+          <FormField
+            form={form}
+            name="endTime"
+            as={TimeField}
+            label="End time"
+            onChange={validateEnd}
+            style={styles.time}
+          />
         </Inline>
         <FormField
           form={form}

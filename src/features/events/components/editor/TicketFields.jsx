@@ -1,7 +1,15 @@
 import { getRemovalError } from '@lapel/functions/shared/events/sales';
 import { BLANK_TICKET_TYPE, MAX_TICKET_TYPES } from '@lapel/functions/shared/events/schema';
 import { useFieldArray } from 'react-hook-form';
-import { Button, FormField, NumberField, Section, Stack, SwitchRow, toast } from '../../../../components';
+import {
+  Button,
+  FormField,
+  NumberField,
+  Section,
+  Stack,
+  SwitchRow,
+  toast,
+} from '../../../../components';
 import { newId } from '../../../../data';
 import TicketTypeCard from './TicketTypeCard';
 
@@ -9,7 +17,11 @@ const FIRST_TICKET_TYPE = { ...BLANK_TICKET_TYPE, name: 'General admission', qua
 
 export default function TicketFields({ form, currency, storedTypes }) {
   // The default `keyName` would overwrite each ticket type's own `id`.
-  const { fields, append, insert, remove } = useFieldArray({ control: form.control, name: 'ticketTypes', keyName: 'fieldKey' });
+  const { fields, append, insert, remove } = useFieldArray({
+    control: form.control,
+    name: 'ticketTypes',
+    keyName: 'fieldKey',
+  });
   const findStoredType = (typeId) => storedTypes.find((type) => type.id === typeId);
 
   function addTicketType() {

@@ -1,6 +1,17 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Card, DateField, FormField, IconButton, Inline, MoneyField, NumberField, Stack, SwitchRow, TimeField } from '../../../../components';
+import {
+  Card,
+  DateField,
+  FormField,
+  IconButton,
+  Inline,
+  MoneyField,
+  NumberField,
+  Stack,
+  SwitchRow,
+  TimeField,
+} from '../../../../components';
 import { space } from '../../../../theme';
 
 export default function TicketTypeCard({ form, index, currency, soldCount, onRemove }) {
@@ -14,8 +25,20 @@ export default function TicketTypeCard({ form, index, currency, soldCount, onRem
     <Card>
       <Stack gap="lg">
         <Inline align="flex-start">
-          <FormField form={form} name={`${path}.name`} label="Ticket name" placeholder="Student, Early bird…" style={styles.field} />
-          <IconButton icon="trash-outline" size={20} label={`Remove ticket type ${index + 1}`} onPress={onRemove} style={styles.remove} />
+          <FormField
+            form={form}
+            name={`${path}.name`}
+            label="Ticket name"
+            placeholder="Student, Early bird…"
+            style={styles.field}
+          />
+          <IconButton
+            icon="trash-outline"
+            size={20}
+            label={`Remove ticket type ${index + 1}`}
+            onPress={onRemove}
+            style={styles.remove}
+          />
         </Inline>
         <Inline gap="lg" align="flex-start">
           <FormField
@@ -51,11 +74,23 @@ export default function TicketTypeCard({ form, index, currency, soldCount, onRem
             style={styles.field}
           />
           {salesEndDate ? (
-            <FormField form={form} name={`${path}.salesEndTime`} as={TimeField} label="Sales end time" style={styles.field} />
+            <FormField
+              form={form}
+              name={`${path}.salesEndTime`}
+              as={TimeField}
+              label="Sales end time"
+              style={styles.field}
+            />
           ) : null}
         </Inline>
       </Stack>
-      <FormField form={form} name={`${path}.membersOnly`} as={SwitchRow} title="Members only" hint="Needs a current membership." />
+      <FormField
+        form={form}
+        name={`${path}.membersOnly`}
+        as={SwitchRow}
+        title="Members only"
+        hint="Needs a current membership."
+      />
     </Card>
   );
 }

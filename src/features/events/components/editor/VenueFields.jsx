@@ -10,7 +10,13 @@ export default function VenueFields({ form }) {
   return (
     <Section title="Where">
       <Stack gap="xl">
-        <FormField form={form} name="venueName" label="Venue" placeholder="The building or room" autoCapitalize="words" />
+        <FormField
+          form={form}
+          name="venueName"
+          label="Venue"
+          placeholder="The building or room"
+          autoCapitalize="words"
+        />
         <Stack gap="sm">
           <FormField
             form={form}
@@ -33,8 +39,26 @@ export default function VenueFields({ form }) {
         </Stack>
         {showsCoordinates && (
           <Inline gap="lg" align="flex-start">
-            <FormField form={form} name="lat" as={NumberField} label="Latitude" placeholder="47.6114" decimal signed style={styles.coordinate} />
-            <FormField form={form} name="lng" as={NumberField} label="Longitude" placeholder="-122.3493" decimal signed style={styles.coordinate} />
+            <FormField
+              form={form}
+              name="lat"
+              as={NumberField}
+              label="Latitude"
+              placeholder="47.6114"
+              decimal
+              signed
+              style={styles.coordinate}
+            />
+            <FormField
+              form={form}
+              name="lng"
+              as={NumberField}
+              label="Longitude"
+              placeholder="-122.3493"
+              decimal
+              signed
+              style={styles.coordinate}
+            />
           </Inline>
         )}
       </Stack>
