@@ -1,0 +1,2 @@
+// Registering for an event, the tickets that result, and staff's tools to issue and refund them.
+export { default as TicketStatusPill } from './components/TicketStatusPill';
