@@ -33,7 +33,10 @@ export const sampleOrders = {
       { uid: 'quinn', source: 'complimentary' },
     ],
     'walking-tour': buildMemberOrders(6),
-    'awards-dinner': [...buildMemberOrders(7, { quantity: 2 }), { uid: 'bilal', quantity: 2, outcome: 'held' }],
+    'awards-dinner': [
+      ...buildMemberOrders(7, { quantity: 2 }),
+      { uid: 'bilal', quantity: 2, outcome: 'held' },
+    ],
   },
   makers: {
     'repair-cafe': [{ uid: 'aylin' }, { uid: 'petra', quantity: 2 }],

@@ -1,5 +1,6 @@
 import { test } from 'node:test';
-import { REGISTRATIONS, registrationPath } from '../../functions/shared/paths/core.js';
+import { eventPath, REGISTRATIONS, registrationPath } from '../../functions/shared/paths/core.js';
+import { getSeatPath, getSeatsPath } from '../../functions/shared/paths/tickets.js';
 import { NOBODY, ORG, createRules, list, read } from './support.mjs';
 
 const rules = await createRules();
@@ -20,3 +21,14 @@ test("an organization's registrations cannot be listed, as they hold QR tokens",
 
 test('only the server writes a registration', () =>
   rules.serverWritten(TICKET, registration('owner')));
+
+const SEAT_PATH = getSeatPath(ORG, 'gala', 'ticket_0');
+const SEAT = { userId: 'owner', tokenHash: 'hash', status: 'confirmed' };
+
+test("only the organization's staff read its seat records", async () => {
+  await rules.seed({ [SEAT_PATH]: SEAT, [eventPath(ORG, 'gala')]: { status: 'published' } });
+  await rules.only(['staff'], read(SEAT_PATH));
+  await rules.only(['staff'], list({ path: getSeatsPath(ORG, 'gala') }));
+});
+
+test('only the server writes a seat record', () => rules.serverWritten(SEAT_PATH, SEAT));

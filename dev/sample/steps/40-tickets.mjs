@@ -6,7 +6,13 @@ import { occupiesSeats } from '../../../functions/shared/tickets/registration.js
 import { buildPayment } from '../../../functions/src/payments/checkout.js';
 import { formatReceiptNumber } from '../../../functions/src/payments/receipts.js';
 import { buildHold } from '../../../functions/src/tickets/records.js';
-import { confirmHold, saveRegistration, takeSeats, updateRegistration, updateSeatRecords } from '../../../functions/src/tickets/registrationStore.js';
+import {
+  confirmHold,
+  saveRegistration,
+  takeSeats,
+  updateRegistration,
+  updateSeatRecords,
+} from '../../../functions/src/tickets/registrationStore.js';
 import { buildTicketOrder } from '../../../functions/src/tickets/ticketPayments.js';
 import { person } from '../people.mjs';
 import { getSampleRegistrationId, sampleOrders } from '../tickets.mjs';
@@ -17,7 +23,11 @@ function buildSampleHold({ uid, ticketTypeId = 'standard', quantity = 1, source 
   const { event, ticketTypes, createdAt } = sale;
   const id = getSampleRegistrationId(event.id, uid);
   const ticketType = ticketTypes.find((type) => type.id === ticketTypeId);
-  const attendee = { userId: uid, attendeeName: person(uid).name, attendeeEmail: person(uid).email };
+  const attendee = {
+    userId: uid,
+    attendeeName: person(uid).name,
+    attendeeEmail: person(uid).email,
+  };
   const hold = buildHold({ id, event, ticketType, quantity, source, ...attendee }, createdAt);
   return { ...hold, paymentId: hold.paymentId && id };
 }
@@ -38,7 +48,11 @@ function addRefund(writer, ticket, refundedAt) {
   const status = 'refunded';
   updateRegistration(writer, ticket, { status, endReason: 'staff' }, refundedAt);
   updateSeatRecords(writer, ticket, { status });
-  writer.update(getPaymentPath(ticket.paymentId), { status, refundRequestedAt: refundedAt, refundedAt });
+  writer.update(getPaymentPath(ticket.paymentId), {
+    status,
+    refundRequestedAt: refundedAt,
+    refundedAt,
+  });
   return { ...ticket, status };
 }
 
@@ -50,7 +64,12 @@ function addOrder(writer, order, sale) {
     return hold;
   }
   const isRefunded = order.outcome === 'refunded';
-  const ticket = confirmHold(writer, buildSampleHold(order, sale), isRefunded ? null : membership, createdAt);
+  const ticket = confirmHold(
+    writer,
+    buildSampleHold(order, sale),
+    isRefunded ? null : membership,
+    createdAt,
+  );
   if (ticket.paymentId) addPayment(writer, ticket, sale);
   return isRefunded ? addRefund(writer, ticket, new Date(Number(createdAt) + DAY)) : ticket;
 }
@@ -67,7 +86,15 @@ async function addEventOrders({ store, now }, { org, counter, eventId, orders })
     const registrations = orders.map((order, index) => {
       const createdAt = new Date(salesStart + (SALES_PERIOD_MS * index) / orders.length);
       const membership = memberships[index];
-      return addOrder(writer, order, { org, counter, event, ticketTypes, membership, createdAt, now });
+      return addOrder(writer, order, {
+        org,
+        counter,
+        event,
+        ticketTypes,
+        membership,
+        createdAt,
+        now,
+      });
     });
     takeSeats(writer, registrations.filter(occupiesSeats));
   });

@@ -1,7 +1,18 @@
 import { formatMoney } from '@lapel/functions/shared/money';
 import { HOLD_DURATION_MS, HOLD_MINUTES } from '@lapel/functions/shared/tickets/limits';
 import { formatOrder } from '@lapel/functions/shared/tickets/registration';
-import { Button, Card, EmptyState, IconTile, Inline, ProgressBar, Screen, Stack, Text, useDialogs } from '../../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconTile,
+  Inline,
+  ProgressBar,
+  Screen,
+  Stack,
+  Text,
+  useDialogs,
+} from '../../../components';
 import { useNow } from '../../../data';
 import { PaymentStatus, SummaryCard } from '../../payments';
 import { formatCountdown } from '../services/labels';
@@ -39,8 +50,20 @@ export default function HoldCheckout({ event, flow }) {
       footer={
         <>
           <PaymentStatus payment={payment} />
-          <Button title={`Pay ${total}`} icon="lock-closed" busy={isPaying} disabled={!payment.isAvailable || flow.isReleasing} onPress={() => payment.pay({ registrationId: hold.id })} />
-          <Button title="Give up these seats" kind="plain" busy={flow.isReleasing} disabled={isPaying} onPress={confirmRelease} />
+          <Button
+            title={`Pay ${total}`}
+            icon="lock-closed"
+            busy={isPaying}
+            disabled={!payment.isAvailable || flow.isReleasing}
+            onPress={() => payment.pay({ registrationId: hold.id })}
+          />
+          <Button
+            title="Give up these seats"
+            kind="plain"
+            busy={flow.isReleasing}
+            disabled={isPaying}
+            onPress={confirmRelease}
+          />
         </>
       }
     >

@@ -4,7 +4,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Avatar, Button, FormField, Gutter, IconButton, Row, Screen, Section, Segments, Sheet, toast } from '../../../components';
+import {
+  Avatar,
+  Button,
+  FormField,
+  Gutter,
+  IconButton,
+  Row,
+  Screen,
+  Section,
+  Segments,
+  Sheet,
+  toast,
+} from '../../../components';
 import { useCommand } from '../../../data';
 import { space } from '../../../theme';
 import { PeoplePicker } from '../../directory';
@@ -18,7 +30,12 @@ const SOURCE_OPTIONS = [
   { value: 'complimentary', label: 'Complimentary' },
   { value: 'door', label: 'Paid at the door' },
 ];
-const DEFAULT_VALUES = { source: 'complimentary', userId: null, attendeeName: '', attendeeEmail: '' };
+const DEFAULT_VALUES = {
+  source: 'complimentary',
+  userId: null,
+  attendeeName: '',
+  attendeeEmail: '',
+};
 
 export default function IssueTicketForm({ event, ticketTypes }) {
   const { orgId, id: eventId } = event;
@@ -50,12 +67,23 @@ export default function IssueTicketForm({ event, ticketTypes }) {
       footer={
         <>
           <OrderTotal order={order} amount={price * order.quantity} />
-          <Button title="Issue ticket" busy={order.isBusy} disabled={!order.canSubmit} onPress={order.submit} />
+          <Button
+            title="Issue ticket"
+            busy={order.isBusy}
+            disabled={!order.canSubmit}
+            onPress={order.submit}
+          />
         </>
       }
     >
       <EventSummary event={event} />
-      <FormField form={order.form} name="source" as={Segments} label="Payment" options={SOURCE_OPTIONS} />
+      <FormField
+        form={order.form}
+        name="source"
+        as={Segments}
+        label="Payment"
+        options={SOURCE_OPTIONS}
+      />
       <AttendeeSection form={order.form} />
       <OrderFields event={event} order={order} />
     </Screen>
@@ -75,18 +103,33 @@ function AttendeeSection({ form }) {
   }
 
   return (
-    <Section title="Attendee" action={{ title: 'Choose a member', onPress: () => setIsPickerOpen(true) }}>
+    <Section
+      title="Attendee"
+      action={{ title: 'Choose a member', onPress: () => setIsPickerOpen(true) }}
+    >
       {userId ? (
         <Row
           leading={<Avatar id={userId} name={name} />}
           title={name}
           subtitle="Gets the ticket in Lapel"
-          trailing={<IconButton icon="close" label={`Remove ${name}`} onPress={() => setMember(null)} />}
+          trailing={
+            <IconButton icon="close" label={`Remove ${name}`} onPress={() => setMember(null)} />
+          }
         />
       ) : (
-        <AttendeeFields form={form} emailLabel="Email (optional)" emailHint="People who aren't members check in by name." />
+        <AttendeeFields
+          form={form}
+          emailLabel="Email (optional)"
+          emailHint="People who aren't members check in by name."
+        />
       )}
-      <Sheet visible={isPickerOpen} title="Choose a member" scroll={false} tall onClose={() => setIsPickerOpen(false)}>
+      <Sheet
+        visible={isPickerOpen}
+        title="Choose a member"
+        scroll={false}
+        tall
+        onClose={() => setIsPickerOpen(false)}
+      >
         <Gutter padded={false} style={styles.picker}>
           <PeoplePicker onPick={setMember} />
         </Gutter>

@@ -10,7 +10,14 @@ export default function OfferGate({ title, offer, children }) {
   return (
     <Screen title={title}>
       <QueryView query={offer}>
-        {() => <EmptyState icon="ticket-outline" tone="neutral" title="Registration is closed" hint={error.message} />}
+        {() => (
+          <EmptyState
+            icon="ticket-outline"
+            tone="neutral"
+            title="Registration is closed"
+            hint={error.message}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -7,8 +7,23 @@ import { useNow } from '../../../data';
 export default function OrderFields({ event, order }) {
   return (
     <>
-      <FormField form={order.form} name="ticketTypeId" as={TicketTypeField} label="Ticket type" event={event} options={order.options} />
-      <FormField form={order.form} name="quantity" as={Stepper} label="Quantity" hint={`Up to ${MAX_SEATS_PER_REGISTRATION}, each with its own QR code`} min={1} max={MAX_SEATS_PER_REGISTRATION} />
+      <FormField
+        form={order.form}
+        name="ticketTypeId"
+        as={TicketTypeField}
+        label="Ticket type"
+        event={event}
+        options={order.options}
+      />
+      <FormField
+        form={order.form}
+        name="quantity"
+        as={Stepper}
+        label="Quantity"
+        hint={`Up to ${MAX_SEATS_PER_REGISTRATION}, each with its own QR code`}
+        min={1}
+        max={MAX_SEATS_PER_REGISTRATION}
+      />
     </>
   );
 }
@@ -25,9 +40,18 @@ function TicketTypeField({ label, event, options, value, onChange }) {
             key={ticketType.id}
             role="radio"
             aria-checked={isSelected}
-            label={[ticketType.name, formatTicketPrice(ticketType), error?.message ?? availability.label].join(', ')}
+            label={[
+              ticketType.name,
+              formatTicketPrice(ticketType),
+              error?.message ?? availability.label,
+            ].join(', ')}
             disabled={Boolean(error)}
-            leading={<Icon name={isSelected ? 'radio-button-on' : 'radio-button-off'} tone={isSelected ? 'accent' : 'icon'} />}
+            leading={
+              <Icon
+                name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+                tone={isSelected ? 'accent' : 'icon'}
+              />
+            }
             title={ticketType.name}
             subtitle={error?.message ?? availability.label}
             subtitleTone={availability.isLow && !error ? 'warning' : undefined}

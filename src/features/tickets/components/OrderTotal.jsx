@@ -15,7 +15,9 @@ export default function OrderTotal({ order: { form, error, ticketType, quantity 
               {formatOrder({ quantity, ticketTypeName: ticketType.name })}
             </Text>
           </Stack>
-          <Text variant="title">{formatTicketPrice({ price: amount, currency: ticketType.currency })}</Text>
+          <Text variant="title">
+            {formatTicketPrice({ price: amount, currency: ticketType.currency })}
+          </Text>
         </Inline>
       )}
     </>

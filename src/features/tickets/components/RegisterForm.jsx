@@ -22,7 +22,8 @@ export default function RegisterForm({ event, ticketTypes, defaultEmail, flow })
     defaultValues: { attendeeName: profile.name, attendeeEmail: defaultEmail },
     draftKey: `register:${event.orgId}:${event.id}`,
     ticketTypes,
-    findError: (ticketType, quantity) => findTicketTypeError({ event, ticketType, quantity, membership, now }),
+    findError: (ticketType, quantity) =>
+      findTicketTypeError({ event, ticketType, quantity, membership, now }),
     onSubmit: flow.register,
   });
   const amount = (order.ticketType?.price ?? 0) * order.quantity;
@@ -49,7 +50,10 @@ export default function RegisterForm({ event, ticketTypes, defaultEmail, flow })
       <EventSummary event={event} />
       <OrderFields event={event} order={order} />
       <Section title="Attendee">
-        <AttendeeFields form={order.form} emailHint="For your confirmation. The organizers can see it." />
+        <AttendeeFields
+          form={order.form}
+          emailHint="For your confirmation. The organizers can see it."
+        />
       </Section>
     </Screen>
   );

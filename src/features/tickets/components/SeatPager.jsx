@@ -26,9 +26,21 @@ export default function SeatPager({ registration }) {
   function renderSeat(seat, index) {
     const seatLabel = seats.length === 1 ? 'Ticket' : `Ticket ${index + 1} of ${seats.length}`;
     return (
-      <View key={seat.token} aria-hidden={index !== pageIndex} style={[styles.page, { width: pageWidth }]}>
-        <TicketCard registration={registration} seatLabel={seatLabel} status={getSeatStatus(registration, seat)}>
-          <QrCode value={formatTicketCode(eventId, seat.token)} size={qrSize} label={`${seatLabel} QR code`} />
+      <View
+        key={seat.token}
+        aria-hidden={index !== pageIndex}
+        style={[styles.page, { width: pageWidth }]}
+      >
+        <TicketCard
+          registration={registration}
+          seatLabel={seatLabel}
+          status={getSeatStatus(registration, seat)}
+        >
+          <QrCode
+            value={formatTicketCode(eventId, seat.token)}
+            size={qrSize}
+            label={`${seatLabel} QR code`}
+          />
         </TicketCard>
       </View>
     );
@@ -44,17 +56,29 @@ export default function SeatPager({ registration }) {
         scrollEnabled={seats.length > 1}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))}
+        onScroll={({ nativeEvent }) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
+        }
       >
         {seats.map(renderSeat)}
       </ScrollView>
       {seats.length > 1 && (
         <Inline justify="center" gap="sm">
-          <IconButton icon="chevron-back" label="Previous ticket" disabled={pageIndex <= 0} onPress={() => scrollToPage(pageIndex - 1)} />
+          <IconButton
+            icon="chevron-back"
+            label="Previous ticket"
+            disabled={pageIndex <= 0}
+            onPress={() => scrollToPage(pageIndex - 1)}
+          />
           {seats.map(({ token }, index) => (
             <View key={token} style={[styles.dot, index === pageIndex && styles.activeDot]} />
           ))}
-          <IconButton icon="chevron-forward" label="Next ticket" disabled={pageIndex >= seats.length - 1} onPress={() => scrollToPage(pageIndex + 1)} />
+          <IconButton
+            icon="chevron-forward"
+            label="Next ticket"
+            disabled={pageIndex >= seats.length - 1}
+            onPress={() => scrollToPage(pageIndex + 1)}
+          />
         </Inline>
       )}
     </View>

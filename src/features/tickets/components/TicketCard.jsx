@@ -47,7 +47,15 @@ function DashedLine() {
   const { colors } = useTheme();
   return (
     <Svg width="100%" height={2}>
-      <Line x1="0" x2="100%" y1={1} y2={1} stroke={colors.border} strokeWidth={2} strokeDasharray="6 5" />
+      <Line
+        x1="0"
+        x2="100%"
+        y1={1}
+        y2={1}
+        stroke={colors.border}
+        strokeWidth={2}
+        strokeDasharray="6 5"
+      />
     </Svg>
   );
 }

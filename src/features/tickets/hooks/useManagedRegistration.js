@@ -17,7 +17,9 @@ function buildRevokeDialog({ attendeeName, payment }) {
   const isOffline = payment.method === 'offline';
   return {
     title: `Refund ${formatPaymentTotal(payment)} to ${attendeeName}?`,
-    message: isOffline ? `They paid at the door, so hand the money back yourself. ${effect}` : effect,
+    message: isOffline
+      ? `They paid at the door, so hand the money back yourself. ${effect}`
+      : effect,
     action: 'Refund',
   };
 }

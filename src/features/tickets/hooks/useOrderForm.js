@@ -7,7 +7,14 @@ import { newId } from '../../../data';
  * The state that Register and Issue a ticket share. `findError(ticketType, quantity)` applies the
  * sales rules, and `onSubmit` receives the values with a `registrationId` that a retry reuses.
  */
-export function useOrderForm({ schema, defaultValues, draftKey, ticketTypes, findError, onSubmit }) {
+export function useOrderForm({
+  schema,
+  defaultValues,
+  draftKey,
+  ticketTypes,
+  findError,
+  onSubmit,
+}) {
   const [registrationId] = useState(newId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const firstAvailableType = ticketTypes.find((type) => !findError(type, 1));
@@ -17,7 +24,10 @@ export function useOrderForm({ schema, defaultValues, draftKey, ticketTypes, fin
     defaultValues: { ticketTypeId: firstAvailableType?.id ?? null, quantity: 1, ...defaultValues },
   });
 
-  const [ticketTypeId, quantity] = useWatch({ control: form.control, name: ['ticketTypeId', 'quantity'] });
+  const [ticketTypeId, quantity] = useWatch({
+    control: form.control,
+    name: ['ticketTypeId', 'quantity'],
+  });
   const ticketType = ticketTypes.find(({ id }) => id === ticketTypeId);
   const isBusy = form.isSubmitting || isSubmitted;
   // While submitting, the live `sold` may already include this order.

@@ -42,9 +42,17 @@ export function useTicketMenu(registration) {
       { value: 'event', label: 'View event', icon: 'calendar-outline' },
       hasReceipt && { value: 'receipt', label: 'View receipt', icon: 'receipt-outline' },
       canAddTickets && { value: 'register', label: 'Get more tickets', icon: 'add-circle-outline' },
-      canCancel && { value: 'cancel', label: 'Cancel ticket', icon: 'close-circle-outline', danger: true },
+      canCancel && {
+        value: 'cancel',
+        label: 'Cancel ticket',
+        icon: 'close-circle-outline',
+        danger: true,
+      },
     ];
-    const choice = await choose({ title: registration.eventTitle, options: options.filter(Boolean) });
+    const choice = await choose({
+      title: registration.eventTitle,
+      options: options.filter(Boolean),
+    });
 
     if (choice === 'event') navigation.navigate('EventDetail', { orgId, eventId });
     if (choice === 'receipt') navigation.navigate('Receipt', { paymentId });

@@ -2,7 +2,16 @@ import { isLiveRegistration } from '@lapel/functions/shared/events/status';
 import { formatDateTime } from '@lapel/functions/shared/format';
 import { formatPaymentTotal, isCharged, isRefundPending } from '@lapel/functions/shared/payments';
 import { formatOrder } from '@lapel/functions/shared/tickets/registration';
-import { Avatar, Button, Notice, QueryView, Screen, Section, Stack, Text } from '../../../components';
+import {
+  Avatar,
+  Button,
+  Notice,
+  QueryView,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../../components';
 import { PaymentStatusPill, SummaryCard } from '../../payments';
 import TicketStatusPill from '../components/TicketStatusPill';
 import { useManagedRegistration } from '../hooks/useManagedRegistration';
@@ -25,7 +34,11 @@ export default function ManageRegistrationScreen({ route }) {
       title="Registration"
       scroll
       onRefresh={registration.refetch}
-      footer={canRevoke && <Button title={revokeTitle} kind="danger" busy={isRevoking} onPress={revokeTicket} />}
+      footer={
+        canRevoke && (
+          <Button title={revokeTitle} kind="danger" busy={isRevoking} onPress={revokeTicket} />
+        )
+      }
     >
       <QueryView query={registration}>
         {(record) => (
@@ -36,7 +49,10 @@ export default function ManageRegistrationScreen({ route }) {
                 { label: 'Event', value: record.eventTitle },
                 { label: 'Tickets', value: formatOrder(record) },
                 { label: 'Source', value: SOURCE_LABELS[record.source] },
-                { label: 'Registered', value: formatDateTime(record.createdAt, { timezone: record.timezone }) },
+                {
+                  label: 'Registered',
+                  value: formatDateTime(record.createdAt, { timezone: record.timezone }),
+                },
                 { label: 'Checked in', value: canRevoke && describeArrivals(record) },
               ]}
             />
@@ -72,7 +88,10 @@ function PaymentSection({ payment }) {
     <Section title="Payment" action={<PaymentStatusPill payment={payment} />}>
       <Stack gap="md">
         {isRefundPending(payment) && (
-          <Notice tone="neutral" message="Lapel keeps trying until the payment provider accepts the refund." />
+          <Notice
+            tone="neutral"
+            message="Lapel keeps trying until the payment provider accepts the refund."
+          />
         )}
         <SummaryCard
           rows={[

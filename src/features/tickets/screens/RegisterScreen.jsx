@@ -19,7 +19,12 @@ export default function RegisterScreen({ route }) {
         flow.hold ? (
           <HoldCheckout event={event} flow={flow} />
         ) : (
-          <RegisterForm event={event} ticketTypes={ticketTypes} defaultEmail={account.data.email} flow={flow} />
+          <RegisterForm
+            event={event}
+            ticketTypes={ticketTypes}
+            defaultEmail={account.data.email}
+            flow={flow}
+          />
         )
       }
     </OfferGate>

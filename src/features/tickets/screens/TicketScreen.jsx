@@ -31,17 +31,25 @@ export default function TicketScreen({ route, navigation }) {
   }, [isNew]);
 
   const isUsable = ticket && isLiveRegistration(ticket) && now < ticket.endAt;
-  const openRegister = () => navigation.replace('Register', { orgId: ticket.orgId, eventId: ticket.eventId });
+  const openRegister = () =>
+    navigation.replace('Register', { orgId: ticket.orgId, eventId: ticket.eventId });
 
   return (
     <Screen
       title="Ticket"
       scroll
-      actions={[ticket && { icon: 'ellipsis-vertical', label: 'Ticket options', onPress: openMenu }]}
+      actions={[
+        ticket && { icon: 'ellipsis-vertical', label: 'Ticket options', onPress: openMenu },
+      ]}
       offlineNote={isUsable ? 'Your ticket still works.' : undefined}
       footer={
         isUsable && (
-          <Button title="Add event to calendar" icon="calendar-outline" kind="tinted" onPress={() => addToCalendar({ ...ticket, title: ticket.eventTitle })} />
+          <Button
+            title="Add event to calendar"
+            icon="calendar-outline"
+            kind="tinted"
+            onPress={() => addToCalendar({ ...ticket, title: ticket.eventTitle })}
+          />
         )
       }
     >
@@ -70,7 +78,9 @@ export default function TicketScreen({ route, navigation }) {
 
 function MovedNotice({ ticket: { movedFrom, timezone } }) {
   const previousStart = formatDateTime(movedFrom, { timezone });
-  return <Notice tone="warning" message={`Moved from ${previousStart}. Your ticket is still valid.`} />;
+  return (
+    <Notice tone="warning" message={`Moved from ${previousStart}. Your ticket is still valid.`} />
+  );
 }
 
 function InactiveTicket({ registration, onResume }) {
@@ -88,7 +98,11 @@ function InactiveTicket({ registration, onResume }) {
         hint: describeEndReason(registration),
       };
   return (
-    <TicketCard registration={registration} seatLabel={countOf(registration.quantity, 'ticket')} status={registration.status}>
+    <TicketCard
+      registration={registration}
+      seatLabel={countOf(registration.quantity, 'ticket')}
+      status={registration.status}
+    >
       <EmptyState {...explanation} />
     </TicketCard>
   );
