@@ -1,5 +1,9 @@
 import { test } from 'node:test';
-import { getPaymentPath, getReceiptCounterPath, PAYMENTS } from '../../functions/shared/paths/payments.js';
+import {
+  getPaymentPath,
+  getReceiptCounterPath,
+  PAYMENTS,
+} from '../../functions/shared/paths/payments.js';
 import { buildReceiptsQuery } from '../../functions/shared/queries/payments.js';
 import { createRules, list, NOBODY, ORG, read } from './support.mjs';
 
@@ -19,7 +23,8 @@ test('only the payer reads a payment, whatever their membership status', async (
 test("an organization's payments cannot be listed", () =>
   rules.only(NOBODY, list({ path: PAYMENTS, where: [['orgId', '==', ORG]] })));
 
-test('only the server writes a payment', () => rules.serverWritten(PAYMENT_PATH, buildPayment('owner')));
+test('only the server writes a payment', () =>
+  rules.serverWritten(PAYMENT_PATH, buildPayment('owner')));
 
 test('only the server writes the receipt counter', () =>
   rules.serverWritten(getReceiptCounterPath(ORG), { lastSequence: 1 }));

@@ -80,7 +80,9 @@ export function testPaymentContract(name, { service, driver }) {
 
     test('verifyWebhook rejects an altered body', async () => {
       const { rawBody, headers } = await driver.approve(await createPayment());
-      await assert.rejects(verifyWebhook({ rawBody: String(rawBody).replaceAll('99', '00'), headers }));
+      await assert.rejects(
+        verifyWebhook({ rawBody: String(rawBody).replaceAll('99', '00'), headers }),
+      );
     });
 
     test('refundPayment returns the full amount, and can be repeated', async () => {

@@ -17,7 +17,9 @@ testPaymentContract('the local provider', {
       return webhooks.at(-1);
     },
     async getNetAmount({ providerRef }) {
-      const charge = provider.listCharges().find((candidate) => candidate.providerRef === providerRef);
+      const charge = provider
+        .listCharges()
+        .find((candidate) => candidate.providerRef === providerRef);
       return charge.status === 'paid' ? charge.amount : 0;
     },
   },

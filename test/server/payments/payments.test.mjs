@@ -20,10 +20,14 @@ test('a provider outage at checkout is a refusal', async (t) => {
 });
 
 test('a failed refund is retried, even when the provider calls the failure permanent', async (t) => {
-  const { world, ada, event, organization, readPayment, listChargeStatuses } = await createPaidSale({ expectsErrors: true });
+  const { world, ada, event, organization, readPayment, listChargeStatuses } = await createPaidSale(
+    { expectsErrors: true },
+  );
   const ticket = await buyTicket(world, ada, event);
   const refundPayment = t.mock.method(world.payments, 'refundPayment');
-  refundPayment.mock.mockImplementationOnce(() => Promise.reject(new PermanentFailure('No balance')));
+  refundPayment.mock.mockImplementationOnce(() =>
+    Promise.reject(new PermanentFailure('No balance')),
+  );
 
   await organization.staff.run('revokeTicket', { orgId: event.orgId, registrationId: ticket.id });
   await world.settle();
@@ -42,7 +46,12 @@ test('concurrent receipt jobs assign consecutive numbers', async () => {
 
   await Promise.all(tickets.map(({ paymentId }) => world.server.runJob(`receipt-${paymentId}`)));
   const payments = await Promise.all(tickets.map(readPayment));
-  assert.deepEqual(payments.map(({ receiptNumber }) => receiptNumber).sort(), ['R-00001', 'R-00002', 'R-00003', 'R-00004']);
+  assert.deepEqual(payments.map(({ receiptNumber }) => receiptNumber).sort(), [
+    'R-00001',
+    'R-00002',
+    'R-00003',
+    'R-00004',
+  ]);
 });
 
 async function readReceiptMail(overrides) {

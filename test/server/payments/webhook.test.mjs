@@ -10,7 +10,8 @@ async function createCheckout(options) {
   return {
     ...sale,
     hold,
-    buildWebhook: (status, overrides) => world.provider.buildWebhook(hold.paymentId, status, overrides),
+    buildWebhook: (status, overrides) =>
+      world.provider.buildWebhook(hold.paymentId, status, overrides),
     deliver: async (webhook) => (await world.webhook('payment', webhook)).status,
     readStatuses: async () => ({
       payment: (await sale.readPayment(hold)).status,
@@ -54,9 +55,11 @@ test('"authorised" does not confirm the registration', async () => {
 });
 
 test('a webhook delivered 15 times applies once', async () => {
-  const { world, ada, event, hold, buildWebhook, deliver, listMailSubjects } = await createCheckout();
+  const { world, ada, event, hold, buildWebhook, deliver, listMailSubjects } =
+    await createCheckout();
   const webhook = buildWebhook('paid');
-  const deliverConcurrently = (count) => Promise.all(Array.from({ length: count }, () => deliver(webhook)));
+  const deliverConcurrently = (count) =>
+    Promise.all(Array.from({ length: count }, () => deliver(webhook)));
 
   const firstStatuses = await deliverConcurrently(3);
   const { qrToken } = await readRegistration(world, hold);
@@ -66,7 +69,10 @@ test('a webhook delivered 15 times applies once', async () => {
   assert.deepEqual([...firstStatuses, ...laterStatuses], Array(15).fill(200));
   assert.equal((await readRegistration(world, hold)).qrToken, qrToken);
   assert.equal(await readSoldCount(event), 1);
-  assert.deepEqual(listMailSubjects(ada).sort(), ['Receipt R-00001 from Harbor Planners', "You're going to Spring Forum"]);
+  assert.deepEqual(listMailSubjects(ada).sort(), [
+    'Receipt R-00001 from Harbor Planners',
+    "You're going to Spring Forum",
+  ]);
 });
 
 test('"failed" and "authorised" after "paid" are ignored', async () => {

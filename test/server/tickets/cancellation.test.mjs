@@ -21,7 +21,10 @@ test('cancelling marks each seat record, with a newer updatedAt for the sync', a
   await ada.run('cancelTicket', { registrationId });
 
   const seats = await readSeats();
-  assert.deepEqual(seats.map(({ status }) => status), ['cancelled', 'cancelled']);
+  assert.deepEqual(
+    seats.map(({ status }) => status),
+    ['cancelled', 'cancelled'],
+  );
   assert.ok(seats.every(({ updatedAt }) => updatedAt > previousUpdatedAt));
 });
 
@@ -45,7 +48,9 @@ test('an attendee cannot cancel a paid ticket', async () => {
 test('an attendee cannot cancel a ticket that was checked in', async () => {
   const { world, ada, event } = await createSale();
   const { id: registrationId, qrToken } = await registerAttendee(world, ada, event);
-  await world.store.update(registrationPath(registrationId), { seats: [{ token: qrToken, checkedInAt: world.now }] });
+  await world.store.update(registrationPath(registrationId), {
+    seats: [{ token: qrToken, checkedInAt: world.now }],
+  });
   await refused(ada.run('cancelTicket', { registrationId }), 'checkedIn');
 });
 
@@ -56,7 +61,8 @@ test("a member cannot cancel another's ticket", async () => {
 });
 
 test('revoking a paid ticket twice refunds it once', async () => {
-  const { world, ada, event, organization, listChargeStatuses, listPushTitles } = await createPaidSale();
+  const { world, ada, event, organization, listChargeStatuses, listPushTitles } =
+    await createPaidSale();
   const ticket = await buyTicket(world, ada, event, { quantity: 2 });
   const input = { orgId: event.orgId, registrationId: ticket.id };
   await organization.staff.run('revokeTicket', input);
@@ -66,7 +72,10 @@ test('revoking a paid ticket twice refunds it once', async () => {
   assert.equal((await readRegistration(world, ticket)).status, 'refunded');
   assert.equal(await readSoldCount(event), 0);
   assert.deepEqual(listChargeStatuses(), ['refunded']);
-  assert.deepEqual(listPushTitles(ada).sort(), ['Refund of $80.00', 'Your ticket for Spring Forum was cancelled']);
+  assert.deepEqual(listPushTitles(ada).sort(), [
+    'Refund of $80.00',
+    'Your ticket for Spring Forum was cancelled',
+  ]);
 });
 
 test("only the organization's own staff can view or revoke a ticket", async () => {
@@ -76,7 +85,10 @@ test("only the organization's own staff can view or revoke a ticket", async () =
 
   for (const commandName of ['viewRegistration', 'revokeTicket']) {
     await refused(ada.run(commandName, { orgId: event.orgId, registrationId }), 'forbidden');
-    await refused(other.staff.run(commandName, { orgId: event.orgId, registrationId }), 'forbidden');
+    await refused(
+      other.staff.run(commandName, { orgId: event.orgId, registrationId }),
+      'forbidden',
+    );
     await refused(other.staff.run(commandName, { orgId: other.orgId, registrationId }), 'notFound');
   }
 });
@@ -84,7 +96,10 @@ test("only the organization's own staff can view or revoke a ticket", async () =
 test('viewRegistration returns no token', async () => {
   const { world, ada, event, organization } = await createSale();
   const ticket = await registerAttendee(world, ada, event, { quantity: 2 });
-  const view = await organization.staff.run('viewRegistration', { orgId: event.orgId, registrationId: ticket.id });
+  const view = await organization.staff.run('viewRegistration', {
+    orgId: event.orgId,
+    registrationId: ticket.id,
+  });
 
   assert.equal(view.attendeeName, 'Ada Okafor');
   for (const { token } of ticket.seats) assert.ok(!JSON.stringify(view).includes(token));

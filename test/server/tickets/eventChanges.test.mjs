@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '../../../functions/shared/dates.js';
 import { BLANK_TICKET_TYPE } from '../../../functions/shared/events/schema.js';
-import { buildRegistrationInput, buyTicket, readRegistration, registerAttendee, startCheckout } from '../ticket.mjs';
+import {
+  buildRegistrationInput,
+  buyTicket,
+  readRegistration,
+  registerAttendee,
+  startCheckout,
+} from '../ticket.mjs';
 import { refused } from '../world.mjs';
 import { seedBuyers } from './buyers.mjs';
 import { createPaidSale, createSale, readSoldCount } from './support.mjs';
@@ -125,7 +131,11 @@ test('no reminder follows a cancellation', async () => {
 test('a cancellation reaches every registrant across job pages', async () => {
   const { world, event, organization, listPushTitles } = await createSale();
   const buyers = await seedBuyers(world, organization.org, 45);
-  await Promise.all(buyers.map((buyer) => world.as(buyer.uid).run('registerForEvent', buildRegistrationInput(buyer, event))));
+  await Promise.all(
+    buyers.map((buyer) =>
+      world.as(buyer.uid).run('registerForEvent', buildRegistrationInput(buyer, event)),
+    ),
+  );
   await event.cancelEvent();
   await world.settle();
 
@@ -136,6 +146,11 @@ test('a cancellation reaches every registrant across job pages', async () => {
 test("a ticket type's quantity cannot be lowered under its held seats", async () => {
   const { world, ada, event } = await createPaidSale();
   await registerAttendee(world, ada, event, { quantity: 3 });
-  const ticketType = { ...BLANK_TICKET_TYPE, id: event.ticketTypeId, name: 'Standard', quantity: 2 };
+  const ticketType = {
+    ...BLANK_TICKET_TYPE,
+    id: event.ticketTypeId,
+    name: 'Standard',
+    quantity: 2,
+  };
   await refused(event.updateEvent({ ticketTypes: [ticketType] }), 'sold');
 });

@@ -72,9 +72,14 @@ test('only its owner can release or pay for a hold', async () => {
 test('concurrent requests give one person one hold', async () => {
   const { world, ada, event } = await createPaidSale();
   const requests = Array.from({ length: 4 }, () => registerAttendee(world, ada, event));
-  const rejections = (await Promise.allSettled(requests)).filter(({ status }) => status === 'rejected');
+  const rejections = (await Promise.allSettled(requests)).filter(
+    ({ status }) => status === 'rejected',
+  );
 
-  assert.deepEqual(rejections.map((rejection) => rejection.reason.reason), Array(3).fill('holdExists'));
+  assert.deepEqual(
+    rejections.map((rejection) => rejection.reason.reason),
+    Array(3).fill('holdExists'),
+  );
   assert.equal(await readSoldCount(event), 1);
 });
 
@@ -130,7 +135,9 @@ test('a late payment is refunded when its buyer has since bought the same ticket
 });
 
 test("a late payment replaces its buyer's newer hold, whose payment is then refunded", async () => {
-  const { world, ada, event, hold, listChargeStatuses } = await createSaleWithExpiredHold({ quantity: 1 });
+  const { world, ada, event, hold, listChargeStatuses } = await createSaleWithExpiredHold({
+    quantity: 1,
+  });
   const newerHold = await startCheckout(world, ada, event);
   await world.provider.approve(hold.paymentId);
   await world.provider.approve(newerHold.paymentId);

@@ -22,8 +22,10 @@ const OPERATIONS = {
   },
   approve: ({ world }, { hold }) => world.provider.approve(hold.paymentId),
   decline: ({ world }, { hold }) => world.provider.decline(hold.paymentId),
-  release: ({ world }, { hold }) => world.as(hold.userId).run('releaseHold', { registrationId: hold.id }),
-  revoke: ({ organization }, { hold }) => organization.staff.run('revokeTicket', { orgId: hold.orgId, registrationId: hold.id }),
+  release: ({ world }, { hold }) =>
+    world.as(hold.userId).run('releaseHold', { registrationId: hold.id }),
+  revoke: ({ organization }, { hold }) =>
+    organization.staff.run('revokeTicket', { orgId: hold.orgId, registrationId: hold.id }),
   async expire({ world }) {
     world.advance(16 * MINUTE);
     await expireHolds(world.ctx);
@@ -53,16 +55,24 @@ async function runStep(sale, { name, index, quantity }) {
   const { buyers, holds } = sale;
   const operation = holds.length === 0 ? OPERATIONS.hold : OPERATIONS[name];
   try {
-    await operation(sale, { buyer: buyers[index % buyers.length], hold: holds[index % holds.length], quantity });
+    await operation(sale, {
+      buyer: buyers[index % buyers.length],
+      hold: holds[index % holds.length],
+      quantity,
+    });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
   }
 }
 
-const readRegistrations = ({ world, event }) => world.store.find(buildEventRegistrationsQuery(event));
+const readRegistrations = ({ world, event }) =>
+  world.store.find(buildEventRegistrationsQuery(event));
 
 async function assertSoldEqualsOccupiedSeats(sale) {
-  const [registrations, soldCount] = await Promise.all([readRegistrations(sale), readSoldCount(sale.event)]);
+  const [registrations, soldCount] = await Promise.all([
+    readRegistrations(sale),
+    readSoldCount(sale.event),
+  ]);
   assert.equal(soldCount, countSeats(registrations.filter(occupiesSeats)));
   assert.ok(soldCount <= SEAT_COUNT, `sold is ${soldCount} of ${SEAT_COUNT}`);
 }
@@ -80,7 +90,10 @@ async function assertAccessFollowsTickets(sale) {
   assert.equal((await sale.readSeats()).filter(isLiveRegistration).length, countSeats(tickets));
   for (const buyer of sale.buyers) {
     const { eventIds } = await sale.organization.membershipOf(buyer);
-    assert.equal(eventIds.length > 0, tickets.some(({ userId }) => userId === buyer.uid));
+    assert.equal(
+      eventIds.length > 0,
+      tickets.some(({ userId }) => userId === buyer.uid),
+    );
   }
 }
 

@@ -43,13 +43,19 @@ test('a door sale gets a numbered receipt without a payment provider', async () 
   const sale = await createPaidSale({ worldOptions: { payments: null } });
   const ticket = await issueTicket(sale, { source: 'door', quantity: 2 });
   const { status, method, amount, receiptNumber } = await sale.readPayment(ticket);
-  assert.deepEqual([status, method, amount, receiptNumber], ['paid', 'offline', 2 * PRICE, 'R-00001']);
+  assert.deepEqual(
+    [status, method, amount, receiptNumber],
+    ['paid', 'offline', 2 * PRICE, 'R-00001'],
+  );
 });
 
 test('a door sale is refunded without a payment provider', async () => {
   const sale = await createPaidSale({ worldOptions: { payments: null } });
   const ticket = await issueTicket(sale, { source: 'door' });
-  await sale.organization.staff.run('revokeTicket', { orgId: ticket.orgId, registrationId: ticket.id });
+  await sale.organization.staff.run('revokeTicket', {
+    orgId: ticket.orgId,
+    registrationId: ticket.id,
+  });
   assert.equal((await sale.readPayment(ticket)).status, 'refunded');
 });
 
@@ -67,5 +73,8 @@ test('staff cannot oversell', async () => {
 
 test('a member cannot issue a ticket', async () => {
   const { ada, event } = await createPaidSale();
-  await refused(ada.run('issueTicket', buildRegistrationInput(ada, event, { source: 'complimentary' })), 'forbidden');
+  await refused(
+    ada.run('issueTicket', buildRegistrationInput(ada, event, { source: 'complimentary' })),
+    'forbidden',
+  );
 });

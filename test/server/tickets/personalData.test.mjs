@@ -25,9 +25,17 @@ test('erasing keeps a paid ticket and its payment, without the person', async ()
   const ticket = await buyTicket(world, ada, event);
   await erasePerson(world, ada);
 
-  const records = [await readRegistration(world, ticket), await readPayment(ticket), ...(await readSeats())];
-  assert.deepEqual(records.map(({ status }) => status), ['confirmed', 'paid', 'confirmed']);
-  for (const value of [ada.uid, ada.name, ada.email]) assert.ok(!JSON.stringify(records).includes(value));
+  const records = [
+    await readRegistration(world, ticket),
+    await readPayment(ticket),
+    ...(await readSeats()),
+  ];
+  assert.deepEqual(
+    records.map(({ status }) => status),
+    ['confirmed', 'paid', 'confirmed'],
+  );
+  for (const value of [ada.uid, ada.name, ada.email])
+    assert.ok(!JSON.stringify(records).includes(value));
 });
 
 test('erasing returns the seats of holds and free tickets', async () => {

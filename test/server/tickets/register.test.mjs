@@ -23,7 +23,10 @@ test('seat records hold token hashes and no token', async () => {
   const ticket = await registerAttendee(world, ada, event, { quantity: 2 });
   const seats = await readSeats();
 
-  assert.deepEqual(seats.map(({ tokenHash }) => tokenHash), ticket.seats.map(({ token }) => hashOf(token)));
+  assert.deepEqual(
+    seats.map(({ tokenHash }) => tokenHash),
+    ticket.seats.map(({ token }) => hashOf(token)),
+  );
   assert.ok(!JSON.stringify(seats).includes(ticket.qrToken));
 });
 
@@ -42,7 +45,11 @@ test('a ticket is confirmed by mail', async () => {
 
 test('the server computes the amount and ignores one sent by the client', async () => {
   const { world, ada, event } = await createPaidSale();
-  const hold = await registerAttendee(world, ada, event, { quantity: 3, amount: 1, source: 'complimentary' });
+  const hold = await registerAttendee(world, ada, event, {
+    quantity: 3,
+    amount: 1,
+    source: 'complimentary',
+  });
   assert.equal(hold.amount, 3 * PRICE);
 });
 
@@ -54,9 +61,15 @@ test('3 seats of a type with 2 left are refused with "Only 2 left"', async () =>
 });
 
 test("the event's capacity binds across ticket types", async () => {
-  const { world, ada, event } = await createSale({ capacity: 2, ticketTypes: [{}, { name: 'Student' }] });
+  const { world, ada, event } = await createSale({
+    capacity: 2,
+    ticketTypes: [{}, { name: 'Student' }],
+  });
   await registerAttendee(world, ada, event, { quantity: 2 });
-  await refused(registerAttendee(world, ada, event, { ticketTypeId: event.ticketTypes[1].id }), 'soldOut');
+  await refused(
+    registerAttendee(world, ada, event, { ticketTypeId: event.ticketTypes[1].id }),
+    'soldOut',
+  );
 });
 
 test('concurrent and later retries for the last seat make one registration', async () => {
@@ -76,23 +89,38 @@ test("another person's registration id is refused", async () => {
 });
 
 test('a members-only ticket needs an active or grace membership', async () => {
-  const { world, event, organization } = await createSale({ openToGuests: true, ticketTypes: [{ membersOnly: true }] });
-  const registerAs = async (status) => registerAttendee(world, await organization.member({ status }), event);
+  const { world, event, organization } = await createSale({
+    openToGuests: true,
+    ticketTypes: [{ membersOnly: true }],
+  });
+  const registerAs = async (status) =>
+    registerAttendee(world, await organization.member({ status }), event);
 
-  for (const status of ['active', 'grace']) assert.equal((await registerAs(status)).status, 'confirmed');
-  for (const status of ['expired', 'pending', 'guest']) await refused(registerAs(status), 'membersOnly');
+  for (const status of ['active', 'grace'])
+    assert.equal((await registerAs(status)).status, 'confirmed');
+  for (const status of ['expired', 'pending', 'guest'])
+    await refused(registerAs(status), 'membersOnly');
 });
 
 test('outsiders, cancelled members and signed-out callers cannot register', async () => {
   const { world, ada, event, organization } = await createSale();
   await refused(registerAttendee(world, await world.person(), event), 'forbidden');
-  await refused(registerAttendee(world, await organization.member({ status: 'cancelled' }), event), 'forbidden');
-  await refused(world.anonymous.run('registerForEvent', buildRegistrationInput(ada, event)), 'unauthenticated');
+  await refused(
+    registerAttendee(world, await organization.member({ status: 'cancelled' }), event),
+    'forbidden',
+  );
+  await refused(
+    world.anonymous.run('registerForEvent', buildRegistrationInput(ada, event)),
+    'unauthenticated',
+  );
 });
 
 test('a guest cannot register for an event that is closed to guests', async () => {
   const { world, event, organization } = await createSale();
-  await refused(registerAttendee(world, await organization.member({ status: 'guest' }), event), 'notFound');
+  await refused(
+    registerAttendee(world, await organization.member({ status: 'guest' }), event),
+    'notFound',
+  );
 });
 
 test('a draft takes no registrations', async () => {
@@ -125,9 +153,18 @@ test('an ended event takes no registrations', async () => {
 
 test('invalid input is refused with the name of its field', async () => {
   const { world, ada, event } = await createSale();
-  const cases = [['quantity', 0], ['quantity', 6], ['quantity', 1.5], ['attendeeName', ' '], ['attendeeEmail', 'ada']];
+  const cases = [
+    ['quantity', 0],
+    ['quantity', 6],
+    ['quantity', 1.5],
+    ['attendeeName', ' '],
+    ['attendeeEmail', 'ada'],
+  ];
   for (const [field, value] of cases) {
-    const refusal = await refused(registerAttendee(world, ada, event, { [field]: value }), 'invalid');
+    const refusal = await refused(
+      registerAttendee(world, ada, event, { [field]: value }),
+      'invalid',
+    );
     assert.equal(refusal.details.field, field);
   }
 });

@@ -15,11 +15,18 @@ const receiveMessage = (child) =>
   });
 
 test('500 buyers across four processes get exactly 100 seats, and the rest "Sold out"', async (t) => {
-  const { world, organization, event, readSeats } = await createSale({ ticketTypes: [{ quantity: 100 }] });
+  const { world, organization, event, readSeats } = await createSale({
+    ticketTypes: [{ quantity: 100 }],
+  });
   const buyers = await seedBuyers(world, organization.org, 500);
-  const requests = buyers.map((buyer) => ({ uid: buyer.uid, input: buildRegistrationInput(buyer, event) }));
+  const requests = buyers.map((buyer) => ({
+    uid: buyer.uid,
+    input: buildRegistrationInput(buyer, event),
+  }));
 
-  const children = Array.from({ length: PROCESS_COUNT }, () => fork(PROCESS_MODULE, [world.projectId]));
+  const children = Array.from({ length: PROCESS_COUNT }, () =>
+    fork(PROCESS_MODULE, [world.projectId]),
+  );
   t.after(() => children.forEach((child) => child.kill()));
   await Promise.all(children.map(receiveMessage));
 

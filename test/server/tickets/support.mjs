@@ -13,7 +13,10 @@ const silentLog = { info() {}, warn() {}, error() {} };
  * `createEvent`. Pass `expectsErrors` when the test makes the server log a failure.
  */
 export async function createSale({ expectsErrors, worldOptions, ...eventOptions } = {}) {
-  const world = await createPaymentWorld({ log: expectsErrors ? silentLog : console, ...worldOptions });
+  const world = await createPaymentWorld({
+    log: expectsErrors ? silentLog : console,
+    ...worldOptions,
+  });
   const organization = await foundOrganization(world);
   const event = await createEvent(world, organization, eventOptions);
   const ada = await organization.member({ name: 'Ada Okafor' });
@@ -40,6 +43,7 @@ export const createPaidSale = ({ quantity = 100, ...options } = {}) =>
 export async function readSoldCount(event) {
   const [{ sold }, ticketTypes] = await Promise.all([event.readEvent(), event.readTicketTypes()]);
   const typeTotal = ticketTypes.reduce((total, type) => total + type.sold, 0);
-  if (sold !== typeTotal) throw new Error(`event.sold is ${sold}, but its types total ${typeTotal}.`);
+  if (sold !== typeTotal)
+    throw new Error(`event.sold is ${sold}, but its types total ${typeTotal}.`);
   return sold;
 }

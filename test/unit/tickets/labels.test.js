@@ -1,4 +1,8 @@
-import { describeArrivals, formatCountdown, getSeatStatus } from '../../../src/features/tickets/services/labels';
+import {
+  describeArrivals,
+  formatCountdown,
+  getSeatStatus,
+} from '../../../src/features/tickets/services/labels';
 
 const ARRIVED = { checkedInAt: Date.parse('2027-02-08T17:12:00Z') };
 const NOT_ARRIVED = { checkedInAt: null };

@@ -28,6 +28,20 @@ export default function MeScreen({ navigation }) {
       </Card>
       <Card divided>
         <MenuRow
+          icon="ticket-outline"
+          title="My tickets"
+          hint="Ready for the door, even offline"
+          onPress={open('MyTickets')}
+        />
+        <MenuRow
+          icon="receipt-outline"
+          title="Payments and receipts"
+          hint="Tickets, membership and refunds"
+          onPress={open('Receipts')}
+        />
+      </Card>
+      <Card divided>
+        <MenuRow
           icon="notifications-outline"
           title="Notifications"
           hint="Choose what reaches you"
