@@ -17,8 +17,6 @@ import {
 import { searchPosts } from './search.js';
 import { getMailSubscription, setMailSubscription, subscriptionPages } from './subscriptions.js';
 
-export { loadMailSubscriptions } from './subscriptions.js';
-
 export const area = {
   commands: {
     savePostDraft,

@@ -28,7 +28,7 @@ th[align="right"], td[align="right"] { text-align: right; }
 /** Returns null unless the post is published and public, and its organization is open. */
 async function findPublicPost(store, { orgId, postId }) {
   const [post, org] = await store.getAll([getPostPath(orgId, postId), orgPath(orgId)]);
-  return isPublicPost(post) && org && !org.closedAt ? { post, org } : null;
+  return isPublicPost(post) && org && !org.closed ? { post, org } : null;
 }
 
 /** Lets the app show a public post to a user whom the rules deny. Returns null otherwise. */

@@ -80,7 +80,7 @@ async function renderSubscriptionPage(store, { orgId, token, isSubscribed }) {
   if (!org) return null;
   if (isSubscribed) {
     return renderFormPage({
-      title: `Email from ${org.name}`,
+      title: `Newsletters from ${org.name}`,
       message: "You're subscribed. Sign-in codes, tickets and receipts arrive either way.",
       action: getUnsubscribeLink(token),
       button: 'Unsubscribe',
@@ -88,7 +88,7 @@ async function renderSubscriptionPage(store, { orgId, token, isSubscribed }) {
   }
   return renderFormPage({
     title: "You're unsubscribed",
-    message: `${org.name} won't email you newsletters or invitations any more.`,
+    message: `${org.name} won't email you newsletters any more. You can still read them in Lapel.`,
     action: getResubscribeLink(token),
     button: 'Subscribe again',
   });

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Badge, Cover, QueryView, Row, Section } from '../../../components';
-import { useNow } from '../../../data';
+import { QueryView, Section } from '../../../components';
 import { useActiveOrg } from '../../organizations';
 import { useLatestPosts } from '../hooks/useLatestPosts';
 import { useOfflinePosts } from '../hooks/useOfflinePosts';
 import { useReaderState } from '../hooks/useReaderState';
-import { formatAccessibilityLabel, formatRowSubtitle } from '../services/labels';
+import { FEED_FILTERS } from '../services/feedFilters';
+import PostRow from './PostRow';
 
 const POST_COUNT = 3;
 
@@ -14,34 +14,15 @@ export default function LatestNews() {
   const { orgId, isStaff } = useActiveOrg();
   const latestPosts = useLatestPosts();
   const { isUnread, savedIds } = useReaderState(orgId);
-  const now = useNow();
   useOfflinePosts({ orgId, posts: latestPosts.data, savedIds });
 
-  const emptyState = {
-    icon: 'newspaper-outline',
-    title: 'No news yet',
-    hint: 'Announcements and newsletters will appear here.',
-    action: isStaff && { title: 'Write a post', onPress: () => navigation.navigate('ComposePost') },
-  };
-
-  const renderRow = (post) => (
-    <Row
-      key={post.id}
-      leading={<Cover id={post.id} path={post.coverUrl} size={52} />}
-      title={post.title}
-      subtitle={formatRowSubtitle(post, now)}
-      trailing={isUnread(post) && <Badge dot aria-hidden />}
-      lines={2}
-      label={formatAccessibilityLabel({ post, isUnread: isUnread(post), now })}
-      onPress={() => navigation.navigate('Post', { orgId, postId: post.id })}
-    />
-  );
+  const openFeed = () => navigation.navigate('News');
+  const writeAction = { title: 'Write a post', onPress: () => navigation.navigate('ComposePost') };
+  const emptyState = { ...FEED_FILTERS.all.emptyState, action: isStaff && writeAction };
+  const renderRow = (post) => <PostRow key={post.id} post={post} isUnread={isUnread(post)} />;
 
   return (
-    <Section
-      title="Latest news"
-      action={{ title: 'See all', label: 'See all news', onPress: () => navigation.navigate('News') }}
-    >
+    <Section title="Latest news" action={{ title: 'See all', label: 'See all news', onPress: openFeed }}>
       <QueryView compact query={latestPosts} empty={emptyState}>
         {(posts) => posts.slice(0, POST_COUNT).map(renderRow)}
       </QueryView>

@@ -1,0 +1,60 @@
+import { formatRelative } from '@lapel/functions/shared/format';
+import { formatPostLabel } from '@lapel/functions/shared/news/post';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Badge, Card, Cover, Icon, Inline, Text } from '../../../../components';
+import { useNow } from '../../../../data';
+import { space } from '../../../../theme';
+import { useOpenPost } from '../../hooks/useOpenPost';
+import { formatAccessibilityLabel } from '../../services/labels';
+
+/** A `compact` card omits the cover. A pinned one that is `compact` also omits the byline. */
+export default function PostCard({ post, isUnread = false, compact = false }) {
+  const openPost = useOpenPost();
+  const now = useNow();
+  const hasCover = !compact && (post.type === 'newsletter' || Boolean(post.coverUrl));
+  const hasByline = !(compact && post.pinned);
+
+  return (
+    <Card
+      padded={false}
+      label={formatAccessibilityLabel({ post, isUnread, now })}
+      onPress={() => openPost(post)}
+    >
+      {hasCover && <Cover id={post.id} path={post.coverUrl} height={144} />}
+      <View style={styles.content}>
+        <Inline gap="xs">
+          {post.pinned && <Icon name="pin" size={13} tone="accent" />}
+          <Text variant="label" tone="accent" style={styles.fill}>
+            {post.pinned ? `Pinned · ${formatPostLabel(post)}` : formatPostLabel(post)}
+          </Text>
+          {isUnread && <Badge dot aria-hidden />}
+        </Inline>
+        <Text variant="headline">{post.title}</Text>
+        {post.excerpt ? (
+          <Text tone="secondary" numberOfLines={2} style={styles.excerpt}>
+            {post.excerpt}
+          </Text>
+        ) : null}
+        {hasByline && (
+          <Inline style={styles.byline}>
+            <Avatar id={post.authorId} name={post.authorName} photoUrl={post.authorPhotoUrl} size={22} />
+            <Inline gap={0} fill>
+              <Text variant="secondary" numberOfLines={1} style={styles.author}>
+                {post.authorName}
+              </Text>
+              <Text variant="secondary">{` · ${formatRelative(post.publishedAt, now)}`}</Text>
+            </Inline>
+          </Inline>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: 14, gap: space.xs },
+  fill: { flex: 1 },
+  excerpt: { fontSize: 14, lineHeight: 20 },
+  byline: { marginTop: 6 },
+  author: { flexShrink: 1 },
+});
