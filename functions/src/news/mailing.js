@@ -143,7 +143,12 @@ export const retryPostMail = command({
       if (delivery?.mailStatus !== 'done') return;
 
       const failedPaths = await tx.findPaths(
-        buildMailRecipientsQuery({ orgId, postId, status: 'failed', limit: MAX_RETRIED_RECIPIENTS }),
+        buildMailRecipientsQuery({
+          orgId,
+          postId,
+          status: 'failed',
+          limit: MAX_RETRIED_RECIPIENTS,
+        }),
       );
       for (const path of failedPaths) {
         tx.update(path, { status: 'queued', attemptCount: 0, failure: null });

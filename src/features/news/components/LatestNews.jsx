@@ -22,7 +22,10 @@ export default function LatestNews() {
   const renderRow = (post) => <PostRow key={post.id} post={post} isUnread={isUnread(post)} />;
 
   return (
-    <Section title="Latest news" action={{ title: 'See all', label: 'See all news', onPress: openFeed }}>
+    <Section
+      title="Latest news"
+      action={{ title: 'See all', label: 'See all news', onPress: openFeed }}
+    >
       <QueryView compact query={latestPosts} empty={emptyState}>
         {(posts) => posts.slice(0, POST_COUNT).map(renderRow)}
       </QueryView>

@@ -1,5 +1,17 @@
 import { buildMailRecipientsQuery } from '@lapel/functions/shared/queries/news';
-import { Avatar, Button, Card, Inline, Notice, ProgressBar, Row, Section, Stack, Text, toast } from '../../../components';
+import {
+  Avatar,
+  Button,
+  Card,
+  Inline,
+  Notice,
+  ProgressBar,
+  Row,
+  Section,
+  Stack,
+  Text,
+  toast,
+} from '../../../components';
 import { useCommand, usePagedCollection } from '../../../data';
 
 const FAILURE_PAGE_SIZE = 25;
@@ -33,10 +45,20 @@ function FailureList({ orgId, postId, canRetry }) {
   return (
     <Section title="Not delivered" action={canRetry && retryAction}>
       {failures.data?.map(({ userId, name, failure }) => (
-        <Row key={userId} leading={<Avatar id={userId} name={name} />} title={name} subtitle={FAILURE_LABELS[failure]} />
+        <Row
+          key={userId}
+          leading={<Avatar id={userId} name={name} />}
+          title={name}
+          subtitle={FAILURE_LABELS[failure]}
+        />
       ))}
       {failures.hasMore && (
-        <Button kind="plain" title="Show more" busy={failures.isLoadingMore} onPress={failures.loadMore} />
+        <Button
+          kind="plain"
+          title="Show more"
+          busy={failures.isLoadingMore}
+          onPress={failures.loadMore}
+        />
       )}
     </Section>
   );
@@ -57,7 +79,11 @@ export default function MailProgress({ post, delivery }) {
         <Card>
           <Stack>
             <Text variant="rowTitle">{formatProgress(delivery)}</Text>
-            <ProgressBar value={sent + failed} max={queued + sent + failed} label="Email progress" />
+            <ProgressBar
+              value={sent + failed}
+              max={queued + sent + failed}
+              label="Email progress"
+            />
             <Inline align="flex-start">
               <Statistic label="Sent" count={sent} />
               <Statistic label="Failed" count={failed} tone={failed > 0 ? 'danger' : 'text'} />
@@ -72,7 +98,13 @@ export default function MailProgress({ post, delivery }) {
           message="The mail server isn't taking the rest right now. Lapel keeps trying for several hours."
         />
       )}
-      {failed > 0 && <FailureList orgId={post.orgId} postId={post.id} canRetry={delivery.mailStatus === 'done'} />}
+      {failed > 0 && (
+        <FailureList
+          orgId={post.orgId}
+          postId={post.id}
+          canRetry={delivery.mailStatus === 'done'}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,11 @@
 import { useRef, useState } from 'react';
-import { insertEmbed, parseBlocks, removeEmbed, serializeBlocks, updateBlock } from '../services/blocks';
+import {
+  insertEmbed,
+  parseBlocks,
+  removeEmbed,
+  serializeBlocks,
+  updateBlock,
+} from '../services/blocks';
 import { continueList } from '../services/formatting';
 
 const MAX_UNDO_STEPS = 100;

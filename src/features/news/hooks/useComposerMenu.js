@@ -2,8 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { toast, useDialogs } from '../../../components';
 import { useCommand } from '../../../data';
 
-const DELETE_OPTION = { value: 'deleteDraft', label: 'Delete draft', icon: 'trash-outline', danger: true };
-const DISCARD_OPTION = { value: 'discardChanges', label: 'Discard changes', icon: 'close-circle-outline', danger: true };
+const DELETE_OPTION = {
+  value: 'deleteDraft',
+  label: 'Delete draft',
+  icon: 'trash-outline',
+  danger: true,
+};
+const DISCARD_OPTION = {
+  value: 'discardChanges',
+  label: 'Discard changes',
+  icon: 'close-circle-outline',
+  danger: true,
+};
 const UNSCHEDULE_OPTION = {
   value: 'unschedulePost',
   label: 'Cancel the schedule',
@@ -53,7 +63,10 @@ export function useComposerMenu({ orgId, postId, postEdit }) {
 
   return async function openMenu() {
     const actions = { deleteDraft, discardChanges, unschedulePost };
-    const choice = await choose({ title: 'Post options', options: OPTIONS_BY_STATUS[postEdit.status] });
+    const choice = await choose({
+      title: 'Post options',
+      options: OPTIONS_BY_STATUS[postEdit.status],
+    });
     if (choice) await actions[choice]().catch(toast.error);
   };
 }

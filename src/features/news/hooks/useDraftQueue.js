@@ -4,7 +4,7 @@ import { createChange, removeChange, SERVER_TIME, useData, useOutbox } from '../
 const SAVE_COMMAND = 'savePostDraft';
 
 /** Saves and deletes one draft through the outbox, so both work offline and follow image uploads. */
-export function useDraftQueue({ orgId, postId }) {
+export function useDraftQueue({ orgId, postId, isOnServer }) {
   const data = useData();
   const { operations, discard } = useOutbox();
   const queuedSaves = operations.filter(
@@ -18,13 +18,14 @@ export function useDraftQueue({ orgId, postId }) {
   async function enqueueSave(edit, targetPostId = postId) {
     const { content } = edit;
     const draft = { ...content, orgId, status: 'draft', revision: 0, updatedAt: SERVER_TIME };
+    const createsPost = !isOnServer || targetPostId !== postId;
     await data.enqueue(
       SAVE_COMMAND,
       { ...edit, orgId, postId: targetPostId },
       {
         label: 'Draft post',
         text: `${content.title}\n\n${content.body}`.trim(),
-        preview: [createChange(getPostPath(orgId, targetPostId), draft)],
+        preview: createsPost ? [createChange(getPostPath(orgId, targetPostId), draft)] : [],
       },
     );
     await discardQueuedSaves();

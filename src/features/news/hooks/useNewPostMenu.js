@@ -4,7 +4,12 @@ import { newId, useCommand } from '../../../data';
 import { useActiveOrg } from '../../organizations';
 
 const OPTIONS = [
-  { value: 'blank', label: 'Write a post', hint: 'Start with a blank page', icon: 'create-outline' },
+  {
+    value: 'blank',
+    label: 'Write a post',
+    hint: 'Start with a blank page',
+    icon: 'create-outline',
+  },
   {
     value: 'newsletter',
     label: 'Start a newsletter',

@@ -1,4 +1,8 @@
-import { draftContentSchema, getPostContent, normalizeContent } from '@lapel/functions/shared/news/post';
+import {
+  draftContentSchema,
+  getPostContent,
+  normalizeContent,
+} from '@lapel/functions/shared/news/post';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { toast } from '../../../components';
 import { newId, useDraft } from '../../../data';
@@ -22,12 +26,13 @@ const isBlank = ({ title, body, coverUrl }) => !title.trim() && !body.trim() && 
 export function usePostEdit({ orgId, postId, post, initialContent }) {
   const draftKey = `post:${orgId}:${post ? postId : `new:${initialContent.audience}`}`;
   const [localEdit, setLocalEdit, clearLocalEdit] = useDraft(draftKey, null);
-  const queue = useDraftQueue({ orgId, postId });
+  const queue = useDraftQueue({ orgId, postId, isOnServer: post?.revision > 0 });
   const unsavedEdit = localEdit ?? queue.queuedEdit;
   const [edit, setEdit] = useState(() => unsavedEdit ?? createEdit(post ?? initialContent));
   const isFinishedRef = useRef(false);
 
-  const isOutdated = post?.revision > edit.baseRevision && post.editSessionId !== edit.editSessionId;
+  const isOutdated =
+    post?.revision > edit.baseRevision && post.editSessionId !== edit.editSessionId;
   if (isOutdated && !unsavedEdit) setEdit(createEdit(post));
 
   const status = post?.status ?? 'draft';

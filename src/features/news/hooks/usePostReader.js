@@ -1,8 +1,8 @@
 import { postLink } from '@lapel/functions/shared/links';
+import { getPostPath } from '@lapel/functions/shared/paths/news';
 import { useEffect, useEffectEvent } from 'react';
 import { toast } from '../../../components';
 import { useDevice, useKeptDocuments, useServices } from '../../../data';
-import { getPostPath } from '@lapel/functions/shared/paths/news';
 import { useQuietLink } from '../../notifications';
 import { usePost } from './usePost';
 import { useReaderState } from './useReaderState';

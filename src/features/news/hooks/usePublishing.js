@@ -9,7 +9,8 @@ import { useActiveOrg } from '../../organizations';
 const DEFAULT_TIME = '09:00';
 
 function getInitialSchedule({ scheduledAt, timezone, now }) {
-  if (scheduledAt) return { date: dateIn(timezone, scheduledAt), time: timeIn(timezone, scheduledAt) };
+  if (scheduledAt)
+    return { date: dateIn(timezone, scheduledAt), time: timeIn(timezone, scheduledAt) };
   return { date: addDays(dateIn(timezone, now), 1), time: DEFAULT_TIME };
 }
 
@@ -29,7 +30,8 @@ export function usePublishing({ postId, post, postEdit, isOpen, onClose }) {
   const publishCommand = useCommand('publishPost');
   const editCommand = useCommand('editPublishedPost', { refreshes: ['searchPosts'] });
   const testCommand = useCommand('sendPostTestMail');
-  const countInput = isOpen && status !== 'published' ? { orgId, audience: content.audience } : null;
+  const countInput =
+    isOpen && status !== 'published' ? { orgId, audience: content.audience } : null;
   const audienceCount = useCommandQuery('countPostAudience', countInput);
   const isUploading = useOutbox().waiting.some(({ input }) => input?.use === 'post');
 

@@ -34,7 +34,12 @@ function EditSession({ orgId, postId, post, eventId }) {
         onCompare={() => setComparing(true)}
       />
       {post && (
-        <ConflictSheet visible={isComparing} post={post} postEdit={postEdit} onClose={() => setComparing(false)} />
+        <ConflictSheet
+          visible={isComparing}
+          post={post}
+          postEdit={postEdit}
+          onClose={() => setComparing(false)}
+        />
       )}
     </>
   );
@@ -53,5 +58,13 @@ export default function ComposePostScreen({ route }) {
       </Screen>
     );
   }
-  return <EditSession key={postId} orgId={orgId} postId={postId} post={query.data ?? null} eventId={eventId} />;
+  return (
+    <EditSession
+      key={postId}
+      orgId={orgId}
+      postId={postId}
+      post={query.data ?? null}
+      eventId={eventId}
+    />
+  );
 }

@@ -19,7 +19,10 @@ export default function EventUpdatesScreen({ navigation, route }) {
   const openComposer = () => navigation.navigate('ComposePost', { eventId });
 
   return (
-    <Screen title="Updates" fab={isStaff && { icon: 'create', label: 'Write an update', onPress: openComposer }}>
+    <Screen
+      title="Updates"
+      fab={isStaff && { icon: 'create', label: 'Write an update', onPress: openComposer }}
+    >
       <PostList
         compact
         query={posts}

@@ -39,7 +39,9 @@ export default function NewsScreen({ navigation, route }) {
         },
         { icon: 'ellipsis-vertical', label: 'News options', onPress: () => setOptionsOpen(true) },
       ]}
-      top={<ChipBar label="Show" options={FEED_FILTER_OPTIONS} value={filter} onChange={setFilter} />}
+      top={
+        <ChipBar label="Show" options={FEED_FILTER_OPTIONS} value={filter} onChange={setFilter} />
+      }
       fab={isStaff && newPostButton}
     >
       {isSavedFilter ? (

@@ -1,5 +1,16 @@
 import { formatDateTime } from '@lapel/functions/shared/format';
-import { Card, Cover, MenuRow, ProgressBar, QueryView, Row, Screen, Section, Stack, Text } from '../../../components';
+import {
+  Card,
+  Cover,
+  MenuRow,
+  ProgressBar,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../../components';
 import { useActiveOrg } from '../../organizations';
 import MailProgress from '../components/MailProgress';
 import { useAudienceLabel } from '../hooks/useAudienceLabel';

@@ -28,13 +28,26 @@ export default function PostScreen({ navigation, route }) {
       onPress: toggleSaved,
     },
     { icon: 'share-outline', label: 'Share', onPress: sharePost },
-    canManage && { icon: 'ellipsis-vertical', label: 'Manage post', onPress: () => openMenu(query.data) },
+    canManage && {
+      icon: 'ellipsis-vertical',
+      label: 'Manage post',
+      onPress: () => openMenu(query.data),
+    },
   ];
-  const editAction = { title: 'Edit', onPress: () => navigation.replace('ComposePost', { postId }) };
+  const editAction = {
+    title: 'Edit',
+    onPress: () => navigation.replace('ComposePost', { postId }),
+  };
 
   function renderStaffPanel(post) {
     if (isPublished) return canManage && <ReadCountRow post={post} />;
-    return <Notice tone="warning" message="Not published. Only staff can see this." action={canManage && editAction} />;
+    return (
+      <Notice
+        tone="warning"
+        message="Not published. Only staff can see this."
+        action={canManage && editAction}
+      />
+    );
   }
 
   return (

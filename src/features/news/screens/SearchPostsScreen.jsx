@@ -26,7 +26,9 @@ export default function SearchPostsScreen({ route }) {
   );
 
   return (
-    <Screen header={<SearchBar autoFocus value={text} onChange={setText} placeholder="Search news" />}>
+    <Screen
+      header={<SearchBar autoFocus value={text} onChange={setText} placeholder="Search news" />}
+    >
       {searchText ? (
         <PostList
           compact

@@ -52,7 +52,9 @@ export const FEED_FILTER_OPTIONS = Object.entries(FEED_FILTERS).map(([value, { l
 
 /** Sets `monthHeading` on the first post of each month. `posts` are ordered by `publishedAt`. */
 export function addMonthHeadings(posts, timezone) {
-  const months = posts.map((post) => formatDate(post.publishedAt, { style: 'monthYear', timezone }));
+  const months = posts.map((post) =>
+    formatDate(post.publishedAt, { style: 'monthYear', timezone }),
+  );
   return posts.map((post, index) => {
     const startsMonth = months[index] !== months[index - 1];
     return startsMonth ? { ...post, monthHeading: months[index] } : post;

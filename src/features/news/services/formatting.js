@@ -8,7 +8,11 @@ const WORD_CHARACTER = /[\p{L}\p{M}\p{N}']/u;
 
 const INLINE_STYLES = {
   bold: { marker: '**', placeholder: 'bold text', isActive: (markerCount) => markerCount >= 2 },
-  italic: { marker: '*', placeholder: 'italic text', isActive: (markerCount) => markerCount % 2 === 1 },
+  italic: {
+    marker: '*',
+    placeholder: 'italic text',
+    isActive: (markerCount) => markerCount % 2 === 1,
+  },
 };
 
 const LINE_STYLES = {
@@ -63,7 +67,11 @@ function toggleRange(state, { marker, placeholder, isActive }) {
   const size = marker.length;
   if (isActive(countSurroundingMarkers({ text, start, end }))) {
     const outerRange = { text, start: start - size, end: end + size };
-    return { text: replaceRange(outerRange, text.slice(start, end)), start: start - size, end: end - size };
+    return {
+      text: replaceRange(outerRange, text.slice(start, end)),
+      start: start - size,
+      end: end - size,
+    };
   }
   const content = text.slice(start, end) || placeholder;
   return {

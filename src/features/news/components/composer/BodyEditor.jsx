@@ -33,7 +33,9 @@ function TextBlock({ block, editor }) {
       selection={selection}
       onChangeText={(text) => editor.handleTextChange(block, text)}
       onKeyPress={({ nativeEvent }) => editor.handleKeyPress(nativeEvent.key)}
-      onSelectionChange={({ nativeEvent }) => editor.handleSelectionChange(block.id, nativeEvent.selection)}
+      onSelectionChange={({ nativeEvent }) =>
+        editor.handleSelectionChange(block.id, nativeEvent.selection)
+      }
       style={isLast && layout.lastText}
     />
   );
@@ -80,7 +82,12 @@ function EventBlock({ block, editor }) {
   );
 }
 
-const BLOCK_COMPONENTS = { text: TextBlock, figure: FigureBlock, event_card: EventBlock, table: TableBlock };
+const BLOCK_COMPONENTS = {
+  text: TextBlock,
+  figure: FigureBlock,
+  event_card: EventBlock,
+  table: TableBlock,
+};
 
 /** `editor` is the result of `useBodyEditor`. */
 export default function BodyEditor({ editor, error }) {
@@ -104,5 +111,10 @@ const layout = StyleSheet.create({
 });
 
 const useStyles = themedStyles((colors) => ({
-  removeFigure: { position: 'absolute', top: space.sm, right: space.sm, backgroundColor: colors.scrim },
+  removeFigure: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    backgroundColor: colors.scrim,
+  },
 }));

@@ -1,4 +1,5 @@
 import { draftContentSchema, publishableContentSchema } from '@lapel/functions/shared/news/post';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button, IconButton, Notice, Screen, toast } from '../../../../components';
@@ -29,10 +30,17 @@ export default function Composer({ postId, post, postEdit, onCompare }) {
   const [isPreviewing, setPreviewing] = useState(false);
   const [isPublishOpen, setPublishOpen] = useState(false);
   const [hasPressedNext, setPressedNext] = useState(false);
-  const errors = getFieldErrors(hasPressedNext ? publishableContentSchema : draftContentSchema, content);
+  const errors = getFieldErrors(
+    hasPressedNext ? publishableContentSchema : draftContentSchema,
+    content,
+  );
+
+  // The back arrow, the swipe and Android's back button leave the preview before the screen.
+  usePreventRemove(isPreviewing, () => setPreviewing(false));
 
   function handleNext() {
     Keyboard.dismiss();
+    setPreviewing(false);
     setPressedNext(true);
     const [firstError] = Object.values(getFieldErrors(publishableContentSchema, content));
     if (hasConflict) onCompare();
@@ -54,7 +62,9 @@ export default function Composer({ postId, post, postEdit, onCompare }) {
         label={isPreviewing ? 'Back to writing' : 'Preview'}
         onPress={() => setPreviewing(!isPreviewing)}
       />
-      <IconButton icon="ellipsis-vertical" label="Post options" onPress={openMenu} />
+      {!isPreviewing && (
+        <IconButton icon="ellipsis-vertical" label="Post options" onPress={openMenu} />
+      )}
       <Button size="small" title="Next" onPress={handleNext} style={styles.next} />
     </>
   );
@@ -65,7 +75,6 @@ export default function Composer({ postId, post, postEdit, onCompare }) {
       padded={!isPreviewing}
       header={<ComposerHeading post={post} postEdit={postEdit} isPreviewing={isPreviewing} />}
       actions={actions}
-      onBack={isPreviewing ? () => setPreviewing(false) : undefined}
       top={hasConflict && conflictNotice}
       footer={!isPreviewing && <FormattingToolbar orgId={orgId} editor={editor} />}
       offlineNote="Your writing is kept on this phone."

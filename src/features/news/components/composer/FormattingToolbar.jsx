@@ -50,18 +50,53 @@ export default function FormattingToolbar({ orgId, editor }) {
 
   return (
     <>
-      <Carousel role="toolbar" aria-label="Formatting" style={styles.toolbar} contentContainerStyle={styles.buttons}>
-        <IconButton icon="arrow-undo-outline" label="Undo" disabled={!editor.canUndo} onPress={editor.undoChange} />
-        <GlyphButton glyph="H" label="Heading" onPress={() => formatText(toggleLineStyle, 'heading')} />
+      <Carousel
+        role="toolbar"
+        aria-label="Formatting"
+        style={styles.toolbar}
+        contentContainerStyle={styles.buttons}
+      >
+        <IconButton
+          icon="arrow-undo-outline"
+          label="Undo"
+          disabled={!editor.canUndo}
+          onPress={editor.undoChange}
+        />
+        <GlyphButton
+          glyph="H"
+          label="Heading"
+          onPress={() => formatText(toggleLineStyle, 'heading')}
+        />
         <GlyphButton glyph="B" label="Bold" onPress={() => formatText(toggleInlineStyle, 'bold')} />
-        <GlyphButton glyph="I" weight="italic" label="Italic" onPress={() => formatText(toggleInlineStyle, 'italic')} />
-        <IconButton icon="list-outline" label="Bulleted list" onPress={() => formatText(toggleLineStyle, 'bulletList')} />
+        <GlyphButton
+          glyph="I"
+          weight="italic"
+          label="Italic"
+          onPress={() => formatText(toggleInlineStyle, 'italic')}
+        />
+        <IconButton
+          icon="list-outline"
+          label="Bulleted list"
+          onPress={() => formatText(toggleLineStyle, 'bulletList')}
+        />
         <IconButton icon="link-outline" label="Add link" onPress={openLinkSheet} />
-        <IconButton icon="image-outline" label="Add picture" onPress={() => pickImage({ title: 'Add a picture' })} />
+        <IconButton
+          icon="image-outline"
+          label="Add picture"
+          onPress={() => pickImage({ title: 'Add a picture' })}
+        />
         <IconButton icon="calendar-outline" label="Add event card" onPress={openEventPicker} />
         <IconButton icon="grid-outline" label="Add table" onPress={() => addEmbed(BLANK_TABLE)} />
-        <GlyphButton glyph="1." label="Numbered list" onPress={() => formatText(toggleLineStyle, 'numberedList')} />
-        <IconButton icon="chatbox-outline" label="Quote" onPress={() => formatText(toggleLineStyle, 'quote')} />
+        <GlyphButton
+          glyph="1."
+          label="Numbered list"
+          onPress={() => formatText(toggleLineStyle, 'numberedList')}
+        />
+        <IconButton
+          icon="chatbox-outline"
+          label="Quote"
+          onPress={() => formatText(toggleLineStyle, 'quote')}
+        />
       </Carousel>
       <LinkSheet
         selectedText={linkLabel}
@@ -81,6 +116,11 @@ const styles = StyleSheet.create({
   // The negative margins cancel the footer's padding, to leave more room above the keyboard.
   toolbar: { flexGrow: 0, marginHorizontal: -space.gutter, marginVertical: -10 },
   buttons: { paddingHorizontal: space.sm },
-  glyphButton: { width: space.target, height: space.target, alignItems: 'center', justifyContent: 'center' },
+  glyphButton: {
+    width: space.target,
+    height: space.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   glyph: { fontSize: 20, lineHeight: 26, paddingHorizontal: space.xs },
 });

@@ -2,7 +2,16 @@ import { parseAudience } from '@lapel/functions/shared/news/audience';
 import { MAX_TITLE_LENGTH, POST_TYPE_LABELS } from '@lapel/functions/shared/news/post';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip, Cover, Field, Inline, Segments, Stack, Text, Touchable } from '../../../../components';
+import {
+  Chip,
+  Cover,
+  Field,
+  Inline,
+  Segments,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../../components';
 import { radius, space } from '../../../../theme';
 import { EventPickerSheet, useEvent } from '../../../events';
 import { usePostImagePicker } from '../../hooks/usePostImagePicker';
@@ -57,7 +66,12 @@ function LinkedEventChip({ orgId, content, onChange }) {
       ) : (
         <Chip icon="calendar-outline" label="Link an event" onPress={() => setPickerOpen(true)} />
       )}
-      <EventPickerSheet visible={isPickerOpen} value={eventId} onChange={onChange} onClose={() => setPickerOpen(false)} />
+      <EventPickerSheet
+        visible={isPickerOpen}
+        value={eventId}
+        onChange={onChange}
+        onClose={() => setPickerOpen(false)}
+      />
     </>
   );
 }
@@ -65,7 +79,10 @@ function LinkedEventChip({ orgId, content, onChange }) {
 /** The fields above the body: type, cover, linked event and title. */
 export default function PostFields({ orgId, postId, postEdit, titleError }) {
   const { content, status, updateContent } = postEdit;
-  const pickImage = usePostImagePicker({ orgId, onPicked: (coverUrl) => updateContent({ coverUrl }) });
+  const pickImage = usePostImagePicker({
+    orgId,
+    onPicked: (coverUrl) => updateContent({ coverUrl }),
+  });
 
   function changeCover() {
     const removeCover = () => updateContent({ coverUrl: null });
@@ -75,7 +92,12 @@ export default function PostFields({ orgId, postId, postEdit, titleError }) {
   return (
     <Stack gap="sm" style={styles.fields}>
       {status !== 'published' && (
-        <Segments label="Type" options={TYPE_OPTIONS} value={content.type} onChange={(type) => updateContent({ type })} />
+        <Segments
+          label="Type"
+          options={TYPE_OPTIONS}
+          value={content.type}
+          onChange={(type) => updateContent({ type })}
+        />
       )}
       {content.coverUrl ? (
         <Touchable label="Change cover" onPress={changeCover}>
@@ -84,9 +106,17 @@ export default function PostFields({ orgId, postId, postEdit, titleError }) {
       ) : null}
       <Inline wrap style={styles.chips}>
         {!content.coverUrl && <Chip icon="image-outline" label="Add cover" onPress={changeCover} />}
-        <LinkedEventChip orgId={orgId} content={content} onChange={(eventId) => updateContent({ eventId })} />
+        <LinkedEventChip
+          orgId={orgId}
+          content={content}
+          onChange={(eventId) => updateContent({ eventId })}
+        />
       </Inline>
-      <TitleField value={content.title} error={titleError} onChange={(title) => updateContent({ title })} />
+      <TitleField
+        value={content.title}
+        error={titleError}
+        onChange={(title) => updateContent({ title })}
+      />
     </Stack>
   );
 }

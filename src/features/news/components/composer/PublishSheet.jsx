@@ -1,7 +1,17 @@
 import { dateIn, instantAt, zoneAbbreviation } from '@lapel/functions/shared/dates';
 import { EVERYONE_AUDIENCE } from '@lapel/functions/shared/news/audience';
 import { StyleSheet, View } from 'react-native';
-import { Button, DateField, Field, Inline, Notice, Segments, Sheet, SwitchRow, TimeField } from '../../../../components';
+import {
+  Button,
+  DateField,
+  Field,
+  Inline,
+  Notice,
+  Segments,
+  Sheet,
+  SwitchRow,
+  TimeField,
+} from '../../../../components';
 import { useNow } from '../../../../data';
 import { useActiveOrg } from '../../../organizations';
 import { usePublishing } from '../../hooks/usePublishing';
@@ -28,7 +38,12 @@ function ScheduleFields({ org, schedule, error, onChange }) {
           onChange={(date) => onChange({ date })}
           style={styles.fill}
         />
-        <TimeField label="Time" value={schedule.time} onChange={(time) => onChange({ time })} style={styles.fill} />
+        <TimeField
+          label="Time"
+          value={schedule.time}
+          onChange={(time) => onChange({ time })}
+          style={styles.fill}
+        />
       </Inline>
     </Field>
   );

@@ -3,7 +3,11 @@ import { Button, IconButton, Inline, useDialogs } from '../../../../components';
 import { fonts, radius, themedStyles } from '../../../../theme';
 import EditorInput from './EditorInput';
 
-const replaceAt = (items, index, item) => [...items.slice(0, index), item, ...items.slice(index + 1)];
+const replaceAt = (items, index, item) => [
+  ...items.slice(0, index),
+  item,
+  ...items.slice(index + 1),
+];
 
 /** Edits a table as a grid. The first of `block.rows` is the header. */
 export default function TableBlock({ block, editor }) {
@@ -39,8 +43,14 @@ export default function TableBlock({ block, editor }) {
           variant="body"
           submitBehavior="blurAndSubmit"
           value={cell}
-          onChangeText={(text) => setRows(replaceAt(rows, rowIndex, replaceAt(row, columnIndex, text)))}
-          style={[styles.cell, rowIndex === 0 && styles.headerCell, columnIndex > 0 && styles.innerCell]}
+          onChangeText={(text) =>
+            setRows(replaceAt(rows, rowIndex, replaceAt(row, columnIndex, text)))
+          }
+          style={[
+            styles.cell,
+            rowIndex === 0 && styles.headerCell,
+            columnIndex > 0 && styles.innerCell,
+          ]}
         />
       ))}
     </View>
@@ -48,14 +58,38 @@ export default function TableBlock({ block, editor }) {
 
   return (
     <View>
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.frame} contentContainerStyle={styles.grow}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        style={styles.frame}
+        contentContainerStyle={styles.grow}
+      >
         <View style={styles.grow}>{rows.map(renderRow)}</View>
       </ScrollView>
       <Inline>
-        <Button kind="neutral" size="small" icon="add" title="Row" label="Add row" onPress={addRow} />
-        <Button kind="neutral" size="small" icon="add" title="Column" label="Add column" onPress={addColumn} />
+        <Button
+          kind="neutral"
+          size="small"
+          icon="add"
+          title="Row"
+          label="Add row"
+          onPress={addRow}
+        />
+        <Button
+          kind="neutral"
+          size="small"
+          icon="add"
+          title="Column"
+          label="Add column"
+          onPress={addColumn}
+        />
         <View style={styles.grow} />
-        <IconButton icon="trash-outline" size={20} label="Remove from table" onPress={openRemoveMenu} />
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          label="Remove from table"
+          onPress={openRemoveMenu}
+        />
       </Inline>
     </View>
   );

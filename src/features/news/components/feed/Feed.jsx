@@ -41,7 +41,13 @@ export default function Feed({ filter, readerState, onMarkAllRead }) {
     header = (
       <Inline justify="space-between" style={styles.unreadHeader}>
         <Text variant="secondary">{`${posts.length}${feed.hasMore ? '+' : ''} unread`}</Text>
-        <Button kind="tinted" size="small" icon="checkmark-done" title="Mark all read" onPress={onMarkAllRead} />
+        <Button
+          kind="tinted"
+          size="small"
+          icon="checkmark-done"
+          title="Mark all read"
+          onPress={onMarkAllRead}
+        />
       </Inline>
     );
   }

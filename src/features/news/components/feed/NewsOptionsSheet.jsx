@@ -19,14 +19,21 @@ export default function NewsOptionsSheet({ orgId, visible, onMarkAllRead, onClos
   return (
     <Sheet visible={visible} title="News options" onClose={onClose}>
       <View>
-        <MenuRow icon="checkmark-done-outline" title="Mark all read" trailing={false} onPress={handleMarkAllRead} />
+        <MenuRow
+          icon="checkmark-done-outline"
+          title="Mark all read"
+          trailing={false}
+          onPress={handleMarkAllRead}
+        />
         <SwitchRow
           icon="mail-outline"
           title="Newsletters by email"
           hint={getSubscriptionHint(subscription)}
           value={subscription.data?.isSubscribed}
           disabled={!subscription.data || setSubscription.isBusy}
-          onChange={(isSubscribed) => setSubscription.run({ orgId, isSubscribed }).catch(toast.error)}
+          onChange={(isSubscribed) =>
+            setSubscription.run({ orgId, isSubscribed }).catch(toast.error)
+          }
         />
       </View>
     </Sheet>

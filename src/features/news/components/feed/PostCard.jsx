@@ -37,7 +37,12 @@ export default function PostCard({ post, isUnread = false, compact = false }) {
         ) : null}
         {hasByline && (
           <Inline style={styles.byline}>
-            <Avatar id={post.authorId} name={post.authorName} photoUrl={post.authorPhotoUrl} size={22} />
+            <Avatar
+              id={post.authorId}
+              name={post.authorName}
+              photoUrl={post.authorPhotoUrl}
+              size={22}
+            />
             <Inline gap={0} fill>
               <Text variant="secondary" numberOfLines={1} style={styles.author}>
                 {post.authorName}

@@ -11,7 +11,8 @@ function SavedPostRow({ item: { id: postId }, orgId, readerState }) {
     return <PostCard post={post} isUnread={readerState.isUnread(post)} />;
   }
   if (isLoading) return <Skeleton shape="card" count={1} />;
-  if (error) return <Notice tone="neutral" title="A saved post didn't load" message={error.message} />;
+  if (error)
+    return <Notice tone="neutral" title="A saved post didn't load" message={error.message} />;
   return (
     <Notice
       tone="neutral"

@@ -37,7 +37,12 @@ export default function PostArticle({ post, header, footer }) {
           </Text>
         </Stack>
         <Inline>
-          <Avatar id={post.authorId} name={post.authorName} photoUrl={post.authorPhotoUrl} size={28} />
+          <Avatar
+            id={post.authorId}
+            name={post.authorName}
+            photoUrl={post.authorPhotoUrl}
+            size={28}
+          />
           <Text variant="secondary" style={styles.byline}>
             {formatByline(post)}
           </Text>

@@ -70,7 +70,13 @@ function createRenderRules(styles) {
       </View>
     ),
     table: (node, children) => (
-      <ScrollView key={node.key} horizontal tabIndex={0} style={styles.tableFrame} contentContainerStyle={styles.grow}>
+      <ScrollView
+        key={node.key}
+        horizontal
+        tabIndex={0}
+        style={styles.tableFrame}
+        contentContainerStyle={styles.grow}
+      >
         <View role="table" style={styles.grow}>
           {children}
         </View>
@@ -78,7 +84,8 @@ function createRenderRules(styles) {
     ),
     thead: (node, children) => renderView(node, children, styles.tableHead, 'rowgroup'),
     tbody: (node, children) => renderView(node, children, undefined, 'rowgroup'),
-    tr: (node, children) => renderView(node, children, [styles.tableRow, node.index > 0 && styles.tableRule], 'row'),
+    tr: (node, children) =>
+      renderView(node, children, [styles.tableRow, node.index > 0 && styles.tableRule], 'row'),
     th: (node, children) => renderView(node, children, styles.tableCell, 'columnheader'),
     td: (node, children) => renderView(node, children, styles.tableCell, 'cell'),
     hr: (node) => <Divider key={node.key} style={styles.divider} />,
@@ -131,7 +138,12 @@ const useStyles = themedStyles((colors) => ({
   listItem: { flexDirection: 'row', gap: space.xs },
   listMarker: { minWidth: 20, textAlign: 'center' },
   listContent: { flex: 1, gap: space.xs },
-  tableFrame: { flexGrow: 0, borderWidth: 1, borderColor: colors.border, borderRadius: radius.control },
+  tableFrame: {
+    flexGrow: 0,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+  },
   tableHead: { backgroundColor: colors.field },
   tableRow: { flexDirection: 'row' },
   tableRule: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },

@@ -15,7 +15,12 @@ export default function PostFigure({ path, caption }) {
           {caption}
         </Text>
       ) : null}
-      <ImageViewer path={path} visible={isViewerOpen} label={label} onClose={() => setViewerOpen(false)} />
+      <ImageViewer
+        path={path}
+        visible={isViewerOpen}
+        label={label}
+        onClose={() => setViewerOpen(false)}
+      />
     </Stack>
   );
 }
