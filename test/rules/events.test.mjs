@@ -1,5 +1,12 @@
 import { test } from 'node:test';
 import { eventPath, eventsPath } from '../../functions/shared/paths/core.js';
+import { getEventSearchPath } from '../../functions/shared/paths/events.js';
+import {
+  buildDraftEventsQuery,
+  buildPastEventsQuery,
+  buildUpcomingEventsQuery,
+} from '../../functions/shared/queries/events.js';
+import { buildFirstMembershipsQuery } from '../../functions/shared/queries/home.js';
 import {
   AFFILIATED,
   MEMBERS,
@@ -74,3 +81,19 @@ test('only the server writes events and their parts', async () => {
   await rules.serverWritten(GALA, event());
   for (const part of PARTS) await rules.serverWritten(`${GALA}/${part}/one`, { name: 'One' });
 });
+
+for (const buildQuery of [buildUpcomingEventsQuery, buildPastEventsQuery]) {
+  test(`${buildQuery.name} is allowed for guests only with openOnly`, async () => {
+    const filter = { orgId: ORG, tagKeys: ['housing'] };
+    await rules.only(MEMBERS, list(buildQuery(filter)));
+    await rules.only(AFFILIATED, list(buildQuery({ ...filter, openOnly: true })));
+  });
+}
+
+for (const buildQuery of [buildDraftEventsQuery, buildFirstMembershipsQuery]) {
+  test(`${buildQuery.name} is allowed only for staff`, () =>
+    rules.only(['staff'], list(buildQuery({ orgId: ORG }))));
+}
+
+test('no client reads the search index', () =>
+  rules.only(NOBODY, list({ path: getEventSearchPath(ORG) })));

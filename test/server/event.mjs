@@ -9,6 +9,23 @@ import {
 import { eventPath } from '../../functions/shared/paths/core.js';
 import { buildTicketTypesQuery } from '../../functions/shared/queries/events.js';
 
+export const SESSION_DEFAULTS = {
+  title: 'Opening talk',
+  description: '',
+  startTime: '10:00',
+  endTime: '11:00',
+  room: '',
+  speakerIds: [],
+  presentationUrl: null,
+};
+export const SPEAKER_DEFAULTS = {
+  name: 'Imani Carter',
+  jobTitle: '',
+  company: '',
+  bio: '',
+  photoUrl: null,
+};
+
 function buildTicketTypeInput({ salesEndAt, ...fields }, timezone) {
   const end = salesEndAt && getScheduleFields({ startAt: salesEndAt, endAt: salesEndAt, timezone });
   return {
@@ -22,8 +39,8 @@ function buildTicketTypeInput({ salesEndAt, ...fields }, timezone) {
 }
 
 /**
- * An event that the staff of a `foundOrganization` saved and published through the real commands:
- * by default a week ahead, for three hours, with 100 free seats. Times are cut to the minute.
+ * Saves and publishes an event as the staff of a `foundOrganization`, through the real commands.
+ * Defaults: starts in 7 days, lasts 3 hours, 100 free seats. Times are truncated to the minute.
  */
 export async function createEvent(
   world,
@@ -54,7 +71,7 @@ export async function createEvent(
   });
   if (!draft) await staff.run('publishEvent', ids);
 
-  /** Saves the editor's values with these changes, where `startAt` and `endAt` may be instants. */
+  /** Saves the current form values with `changes`, which may also hold `startAt` and `endAt`. */
   async function updateEvent(changes) {
     const event = await readEvent();
     const current = getEventFormValues(event, await readTicketTypes());
@@ -66,6 +83,19 @@ export async function createEvent(
     return staff.run('saveEvent', { ...ids, ...current, ...schedule, ...changes });
   }
 
+  /** Returns the session's id. `date` defaults to the event's first day. */
+  async function saveSession({ sessionId = randomUUID(), ...fields } = {}) {
+    const { startDate: date } = getScheduleFields(await readEvent());
+    await staff.run('saveSession', { ...SESSION_DEFAULTS, date, ...fields, ...ids, sessionId });
+    return sessionId;
+  }
+
+  /** Returns the speaker's id. */
+  async function saveSpeaker({ speakerId = randomUUID(), ...fields } = {}) {
+    await staff.run('saveSpeaker', { ...SPEAKER_DEFAULTS, ...fields, ...ids, speakerId });
+    return speakerId;
+  }
+
   const types = await readTicketTypes();
   return {
     ...ids,
@@ -75,6 +105,8 @@ export async function createEvent(
     readEvent,
     readTicketTypes,
     updateEvent,
+    saveSession,
+    saveSpeaker,
     cancelEvent: (reason) => staff.run('cancelEvent', { ...ids, reason }),
   };
 }
