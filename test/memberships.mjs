@@ -21,6 +21,8 @@ export function membershipThatIs(status, { org, user, tier, memberNumber, now })
   return {
     ...member,
     ...membershipFields({ tier, startDate, expiryDate, timezone, now }),
+    // Keeps renewal reminders out of tests that run the sweep for another purpose.
+    remindAt: null,
     ...(status === 'cancelled' && cancellationFields('staff')),
   };
 }

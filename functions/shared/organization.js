@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currency, text, timeZone } from './schemas.js';
+import { amount, currency, id, imagePath, text, timeZone } from './schemas.js';
 
 /** For one person. Cancelled ones count, as they keep their records. */
 export const MAX_MEMBERSHIPS = 100;
@@ -26,6 +26,34 @@ export const organizationSchema = z.object({
   name: text(80).min(1, "Enter the organization's name."),
   currency,
   timezone: timeZone,
+});
+
+/** `tierPrices` reprices each paid tier, by id. It is required when `currency` changes. */
+export const organizationDetailsSchema = organizationSchema.extend({
+  logoUrl: imagePath.nullable(),
+  tierPrices: z.record(id, amount).default({}),
+});
+
+/** With a null `joinTierId`, joiners choose a tier themselves. */
+export const joinSettingsSchema = z.object({
+  requiresApproval: z.boolean(),
+  joinTierId: id.nullable(),
+});
+
+export const MAX_TIERS = 50;
+export const MAX_TIER_NAME_LENGTH = 60;
+export const MAX_BENEFITS_LENGTH = 2000;
+export const MAX_PERIOD_MONTHS = 24;
+
+const PERIOD_MESSAGE = `Choose from 1 to ${MAX_PERIOD_MONTHS} months.`;
+
+/** `benefits` holds one benefit on each line. Only staff assign a tier that isn't `selectable`. */
+export const tierSchema = z.object({
+  name: text(MAX_TIER_NAME_LENGTH).min(1, "Enter the tier's name."),
+  price: amount,
+  periodMonths: z.int(PERIOD_MESSAGE).min(1, PERIOD_MESSAGE).max(MAX_PERIOD_MONTHS, PERIOD_MESSAGE),
+  benefits: text(MAX_BENEFITS_LENGTH),
+  selectable: z.boolean(),
 });
 
 /** What a pending membership waits for: 'approval', 'tier' or 'payment'. */

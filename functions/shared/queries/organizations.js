@@ -1,4 +1,4 @@
-import { MAX_MEMBERSHIPS } from '../organization.js';
+import { MAX_MEMBERSHIPS, MAX_TIERS } from '../organization.js';
 import { MEMBERSHIPS, tiersPath } from '../paths/core.js';
 
 export const membershipsOf = ({ uid }) => ({
@@ -16,5 +16,22 @@ export const membershipsWithStaleStatus = ({ now }) => ({
 export const tiersOf = ({ orgId }) => ({
   path: tiersPath(orgId),
   orderBy: [['price', 'asc']],
-  limit: 50,
+  limit: MAX_TIERS,
+});
+
+export const buildStaffQuery = ({ orgId }) => ({
+  path: MEMBERSHIPS,
+  where: [
+    ['orgId', '==', orgId],
+    ['role', '==', 'staff'],
+  ],
+  limit: 200,
+});
+
+export const buildMembershipPageQuery = ({ orgId, afterId }) => ({
+  path: MEMBERSHIPS,
+  where: [['orgId', '==', orgId]],
+  orderBy: [['__name__', 'asc']],
+  startAfter: [afterId],
+  limit: 200,
 });

@@ -1,6 +1,9 @@
+import { getSortName } from '../../shared/directory.js';
 import { activeEnd, membershipStatus, standingEnd } from '../../shared/membership.js';
+import { getExpiryReminderTime } from '../../shared/renewal.js';
+import { randomToken } from '../platform/tokens.js';
 
-const NO_STANDING = { standingUntil: null, statusUntil: null };
+const NO_STANDING = { standingUntil: null, statusUntil: null, remindAt: null };
 
 /** `statusUntil` tells the sweep when the stored status next needs changing. */
 export function standingFields({ expiryDate, timezone, now }) {
@@ -22,7 +25,7 @@ export function membershipFields({
   timezone,
   now,
 }) {
-  return {
+  const fields = {
     tierId: tier?.id ?? null,
     tier: tier?.name ?? '',
     startDate,
@@ -30,9 +33,12 @@ export function membershipFields({
     approved,
     guest: false,
     cancelledBy: null,
-    ...(approved && expiryDate
-      ? standingFields({ expiryDate, timezone, now })
-      : { status: 'pending', ...NO_STANDING }),
+  };
+  if (!approved || !expiryDate) return { ...fields, status: 'pending', ...NO_STANDING };
+  return {
+    ...fields,
+    ...standingFields({ expiryDate, timezone, now }),
+    remindAt: getExpiryReminderTime({ expiryDate, periodMonths: tier?.periodMonths, timezone }),
   };
 }
 
@@ -44,7 +50,11 @@ export const cancellationFields = (by) => ({
   ...NO_STANDING,
 });
 
-export const profileFields = (user) => ({ name: user.name, photoUrl: user.photoUrl ?? null });
+export const profileFields = (user) => ({
+  name: user.name,
+  sortName: getSortName(user.name ?? ''),
+  photoUrl: user.photoUrl ?? null,
+});
 
 /** A whole record with no tier and no number. A member's record starts as this one too. */
 export const guestMembership = ({ orgId, user, now }) => ({
@@ -55,6 +65,8 @@ export const guestMembership = ({ orgId, user, now }) => ({
   guest: true,
   role: 'member',
   memberNumber: null,
+  cardToken: randomToken(),
+  email: null,
   autoReminder: true,
   eventIds: [],
   createdAt: now,

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { addDays } from './dates.js';
+import { RENEWAL_WINDOW_DAYS } from './renewal.js';
+import { amount, calendarDate, id, text } from './schemas.js';
+
+export const MIN_EXPIRY_DATE = '1900-01-01';
+export const MAX_EXPIRY_DATE = '2199-12-31';
+export const MAX_REFERENCE_LENGTH = 60;
+
+export const PAYMENT_METHOD_LABELS = { cheque: 'Cheque', cash: 'Cash', transfer: 'Bank transfer' };
+
+export const ROSTER_FILTERS = {
+  all: { label: 'All', statuses: ['pending', 'active', 'grace', 'expired'] },
+  pending: { label: 'Pending', statuses: ['pending'] },
+  active: { label: 'Active', statuses: ['active'] },
+  expiring: { label: 'Expiring soon', statuses: ['active'], isExpiring: true },
+  grace: { label: 'Grace period', statuses: ['grace'] },
+  expired: { label: 'Expired', statuses: ['expired'] },
+  cancelled: { label: 'Cancelled', statuses: ['cancelled'] },
+  guest: { label: 'Guests', statuses: ['pending', 'cancelled'], isGuest: true },
+};
+
+/** The arguments of the roster queries for `filter`, a key of `ROSTER_FILTERS`. */
+export function getRosterCriteria({ orgId, filter, tierId, today }) {
+  const { statuses, isGuest = false, isExpiring } = ROSTER_FILTERS[filter];
+  const expiresBy = isExpiring ? addDays(today, RENEWAL_WINDOW_DAYS) : null;
+  return { orgId, statuses, isGuest, tierId, expiresBy };
+}
+
+export const getRosterMemberLink = (userId) => `/roster/members/${userId}`;
+
+const tierId = z.string('Choose a tier.').pipe(id);
+
+export const membershipTermSchema = z.object({
+  tierId,
+  expiryDate: calendarDate.refine(
+    (date) => date >= MIN_EXPIRY_DATE && date <= MAX_EXPIRY_DATE,
+    'Pick a date between 1900 and 2199.',
+  ),
+});
+
+export const offlinePaymentSchema = z.object({
+  tierId,
+  amount: amount.refine((value) => value > 0, 'Enter the amount that was paid.'),
+  method: z.enum(Object.keys(PAYMENT_METHOD_LABELS)),
+  reference: text(MAX_REFERENCE_LENGTH),
+});

@@ -1,0 +1,56 @@
+import { isDeepStrictEqual } from 'node:util';
+import { isAffiliated } from '../../shared/membership.js';
+import { orgPath } from '../../shared/paths/core.js';
+import { buildMembershipPageQuery, tiersOf } from '../../shared/queries/organizations.js';
+import { queueNotification } from '../notifications/index.js';
+import { pathOf, randomToken, startJob } from '../platform/index.js';
+import { cancellationFields, standingFields } from './membershipFields.js';
+
+export function startMembershipSync(writer, ctx, orgId) {
+  const id = `sync-memberships-${randomToken()}`;
+  startJob(writer, ctx, { id, name: 'syncMemberships', input: { orgId } });
+}
+
+export function queueClosureNotification(writer, ctx, { org, userIds }) {
+  if (userIds.length === 0) return;
+  queueNotification(writer, ctx, {
+    userIds,
+    cause: `organization-closed/${org.id}`,
+    kind: 'membership',
+    title: `${org.name} has closed`,
+    body: 'Your membership has ended. Your contacts, tickets and receipts stay with you.',
+    link: '/organizations',
+  });
+}
+
+function getDerivedFields({ membership, org, tiers, now }) {
+  if (org.closed) return isAffiliated(membership) ? cancellationFields('staff') : {};
+
+  const { tierId, expiryDate, standingUntil } = membership;
+  const tier = tiers.find(({ id }) => id === tierId);
+  return {
+    ...(tier && { tier: tier.name }),
+    ...(standingUntil && standingFields({ expiryDate, timezone: org.timezone, now })),
+  };
+}
+
+/** A job that updates one page of memberships after a tier rename, a zone change or a closure. */
+export function syncMemberships({ input: { orgId }, cursor }, ctx) {
+  return ctx.store.transaction(async (tx) => {
+    const query = buildMembershipPageQuery({ orgId, afterId: cursor });
+    const org = await tx.get(orgPath(orgId));
+    const tiers = await tx.find(tiersOf({ orgId }));
+    const memberships = await tx.find(query);
+
+    for (const membership of memberships) {
+      const fields = getDerivedFields({ membership, org, tiers, now: ctx.now });
+      const isChanged = !isDeepStrictEqual(membership, { ...membership, ...fields });
+      if (isChanged) tx.update(pathOf(membership), fields);
+    }
+    if (org.closed) {
+      const userIds = memberships.filter(isAffiliated).map(({ userId }) => userId);
+      queueClosureNotification(tx, ctx, { org, userIds });
+    }
+    return memberships.length === query.limit ? memberships.at(-1).id : null;
+  });
+}
