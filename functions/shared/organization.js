@@ -40,6 +40,10 @@ export const joinSettingsSchema = z.object({
   joinTierId: id.nullable(),
 });
 
+export const closureSchema = z.object({
+  name: text(200).min(1, "Type the organization's name to confirm."),
+});
+
 export const MAX_TIERS = 50;
 export const MAX_TIER_NAME_LENGTH = 60;
 export const MAX_BENEFITS_LENGTH = 2000;

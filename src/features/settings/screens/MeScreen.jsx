@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { Card, MenuRow, Screen, Text } from '../../../components';
 import { useSignOut } from '../../auth';
+import { StaffToolsRow } from '../../organizations';
 import AppearanceRow from '../components/AppearanceRow';
 import ProfileHeader from '../components/ProfileHeader';
 import UnsentRow from '../components/UnsentRow';
@@ -12,6 +13,7 @@ export default function MeScreen({ navigation }) {
     <Screen title="Me" scroll>
       <ProfileHeader />
       <UnsentRow />
+      <StaffToolsRow />
       <Card divided>
         <MenuRow
           icon="person-outline"

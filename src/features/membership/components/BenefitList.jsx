@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { Icon, Inline, Stack, Text } from '../../../components';
+
+export default function BenefitList({ benefits }) {
+  return (
+    <Stack>
+      {benefits.map((benefit, index) => (
+        <Inline key={index} gap="md" align="flex-start">
+          <Icon name="checkmark-circle" size={20} tone="accent" />
+          <Text style={styles.benefit}>{benefit}</Text>
+        </Inline>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  benefit: { flex: 1 },
+});

@@ -1,0 +1,88 @@
+import { coverPalette } from '@lapel/functions/shared/coverArt';
+import { formatDate } from '@lapel/functions/shared/format';
+import { View } from 'react-native';
+import { Inline, Stack, Text } from '../../../components';
+import { useNow } from '../../../data';
+import { radius, space, themedStyles } from '../../../theme';
+import { OrgLogo } from '../../organizations';
+import { getCardBand } from '../services/labels';
+import MembershipQr from './MembershipQr';
+
+export default function MembershipCard({ org, membership, status }) {
+  const styles = useStyles();
+  const now = useNow();
+  const band = getCardBand({ membership, status, timezone: org.timezone, now });
+  const { name, tier, memberNumber, expiryDate } = membership;
+
+  return (
+    <View
+      role="group"
+      aria-label="Membership card"
+      style={[styles.card, { backgroundColor: coverPalette(org.id).ground }]}
+    >
+      <View style={styles.face}>
+        <Inline gap={10}>
+          <View style={styles.logoFrame}>
+            <OrgLogo org={org} size={30} />
+          </View>
+          <Text variant="rowTitle" tone="onDark" numberOfLines={2} style={styles.orgName}>
+            {org.name}
+          </Text>
+          <Text variant="label" tone="onDark" align="right" numberOfLines={2} style={styles.tier}>
+            {tier}
+          </Text>
+        </Inline>
+        <Inline gap="md" align="flex-end" style={styles.details}>
+          <Stack fill>
+            <Text variant="title" weight="semiBold" tone="onDark" numberOfLines={4}>
+              {name}
+            </Text>
+            <Inline wrap gap="xs" style={styles.facts}>
+              <CardFact label="Member no." value={memberNumber} />
+              {expiryDate && <CardFact label="Expiry" value={formatDate(expiryDate)} />}
+            </Inline>
+          </Stack>
+          {status !== 'pending' && <MembershipQr membership={membership} />}
+        </Inline>
+      </View>
+      {band && (
+        <Text
+          variant="secondary"
+          weight="semiBold"
+          tone={band.tone === 'danger' ? 'onDark' : 'ink'}
+          style={[styles.band, styles[band.tone]]}
+        >
+          {band.text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function CardFact({ label, value }) {
+  return (
+    <Stack accessible gap={1}>
+      <Text variant="caption" tone="onDarkMuted">
+        {label}
+      </Text>
+      <Text weight="semiBold" tone="onDark">
+        {value}
+      </Text>
+    </Stack>
+  );
+}
+
+const CARD_PADDING = 18;
+
+const useStyles = themedStyles((colors) => ({
+  card: { overflow: 'hidden', borderRadius: radius.dialog },
+  face: { gap: space.lg, padding: CARD_PADDING },
+  logoFrame: { padding: 1.5, borderRadius: 10, backgroundColor: colors.white },
+  orgName: { flex: 1 },
+  tier: { maxWidth: '40%' },
+  details: { minHeight: 100 },
+  facts: { columnGap: 20 },
+  band: { paddingHorizontal: CARD_PADDING, paddingVertical: space.sm },
+  warning: { backgroundColor: colors.gold },
+  danger: { backgroundColor: colors.refused },
+}));

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { Card, Icon, Inline, Pill, Stack, Text } from '../../../components';
+import { space, themedStyles } from '../../../theme';
+import { formatTierPrice } from '../../organizations';
+import { parseBenefits } from '../services/labels';
+
+export default function TierOption({ tier, currency, isCurrent, isSelected, disabled, onSelect }) {
+  const styles = useStyles();
+  const benefits = parseBenefits(tier.benefits);
+  return (
+    <Card
+      role="radio"
+      aria-checked={isSelected}
+      disabled={disabled || Boolean(tier.earlyMessage)}
+      onPress={() => onSelect(tier.id)}
+      style={isSelected && styles.selected}
+    >
+      <Inline gap="md" align="flex-start">
+        <Icon name={getIconName(tier, isSelected)} size={22} tone={isSelected ? 'accent' : 'track'} />
+        <Stack fill gap="xs">
+          <Inline wrap justify="space-between">
+            <Inline style={styles.shrink}>
+              <Text variant="rowTitle" style={styles.shrink}>
+                {tier.name}
+              </Text>
+              {isCurrent && <Pill label="Current" />}
+            </Inline>
+            <Text weight="semiBold" tone={isSelected ? 'accent' : 'text'}>
+              {formatTierPrice(tier, currency)}
+            </Text>
+          </Inline>
+          <View>
+            {benefits.map((benefit, index) => (
+              <Text key={index} variant="secondary">
+                {benefit}
+              </Text>
+            ))}
+          </View>
+          {tier.earlyMessage && (
+            <Text variant="secondary" tone="warning" style={styles.earlyMessage}>
+              {tier.earlyMessage}
+            </Text>
+          )}
+        </Stack>
+      </Inline>
+    </Card>
+  );
+}
+
+function getIconName(tier, isSelected) {
+  if (tier.earlyMessage) return 'time-outline';
+  return isSelected ? 'radio-button-on' : 'radio-button-off';
+}
+
+const useStyles = themedStyles((colors) => ({
+  selected: { borderColor: colors.accent },
+  shrink: { flexShrink: 1 },
+  earlyMessage: { marginTop: space.xs },
+}));

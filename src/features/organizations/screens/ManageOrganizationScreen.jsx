@@ -1,0 +1,75 @@
+import { countOf } from '@lapel/functions/shared/text';
+import { ActionTiles, Card, MenuRow, Row, Screen, Section } from '../../../components';
+import OrgLogo from '../components/OrgLogo';
+import RosterStats from '../components/RosterStats';
+import { useActiveOrg } from '../hooks/useActiveOrg';
+import { useRosterCounts } from '../hooks/useRosterCounts';
+
+export default function ManageOrganizationScreen({ navigation }) {
+  const { org } = useActiveOrg();
+  const counts = useRosterCounts();
+  const openRoute = (routeName) => () => navigation.navigate(routeName);
+
+  return (
+    <Screen scroll title="Manage" onRefresh={counts.refetch}>
+      <Row
+        leading={<OrgLogo org={org} />}
+        title={org.name}
+        subtitle={counts.data && `${countOf(counts.data.all, 'member')} on the roster`}
+        lines={2}
+      />
+      <RosterStats counts={counts.data} />
+      <ActionTiles
+        actions={[
+          { icon: 'person-add-outline', title: 'Invite people', onPress: openRoute('Invite') },
+          { icon: 'scan-outline', title: 'Verify a card', onPress: openRoute('VerifyMember') },
+          { icon: 'cloud-upload-outline', title: 'Import members', onPress: openRoute('ImportMembers') },
+        ]}
+      />
+      <Section title="Members">
+        <Card divided>
+          <MenuRow
+            icon="people-outline"
+            title="Roster"
+            hint="Approve, renew and export members"
+            onPress={openRoute('Roster')}
+          />
+          <MenuRow
+            icon="ribbon-outline"
+            title="Tiers"
+            hint="Prices, periods and benefits"
+            onPress={openRoute('Tiers')}
+          />
+          <MenuRow
+            icon="time-outline"
+            title="Change log"
+            hint="Who changed which membership, and when"
+            onPress={openRoute('RosterLog')}
+          />
+        </Card>
+      </Section>
+      <Section title="Organization">
+        <Card divided>
+          <MenuRow
+            icon="business-outline"
+            title="Details"
+            hint="Name, logo, currency and time zone"
+            onPress={openRoute('OrganizationDetails')}
+          />
+          <MenuRow
+            icon="enter-outline"
+            title="How people join"
+            hint={org.requiresApproval ? 'Staff approve each person' : 'Anyone with the code'}
+            onPress={openRoute('JoinSettings')}
+          />
+          <MenuRow
+            danger
+            icon="power-outline"
+            title="Close organization"
+            onPress={openRoute('CloseOrganization')}
+          />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}
