@@ -1,4 +1,8 @@
-import { closureSchema, joinSettingsSchema, organizationDetailsSchema } from '../../shared/organization.js';
+import {
+  closureSchema,
+  joinSettingsSchema,
+  organizationDetailsSchema,
+} from '../../shared/organization.js';
 import { orgPath, tierPath } from '../../shared/paths/core.js';
 import { buildUpcomingEventsQuery } from '../../shared/queries/events.js';
 import { buildStaffQuery, tiersOf } from '../../shared/queries/organizations.js';

@@ -1,6 +1,6 @@
 import { approveMember, cancelMember, restoreMember, setMemberRole } from './admission.js';
 import { notifyStaffOfApplication } from './applications.js';
-import { countRoster, exportRoster } from './listing.js';
+import { countRoster, exportRoster, listMemberPayments } from './listing.js';
 import { personalData } from './personalData.js';
 import { searchRoster, syncRosterSearch } from './search.js';
 import { changeMemberTerm, recordMemberPayment } from './terms.js';
@@ -15,6 +15,7 @@ export const area = {
     countRoster,
     searchRoster,
     exportRoster,
+    listMemberPayments,
     approveMember,
     cancelMember,
     restoreMember,

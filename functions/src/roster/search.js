@@ -36,7 +36,9 @@ export const searchRoster = command({
       limit: PAGE_SIZE,
       afterId: cursor,
     });
-    const memberships = await store.getAll(records.map((record) => membershipPath(orgId, record.id)));
+    const memberships = await store.getAll(
+      records.map((record) => membershipPath(orgId, record.id)),
+    );
     return {
       items: memberships.filter(Boolean).sort((a, b) => a.sortName.localeCompare(b.sortName)),
       nextCursor: records.length === PAGE_SIZE ? records.at(-1).id : null,

@@ -1,5 +1,6 @@
 import { dateIn } from '../../shared/dates.js';
 import { formatDate } from '../../shared/format.js';
+import { accountPath } from '../../shared/paths/core.js';
 import { getPaymentPath } from '../../shared/paths/payments.js';
 import { refuse } from '../../shared/refusal.js';
 import { membershipTermSchema, offlinePaymentSchema } from '../../shared/roster.js';
@@ -56,7 +57,11 @@ export const recordMemberPayment = defineRosterCommand({
     const { org, now } = ctx;
     const { changeId: paymentId, amount, method, reference } = input;
     const tier = await requireTier(tx, input);
-    if (await tx.get(getPaymentPath(paymentId))) {
+    const [account, existingPayment] = await tx.getAll([
+      accountPath(member.userId),
+      getPaymentPath(paymentId),
+    ]);
+    if (existingPayment) {
       refuse('taken', "That payment couldn't be recorded. Go back and start again.");
     }
 
@@ -65,7 +70,7 @@ export const recordMemberPayment = defineRosterCommand({
       org,
       userId: member.userId,
       payerName: member.name,
-      payerEmail: member.email,
+      payerEmail: account?.email,
       purpose: 'renewal',
       refId: member.id,
       amount,

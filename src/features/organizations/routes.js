@@ -24,10 +24,25 @@ export default [
   },
   { name: 'Join', component: JoinScreen, path: 'j/:code', access: 'person' },
   { name: 'Invite', component: InviteScreen, path: 'invite', access: 'staff' },
-  { name: 'ManageOrganization', component: ManageOrganizationScreen, path: 'manage', access: 'staff' },
-  { name: 'OrganizationDetails', component: OrganizationDetailsScreen, path: 'manage/details', access: 'staff' },
+  {
+    name: 'ManageOrganization',
+    component: ManageOrganizationScreen,
+    path: 'manage',
+    access: 'staff',
+  },
+  {
+    name: 'OrganizationDetails',
+    component: OrganizationDetailsScreen,
+    path: 'manage/details',
+    access: 'staff',
+  },
   { name: 'JoinSettings', component: JoinSettingsScreen, path: 'manage/joining', access: 'staff' },
   { name: 'Tiers', component: TiersScreen, path: 'manage/tiers', access: 'staff' },
   { name: 'EditTier', component: EditTierScreen, path: 'manage/tier/:tierId?', access: 'staff' },
-  { name: 'CloseOrganization', component: CloseOrganizationScreen, path: 'manage/close', access: 'staff' },
+  {
+    name: 'CloseOrganization',
+    component: CloseOrganizationScreen,
+    path: 'manage/close',
+    access: 'staff',
+  },
 ];

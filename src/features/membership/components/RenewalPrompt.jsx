@@ -36,7 +36,10 @@ export default function RenewalPrompt() {
   const nextExpiry = formatDate(currentTier.nextExpiryDate);
   return (
     <Stack gap="sm">
-      <Button title={`${status === 'pending' ? 'Join' : 'Renew'} · ${price}`} onPress={openRenewal} />
+      <Button
+        title={`${status === 'pending' ? 'Join' : 'Renew'} · ${price}`}
+        onPress={openRenewal}
+      />
       <Text variant="secondary" align="center">
         {status === 'pending' ? 'Joining' : 'Renewing'} today runs to {nextExpiry}
       </Text>

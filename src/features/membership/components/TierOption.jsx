@@ -16,7 +16,11 @@ export default function TierOption({ tier, currency, isCurrent, isSelected, disa
       style={isSelected && styles.selected}
     >
       <Inline gap="md" align="flex-start">
-        <Icon name={getIconName(tier, isSelected)} size={22} tone={isSelected ? 'accent' : 'track'} />
+        <Icon
+          name={getIconName(tier, isSelected)}
+          size={22}
+          tone={isSelected ? 'accent' : 'track'}
+        />
         <Stack fill gap="xs">
           <Inline wrap justify="space-between">
             <Inline style={styles.shrink}>

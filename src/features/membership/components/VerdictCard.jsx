@@ -12,7 +12,11 @@ export default function VerdictCard({ verdict: { tone, title, detail, member }, 
   const { colors } = useTheme();
   const { background, foreground, icon } = TONES[tone];
   return (
-    <View role="alert" aria-live="assertive" style={[styles.card, { backgroundColor: colors[background] }]}>
+    <View
+      role="alert"
+      aria-live="assertive"
+      style={[styles.card, { backgroundColor: colors[background] }]}
+    >
       <Inline>
         <Icon name={icon} size={26} tone={foreground} />
         <Text variant="headline" tone={foreground} style={styles.title}>
@@ -21,7 +25,9 @@ export default function VerdictCard({ verdict: { tone, title, detail, member }, 
         <IconButton icon="close" label="Dismiss" tone={foreground} onPress={onDismiss} />
       </Inline>
       <Inline gap="md">
-        {member && <Avatar id={member.userId} name={member.name} photoUrl={member.photoUrl} size={56} />}
+        {member && (
+          <Avatar id={member.userId} name={member.name} photoUrl={member.photoUrl} size={56} />
+        )}
         <Stack fill gap={2}>
           {member && (
             <Text variant="section" tone={foreground} numberOfLines={2}>

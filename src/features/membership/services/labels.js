@@ -12,7 +12,8 @@ const PENDING_BANDS = {
 /** The card's bottom band as `{ text, tone }`, or null while `status` is active. */
 export function getCardBand({ membership, status, timezone, now }) {
   if (status === 'expired') return { text: 'Expired', tone: 'danger' };
-  if (status === 'pending') return { text: PENDING_BANDS[awaitedStep(membership)], tone: 'warning' };
+  if (status === 'pending')
+    return { text: PENDING_BANDS[awaitedStep(membership)], tone: 'warning' };
   if (status !== 'grace') return null;
 
   const daysLeft = countGraceDaysLeft({ expiryDate: membership.expiryDate, timezone, now });
@@ -25,7 +26,8 @@ export function describeStanding({ membership: { startDate, expiryDate }, status
   if (status === 'pending') return "Your membership hasn't started yet";
   const daysLeft = daysBetween(dateIn(timezone, now), expiryDate);
   if (daysLeft === 0) return 'Expires today';
-  if (daysLeft > 0 && daysLeft <= RENEWAL_WINDOW_DAYS) return `Expires in ${countOf(daysLeft, 'day')}`;
+  if (daysLeft > 0 && daysLeft <= RENEWAL_WINDOW_DAYS)
+    return `Expires in ${countOf(daysLeft, 'day')}`;
   return startDate ? `Member since ${startDate.slice(0, 4)}` : '';
 }
 

@@ -16,7 +16,11 @@ export default function RosterStats({ counts }) {
   return (
     <Inline wrap align="stretch">
       {STATS.map(({ filter, tone }) => (
-        <Card key={filter} style={styles.tile} onPress={() => navigation.navigate('Roster', { filter })}>
+        <Card
+          key={filter}
+          style={styles.tile}
+          onPress={() => navigation.navigate('Roster', { filter })}
+        >
           <Text variant="title" tone={counts?.[filter] ? tone : 'secondary'}>
             {counts?.[filter].toLocaleString() ?? '–'}
           </Text>

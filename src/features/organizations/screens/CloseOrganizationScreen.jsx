@@ -1,4 +1,13 @@
-import { Button, Card, FormError, FormField, MenuRow, Notice, Screen, Stack } from '../../../components';
+import {
+  Button,
+  Card,
+  FormError,
+  FormField,
+  MenuRow,
+  Notice,
+  Screen,
+  Stack,
+} from '../../../components';
 import { useCloseOrganization } from '../hooks/useCloseOrganization';
 
 export default function CloseOrganizationScreen({ navigation }) {
@@ -10,7 +19,12 @@ export default function CloseOrganizationScreen({ navigation }) {
       footer={
         <>
           <FormError form={form} />
-          <Button kind="danger" title="Close for good" busy={form.isSubmitting} onPress={closeOrganization} />
+          <Button
+            kind="danger"
+            title="Close for good"
+            busy={form.isSubmitting}
+            onPress={closeOrganization}
+          />
         </>
       }
     >

@@ -45,14 +45,24 @@ function TierEditor({ tier }) {
       }
     >
       <Stack gap="xl">
-        <FormField form={form} name="name" label="Tier name" maxLength={MAX_TIER_NAME_LENGTH} autoCapitalize="words" />
+        <FormField
+          form={form}
+          name="name"
+          label="Tier name"
+          maxLength={MAX_TIER_NAME_LENGTH}
+          autoCapitalize="words"
+        />
         <FormField
           form={form}
           name="price"
           as={MoneyField}
           label="Price"
           currency={currency}
-          hint={tier ? "A new price applies from each member's next renewal." : 'Enter 0 for a free tier.'}
+          hint={
+            tier
+              ? "A new price applies from each member's next renewal."
+              : 'Enter 0 for a free tier.'
+          }
         />
         <FormField
           form={form}

@@ -45,7 +45,13 @@ export default function JoinSettingsScreen({ navigation }) {
                 hint="Staff are told of each request"
               />
             </Card>
-            <FormField form={form} name="joinTierId" as={SelectField} label="Tier for new members" options={tierOptions} />
+            <FormField
+              form={form}
+              name="joinTierId"
+              as={SelectField}
+              label="Tier for new members"
+              options={tierOptions}
+            />
             <Notice title="What happens">{summary}</Notice>
           </Stack>
         )}

@@ -23,7 +23,11 @@ export default function ManageOrganizationScreen({ navigation }) {
         actions={[
           { icon: 'person-add-outline', title: 'Invite people', onPress: openRoute('Invite') },
           { icon: 'scan-outline', title: 'Verify a card', onPress: openRoute('VerifyMember') },
-          { icon: 'cloud-upload-outline', title: 'Import members', onPress: openRoute('ImportMembers') },
+          {
+            icon: 'cloud-upload-outline',
+            title: 'Import members',
+            onPress: openRoute('ImportMembers'),
+          },
         ]}
       />
       <Section title="Members">

@@ -13,7 +13,8 @@ import {
 import { useOrganizationDetails } from '../hooks/useOrganizationDetails';
 
 export default function OrganizationDetailsScreen() {
-  const { orgId, form, currency, tiersToReprice, resetTierPrices, saveDetails } = useOrganizationDetails();
+  const { orgId, form, currency, tiersToReprice, resetTierPrices, saveDetails } =
+    useOrganizationDetails();
   return (
     <Screen
       scroll
@@ -26,8 +27,22 @@ export default function OrganizationDetailsScreen() {
       }
     >
       <Stack gap="xl">
-        <FormField form={form} name="logoUrl" as={PhotoField} label="Logo" use="logo" orgId={orgId} shape="square" />
-        <FormField form={form} name="name" label="Organization name" maxLength={80} autoCapitalize="words" />
+        <FormField
+          form={form}
+          name="logoUrl"
+          as={PhotoField}
+          label="Logo"
+          use="logo"
+          orgId={orgId}
+          shape="square"
+        />
+        <FormField
+          form={form}
+          name="name"
+          label="Organization name"
+          maxLength={80}
+          autoCapitalize="words"
+        />
         <FormField
           form={form}
           name="timezone"

@@ -11,4 +11,8 @@ export function formatTierPrice({ price, periodMonths }, currency) {
 
 /** Options for a `SelectField`. */
 export const buildTierOptions = (tiers, currency) =>
-  tiers.map((tier) => ({ value: tier.id, label: tier.name, hint: formatTierPrice(tier, currency) }));
+  tiers.map((tier) => ({
+    value: tier.id,
+    label: tier.name,
+    hint: formatTierPrice(tier, currency),
+  }));

@@ -5,11 +5,14 @@ import { useMemberActions } from '../hooks/useMemberActions';
 
 export default function MemberActions({ member }) {
   const navigation = useNavigation();
-  const { approveMember, restoreMember, cancelMember, toggleStaffRole, isBusy } = useMemberActions(member);
+  const { approveMember, restoreMember, cancelMember, toggleStaffRole, isBusy } =
+    useMemberActions(member);
   const { userId, status, cancelledBy, approved, guest, role } = member;
 
   if (status === 'cancelled' && cancelledBy === 'self') {
-    return <Notice tone="neutral">They chose to leave, and can come back with the invite code.</Notice>;
+    return (
+      <Notice tone="neutral">They chose to leave, and can come back with the invite code.</Notice>
+    );
   }
   if (status === 'cancelled') {
     return <Button title="Restore membership" busy={isBusy} onPress={restoreMember} />;
@@ -17,8 +20,19 @@ export default function MemberActions({ member }) {
   if (!approved) {
     return (
       <Inline>
-        <Button kind="danger" title={guest ? 'Remove' : 'Decline'} disabled={isBusy} onPress={cancelMember} style={styles.half} />
-        <Button title={guest ? 'Approve to join' : 'Approve'} disabled={isBusy} onPress={approveMember} style={styles.half} />
+        <Button
+          kind="danger"
+          title={guest ? 'Remove' : 'Decline'}
+          disabled={isBusy}
+          onPress={cancelMember}
+          style={styles.half}
+        />
+        <Button
+          title={guest ? 'Approve to join' : 'Approve'}
+          disabled={isBusy}
+          onPress={approveMember}
+          style={styles.half}
+        />
       </Inline>
     );
   }
@@ -41,7 +55,13 @@ export default function MemberActions({ member }) {
         disabled={isBusy}
         onPress={toggleStaffRole}
       />
-      <MenuRow danger icon="close-circle-outline" title="Cancel membership" disabled={isBusy} onPress={cancelMember} />
+      <MenuRow
+        danger
+        icon="close-circle-outline"
+        title="Cancel membership"
+        disabled={isBusy}
+        onPress={cancelMember}
+      />
     </Card>
   );
 }

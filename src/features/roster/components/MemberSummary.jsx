@@ -13,7 +13,10 @@ export default function MemberSummary({ member }) {
   const facts = [
     { label: 'Member no.', value: member.memberNumber },
     { label: 'Tier', value: member.tier },
-    { label: startDate ? 'Member since' : 'Added', value: formatDate(startDate ?? member.createdAt) },
+    {
+      label: startDate ? 'Member since' : 'Added',
+      value: formatDate(startDate ?? member.createdAt),
+    },
     { label: 'Expiry', value: expiryDate && formatDate(expiryDate) },
     { label: 'Email', value: member.email },
   ].filter(({ value }) => value);

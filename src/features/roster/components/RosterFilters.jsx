@@ -7,7 +7,9 @@ import { buildTierOptions, useActiveOrg, useTiers } from '../../organizations';
 
 const ALL_TIERS = { value: null, label: 'All tiers' };
 
-export default function RosterFilters({ roster: { counts, filter, setFilter, tierId, setTierId } }) {
+export default function RosterFilters({
+  roster: { counts, filter, setFilter, tierId, setTierId },
+}) {
   const { org } = useActiveOrg();
   const tierOptions = [ALL_TIERS, ...buildTierOptions(useTiers().data ?? [], org.currency)];
   const tierLabel = (tierOptions.find(({ value }) => value === tierId) ?? ALL_TIERS).label;

@@ -12,7 +12,9 @@ export default function RosterRow({ item: member, timezone, now }) {
       leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
       title={name}
       subtitle={describeMember(member)}
-      trailing={<StatusPill status={statusOf({ membership: member, timezone, now })} guest={guest} />}
+      trailing={
+        <StatusPill status={statusOf({ membership: member, timezone, now })} guest={guest} />
+      }
       onPress={() => navigation.navigate('RosterMember', { userId })}
     />
   );

@@ -40,7 +40,8 @@ export function usePaymentForm({ member, tiers }) {
     form,
     currency: org.currency,
     nextExpiryDate: tier && renewedExpiry({ ...term, periodMonths: tier.periodMonths }),
-    resetAmount: (tierId) => form.setValue('amount', getDefaultAmount(tierId), { shouldDirty: true }),
+    resetAmount: (tierId) =>
+      form.setValue('amount', getDefaultAmount(tierId), { shouldDirty: true }),
     recordPayment,
   };
 }

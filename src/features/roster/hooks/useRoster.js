@@ -9,7 +9,9 @@ import { useActiveOrg, useRosterCounts } from '../../organizations';
 export function useRoster(initialFilter) {
   const { orgId, org } = useActiveOrg();
   const today = dateIn(org.timezone, useNow());
-  const [filter, setFilter] = useState(Object.hasOwn(ROSTER_FILTERS, initialFilter) ? initialFilter : 'all');
+  const [filter, setFilter] = useState(
+    Object.hasOwn(ROSTER_FILTERS, initialFilter) ? initialFilter : 'all',
+  );
   const [tierId, setTierId] = useState(null);
   const [searchText, setSearchText] = useState('');
   const text = useDebouncedValue(searchText.trim());

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { newId, useCommand } from '../../../data';
 
-const OUTDATED_READS = ['countRoster', 'searchRoster', 'count'];
+const OUTDATED_READS = ['countRoster', 'searchRoster', 'listMemberPayments', 'count'];
 
 /** Runs the command `name` on `member`. A retry after a failure reuses the same `changeId`. */
 export function useRosterCommand(name, { orgId, userId }) {

@@ -1,4 +1,4 @@
-import { CSV_MIME_TYPE } from '@lapel/functions/shared/csv/index';
+import { CSV_MIME_TYPE } from '@lapel/functions/shared/csv';
 import { dateIn } from '@lapel/functions/shared/dates';
 import { useState } from 'react';
 import { toast } from '../../../components';

@@ -1,5 +1,14 @@
 import { MAX_EXPIRY_DATE, MIN_EXPIRY_DATE } from '@lapel/functions/shared/roster';
-import { Button, DateField, FormError, FormField, Notice, Screen, SelectField, Stack } from '../../../components';
+import {
+  Button,
+  DateField,
+  FormError,
+  FormField,
+  Notice,
+  Screen,
+  SelectField,
+  Stack,
+} from '../../../components';
 import { buildTierOptions } from '../../organizations';
 import MemberHeader from '../components/MemberHeader';
 import MemberLoader from '../components/MemberLoader';
@@ -26,7 +35,13 @@ function TermEditor({ member, tiers }) {
     >
       <MemberHeader member={member} />
       <Stack gap="xl">
-        <FormField form={form} name="tierId" as={SelectField} label="Tier" options={buildTierOptions(tiers, org.currency)} />
+        <FormField
+          form={form}
+          name="tierId"
+          as={SelectField}
+          label="Tier"
+          options={buildTierOptions(tiers, org.currency)}
+        />
         <FormField
           form={form}
           name="expiryDate"

@@ -1,20 +1,36 @@
 import { formatDate } from '@lapel/functions/shared/format';
 import { MAX_REFERENCE_LENGTH, PAYMENT_METHOD_LABELS } from '@lapel/functions/shared/roster';
-import { Button, FormError, FormField, MoneyField, Notice, Screen, Segments, SelectField, Stack } from '../../../components';
+import {
+  Button,
+  FormError,
+  FormField,
+  MoneyField,
+  Notice,
+  Screen,
+  Segments,
+  SelectField,
+  Stack,
+} from '../../../components';
 import { buildTierOptions } from '../../organizations';
 import MemberHeader from '../components/MemberHeader';
 import MemberLoader from '../components/MemberLoader';
 import { usePaymentForm } from '../hooks/usePaymentForm';
 
 const TITLE = 'Record a payment';
-const METHOD_OPTIONS = Object.entries(PAYMENT_METHOD_LABELS).map(([value, label]) => ({ value, label }));
+const METHOD_OPTIONS = Object.entries(PAYMENT_METHOD_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
 
 export default function RecordPaymentScreen({ route }) {
   return <MemberLoader userId={route.params.userId} title={TITLE} content={PaymentEditor} />;
 }
 
 function PaymentEditor({ member, tiers }) {
-  const { form, currency, nextExpiryDate, resetAmount, recordPayment } = usePaymentForm({ member, tiers });
+  const { form, currency, nextExpiryDate, resetAmount, recordPayment } = usePaymentForm({
+    member,
+    tiers,
+  });
   return (
     <Screen
       scroll
@@ -28,7 +44,13 @@ function PaymentEditor({ member, tiers }) {
     >
       <MemberHeader member={member} />
       <Stack gap="xl">
-        <FormField form={form} name="method" as={Segments} label="Paid by" options={METHOD_OPTIONS} />
+        <FormField
+          form={form}
+          name="method"
+          as={Segments}
+          label="Paid by"
+          options={METHOD_OPTIONS}
+        />
         <FormField
           form={form}
           name="tierId"

@@ -13,7 +13,12 @@ export default function RosterLogScreen({ route }) {
   const log = useRosterLog(userId);
   return (
     <Screen title="Change log">
-      <QueryList query={log} row={LogEntryRow} rowProps={{ showsMember: !userId }} empty={NO_ENTRIES} />
+      <QueryList
+        query={log}
+        row={LogEntryRow}
+        rowProps={{ showsMember: !userId }}
+        empty={NO_ENTRIES}
+      />
     </Screen>
   );
 }

@@ -11,7 +11,11 @@ const NO_MATCHES = {
   title: 'No one matches',
   hint: 'Try another name, member number or email.',
 };
-const NO_MEMBERS = { icon: 'people-outline', title: 'No one here', hint: 'Try another status or tier.' };
+const NO_MEMBERS = {
+  icon: 'people-outline',
+  title: 'No one here',
+  hint: 'Try another status or tier.',
+};
 const MENU_OPTIONS = [
   { value: 'Invite', icon: 'person-add-outline', label: 'Invite people' },
   { value: 'ImportMembers', icon: 'cloud-upload-outline', label: 'Import members' },

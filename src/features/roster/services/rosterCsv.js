@@ -1,4 +1,4 @@
-import { writeCsv } from '@lapel/functions/shared/csv/index';
+import { writeCsv } from '@lapel/functions/shared/csv';
 import { ROSTER_FILTERS } from '@lapel/functions/shared/roster';
 
 const HEADER_ROW = [
