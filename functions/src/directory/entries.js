@@ -8,6 +8,7 @@ import {
 import { membershipsOf } from '../../shared/queries/organizations.js';
 import { prefixMap } from '../platform/index.js';
 
+const MEMBERSHIP_FIELDS = ['status', 'standingUntil'];
 const PROFILE_FIELDS = [
   'directoryVisible',
   'name',
@@ -18,11 +19,13 @@ const PROFILE_FIELDS = [
   'interests',
 ];
 
+const hasChanged = (fields, { before, after }) =>
+  fields.some((field) => !isDeepStrictEqual(before?.[field], after?.[field]));
+
 /** The search record embeds `entry`, so that a search costs one read for each result. */
-export function saveDirectoryEntry(writer, orgId, entry) {
-  const { userId, name, company, jobTitle, interests, interestKeys } = entry;
+export function saveDirectorySearchRecord(writer, orgId, entry) {
+  const { name, company, jobTitle, interests, interestKeys } = entry;
   const prefixes = prefixMap([name, company, ...interests, jobTitle]);
-  writer.set(getDirectoryEntryPath(orgId, userId), entry);
   writer.set(getDirectorySearchRecordPath(orgId, entry), { entry, interestKeys, prefixes });
 }
 
@@ -48,18 +51,18 @@ function syncDirectoryEntry({ store, now }, { orgId, userId }) {
     if (previousEntry && previousEntry.sortName !== entry.sortName) {
       tx.remove(getDirectorySearchRecordPath(orgId, previousEntry));
     }
-    saveDirectoryEntry(tx, orgId, entry);
+    tx.set(getDirectoryEntryPath(orgId, userId), entry);
+    saveDirectorySearchRecord(tx, orgId, entry);
   });
 }
 
 export async function handleMembershipChange({ before, after }, ctx) {
-  if (isDeepStrictEqual(before?.standingUntil ?? null, after?.standingUntil ?? null)) return;
+  if (!hasChanged(MEMBERSHIP_FIELDS, { before, after })) return;
   await syncDirectoryEntry(ctx, after ?? before);
 }
 
 export async function handleProfileChange({ params: { uid }, before, after }, ctx) {
-  const isUnchanged = (field) => isDeepStrictEqual(before?.[field], after?.[field]);
-  if (!before || PROFILE_FIELDS.every(isUnchanged)) return;
+  if (!before || !hasChanged(PROFILE_FIELDS, { before, after })) return;
 
   const memberships = await ctx.store.find(membershipsOf({ uid }));
   for (const membership of memberships) await syncDirectoryEntry(ctx, membership);
