@@ -2,10 +2,12 @@ import { area as agenda } from './agenda/index.js';
 import { area as auth } from './auth/index.js';
 import { area as cards } from './cards/index.js';
 import { area as checkin } from './checkin/index.js';
+import { area as contactFiles } from './contactFiles/index.js';
 import { area as contacts } from './contacts/index.js';
 import { area as directory } from './directory/index.js';
 import { area as events } from './events/index.js';
 import { area as images } from './images/index.js';
+import { area as memberImport } from './memberImport/index.js';
 import { area as membership } from './membership/index.js';
 import { area as messages } from './messages/index.js';
 import { area as moderation } from './moderation/index.js';
@@ -23,10 +25,12 @@ export const areas = {
   auth,
   cards,
   checkin,
+  contactFiles,
   contacts,
   directory,
   events,
   images,
+  memberImport,
   membership,
   messages,
   moderation,

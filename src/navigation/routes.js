@@ -8,6 +8,7 @@ import contacts from '../features/contacts/routes';
 import directory from '../features/directory/routes';
 import events from '../features/events/routes';
 import home from '../features/home/routes';
+import memberImport from '../features/member-import/routes';
 import membership from '../features/membership/routes';
 import messages from '../features/messages/routes';
 import moderation from '../features/moderation/routes';
@@ -32,6 +33,7 @@ export const routes = [
   directory,
   events,
   home,
+  memberImport,
   membership,
   messages,
   moderation,

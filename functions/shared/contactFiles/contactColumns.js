@@ -8,7 +8,7 @@ import {
 } from './headers.js';
 import { RELATIONSHIP_FIELDS } from './relationshipFields.js';
 
-/** The fields that a column can be mapped to, as `{ value, label }` options. */
+/** The fields that a column can be mapped to. Several columns may share a repeatable one. */
 export const CONTACT_FIELDS = [
   { value: 'name', label: 'Full name' },
   { value: 'firstName', label: 'First name' },
@@ -17,12 +17,12 @@ export const CONTACT_FIELDS = [
   { value: 'nickname', label: 'Nickname, if unnamed' },
   { value: 'company', label: 'Company' },
   { value: 'jobTitle', label: 'Job title' },
-  { value: 'email', label: 'Email' },
-  { value: 'phone', label: 'Phone' },
-  { value: 'url', label: 'Website' },
-  { value: 'note', label: 'Note' },
-  { value: 'tags', label: 'List of tags' },
-  { value: 'tag', label: 'One tag' },
+  { value: 'email', label: 'Email', isRepeatable: true },
+  { value: 'phone', label: 'Phone', isRepeatable: true },
+  { value: 'url', label: 'Website', isRepeatable: true },
+  { value: 'note', label: 'Note', isRepeatable: true },
+  { value: 'tags', label: 'List of tags', isRepeatable: true },
+  { value: 'tag', label: 'One tag', isRepeatable: true },
   ...RELATIONSHIP_FIELDS.map(({ key, label }) => ({ value: key, label })),
 ];
 

@@ -4,7 +4,7 @@ import { refuse } from '../refusal.js';
 import { scaleProgress } from '../tasks.js';
 import { decodeText, detectEncoding, selectExcerpt } from './decodeText.js';
 
-const MAX_FILE_MEGABYTES = 50;
+export const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 
 const HEAD_BYTES = 4096;

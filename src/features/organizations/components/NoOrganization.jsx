@@ -4,6 +4,21 @@ import { space } from '../../../theme';
 import { useActiveOrgQueries } from '../hooks/useActiveOrg';
 import CreateOrganizationRow from './CreateOrganizationRow';
 import JoinByCode from './JoinByCode';
+import MemberOffers from './MemberOffers';
+
+function Introduction() {
+  return (
+    <Stack gap="sm" align="center" style={styles.intro}>
+      <IconTile icon="people-outline" size={96} />
+      <Text role="heading" variant="hero" align="center" style={styles.title}>
+        Find your organization
+      </Text>
+      <Text tone="secondary" align="center">
+        Enter the code from your invitation to see its news, events and members.
+      </Text>
+    </Stack>
+  );
+}
 
 /** Stands in for a screen that needs an organization, also while that one can't be loaded yet. */
 export default function NoOrganization() {
@@ -20,15 +35,7 @@ export default function NoOrganization() {
   return (
     <Screen scroll>
       <Stack gap="xl" justify="center" style={styles.page}>
-        <Stack gap="sm" align="center" style={styles.intro}>
-          <IconTile icon="people-outline" size={96} />
-          <Text role="heading" variant="hero" align="center" style={styles.title}>
-            Find your organization
-          </Text>
-          <Text tone="secondary" align="center">
-            Enter the code from your invitation to see its news, events and members.
-          </Text>
-        </Stack>
+        <MemberOffers fallback={<Introduction />} />
         <JoinByCode />
         <Card divided>
           <CreateOrganizationRow />

@@ -1,6 +1,7 @@
 import { Card, MenuRow, QueryView, Screen, Stack } from '../../../components';
 import CreateOrganizationRow from '../components/CreateOrganizationRow';
 import JoinByCode from '../components/JoinByCode';
+import MemberOffers from '../components/MemberOffers';
 import MembershipRow from '../components/MembershipRow';
 import { useActiveOrg } from '../hooks/useActiveOrg';
 import { useEnterOrg } from '../hooks/useEnterOrg';
@@ -21,6 +22,7 @@ export default function OrganizationsScreen({ navigation }) {
   return (
     <Screen scroll title="Organizations">
       <Stack gap="xl">
+        <MemberOffers />
         <QueryView
           compact
           query={{ ...all, data: all.data && liveMemberships(all.data) }}

@@ -1,0 +1,3 @@
+import { userPath } from './core.js';
+
+export const getDuplicateSettingsPath = (uid) => `${userPath(uid)}/settings/duplicates`;

@@ -1,0 +1,28 @@
+import { MEMBERSHIPS } from '../paths/core.js';
+import { getMemberOffersPath, MEMBER_OFFERS } from '../paths/memberImport.js';
+
+export const OFFER_PAGE_SIZE = 30;
+
+export const buildOffersByEmailQuery = ({ email, status }) => ({
+  group: MEMBER_OFFERS,
+  where: [['email', '==', email], ...(status ? [['status', '==', status]] : [])],
+  limit: 100,
+});
+
+export const buildOrgOffersQuery = ({ orgId, status, cursor }) => ({
+  path: getMemberOffersPath(orgId),
+  where: [['status', '==', status]],
+  orderBy: [['sortKey', 'asc']],
+  startAfter: [cursor],
+  limit: OFFER_PAGE_SIZE,
+});
+
+/** `memberNumbers` holds at most 30 values. */
+export const buildNumberHoldersQuery = ({ orgId, memberNumbers }) => ({
+  path: MEMBERSHIPS,
+  where: [
+    ['orgId', '==', orgId],
+    ['memberNumber', 'in', memberNumbers],
+  ],
+  limit: 60,
+});

@@ -1,0 +1,14 @@
+import { getDuplicateSettingsPath } from '../../shared/paths/contactFiles.js';
+
+export const area = {
+  personalData: {
+    async collect(uid, { store }) {
+      const settings = await store.get(getDuplicateSettingsPath(uid));
+      return { dismissedDuplicateIds: settings?.dismissedIds ?? [] };
+    },
+    async erase({ uid }, { store }) {
+      await store.remove(getDuplicateSettingsPath(uid));
+      return true;
+    },
+  },
+};

@@ -1,0 +1,71 @@
+import { readContactFile } from '@lapel/functions/shared/contactFiles/readContactFile';
+import { MAX_FILE_MEGABYTES } from '@lapel/functions/shared/contactFiles/readText';
+import { MAX_IMPORTED_CONTACTS } from '@lapel/functions/shared/contactFiles/record';
+import { countOf } from '@lapel/functions/shared/text';
+import { Button, Notice, Screen } from '../../../components';
+import FileIntro from '../components/FileIntro';
+import ImportOutcome from '../components/ImportOutcome';
+import ImportPreview from '../components/ImportPreview';
+import TaskProgress from '../components/TaskProgress';
+import { useImportFile } from '../hooks/useImportFile';
+import { useImportWriter } from '../hooks/useImportWriter';
+
+const TITLE = 'Import contacts';
+const SOURCES = [
+  { icon: 'logo-google', title: 'Google Contacts', hint: 'Export as Google CSV or vCard.' },
+  { icon: 'logo-apple', title: 'iCloud or Mac', hint: 'Select people, then Export vCard.' },
+  {
+    icon: 'mail-outline',
+    title: 'Outlook or Thunderbird',
+    hint: 'Export the address book as CSV.',
+  },
+  { icon: 'logo-linkedin', title: 'LinkedIn', hint: 'Use Connections.csv from your data.' },
+  {
+    icon: 'grid-outline',
+    title: 'Your own spreadsheet',
+    hint: 'Save it as CSV, with any columns.',
+  },
+];
+
+export default function ImportContactsScreen() {
+  const importFile = useImportFile(readContactFile);
+  const writer = useImportWriter();
+  const { fileName, result, error } = importFile;
+
+  if (writer.isStarted)
+    return <ImportOutcome title={TITLE} writer={writer} problems={result.problems} />;
+  if (result)
+    return <ImportPreview title={TITLE} importFile={importFile} onImport={writer.saveEntries} />;
+  if (importFile.isReading) {
+    return (
+      <Screen title={TITLE}>
+        <TaskProgress title="Reading your file" hint={fileName} value={importFile.progress} />
+      </Screen>
+    );
+  }
+
+  const limits = `${countOf(MAX_IMPORTED_CONTACTS, 'contact')} and ${MAX_FILE_MEGABYTES} MB`;
+  return (
+    <Screen
+      scroll
+      title={TITLE}
+      footer={
+        <Button
+          title="Choose a file"
+          icon="folder-open-outline"
+          busy={importFile.isPicking}
+          onPress={importFile.pickFile}
+        />
+      }
+    >
+      <FileIntro
+        icon="download-outline"
+        title="Bring your contacts along"
+        hint={`A vCard or CSV file, up to ${limits}. You'll see a preview first.`}
+        tips={SOURCES}
+      >
+        {error && <Notice tone="danger" title={fileName} message={error.message} />}
+      </FileIntro>
+    </Screen>
+  );
+}

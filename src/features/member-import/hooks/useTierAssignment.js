@@ -1,0 +1,40 @@
+import { assignTiers } from '@lapel/functions/shared/memberImport/assignTiers';
+import { tiersOf } from '@lapel/functions/shared/queries/organizations';
+import { useMemo, useState } from 'react';
+import { useDialogs } from '../../../components';
+import { useCollection } from '../../../data';
+import { tierTerms, useActiveOrg } from '../../organizations';
+
+/** Matches the tiers named in `fileMembers` to the active organization's. */
+export function useTierAssignment(fileMembers) {
+  const { orgId, org } = useActiveOrg();
+  const { choose } = useDialogs();
+  const tiersQuery = useCollection(tiersOf({ orgId }));
+  const [choices, setChoices] = useState({});
+  const orgTiers = tiersQuery.data;
+  const defaultTierId = org.joinTierId;
+
+  const assignment = useMemo(
+    () => orgTiers && assignTiers(fileMembers, { orgTiers, defaultTierId, choices }),
+    [fileMembers, orgTiers, defaultTierId, choices],
+  );
+
+  async function chooseTier({ key, name, tier }) {
+    const tierId = await choose({
+      title: name ? `Tier for "${name}"` : 'Tier for people without one',
+      options: orgTiers.map((orgTier) => ({
+        value: orgTier.id,
+        label: orgTier.name,
+        hint: tierTerms(orgTier, org.currency),
+      })),
+      value: tier?.id,
+    });
+    if (tierId) setChoices((previous) => ({ ...previous, [key]: tierId }));
+  }
+
+  return {
+    membersQuery: { ...tiersQuery, data: assignment?.members },
+    tierGroups: assignment?.tierGroups ?? [],
+    chooseTier,
+  };
+}
