@@ -1,8 +1,11 @@
+import { HOUR } from '../../shared/dates.js';
 import { getPaymentPath } from '../../shared/paths/payments.js';
 import { isCharged, PAYMENTS_UNAVAILABLE_MESSAGE } from '../../shared/payments.js';
 import { refuse } from '../../shared/refusal.js';
+import { limit } from '../platform/index.js';
 import { queueReceipt } from './receipts.js';
 
+const MAX_CHECKOUTS_PER_HOUR = 60;
 const IDENTITY_FIELDS = ['userId', 'orgId', 'purpose', 'refId', 'amount', 'currency'];
 
 export function assertPaymentsAvailable({ payments }) {
@@ -61,6 +64,7 @@ export async function startPayment(ctx, { paymentId, ...order }) {
   const path = getPaymentPath(paymentId);
   const payment = buildPayment({ ...order, userId: uid, payerEmail: account.email }, now);
 
+  await limit(ctx, { key: `checkout/${uid}`, max: MAX_CHECKOUTS_PER_HOUR, per: HOUR });
   assertSameOrder(await store.get(path), payment);
   const { providerRef, checkout } = await createProviderPayment(ctx, paymentId, payment);
 
@@ -70,7 +74,11 @@ export async function startPayment(ctx, { paymentId, ...order }) {
     if (stored && (isCharged(stored) || stored.status === 'authorised')) {
       return { paymentId, checkout: null };
     }
-    if (stored) tx.update(path, { status: 'created', providerRef, updatedAt: now });
+    // A provider's idempotency key can expire, and one payment must never have two open charges.
+    if (stored && stored.providerRef !== providerRef) {
+      refuse('paymentExpired', 'This payment has timed out. Go back and start again.');
+    }
+    if (stored) tx.update(path, { status: 'created', updatedAt: now });
     else tx.create(path, { ...payment, providerRef });
     return { paymentId, checkout, webhookEventCount: stored?.webhookEventIds.length ?? 0 };
   });

@@ -49,11 +49,9 @@ function createRegistrationsJob(processPage) {
         afterId: cursor,
         limit: PAGE_SIZE,
       });
-      const [event, registrations] = await Promise.all([
-        tx.get(eventPath(orgId, eventId)),
-        tx.find(query),
-      ]);
+      const event = await tx.get(eventPath(orgId, eventId));
       if (!event) return null;
+      const registrations = await tx.find(query);
       await processPage(tx, ctx, event, registrations);
       return registrations.length === PAGE_SIZE ? registrations.at(-1).id : null;
     });

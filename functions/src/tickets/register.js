@@ -1,3 +1,4 @@
+import { DAY } from '../../shared/dates.js';
 import { canViewEvent } from '../../shared/events/index.js';
 import {
   eventPath,
@@ -14,7 +15,7 @@ import {
 } from '../../shared/tickets/eligibility.js';
 import { registrationSchema } from '../../shared/tickets/schema.js';
 import { assertPaymentsAvailable } from '../payments/index.js';
-import { affiliated, command, createBatchQueue } from '../platform/index.js';
+import { affiliated, command, createBatchQueue, limit } from '../platform/index.js';
 import { expireHolds } from './holds.js';
 import { queueConfirmationMail } from './notices.js';
 import { buildHold } from './records.js';
@@ -27,6 +28,9 @@ import {
 } from './registrationStore.js';
 
 const BATCH_SIZE = 50;
+const MAX_BATCH_ATTEMPTS = 3;
+const GRPC_ABORTED = 10;
+const MAX_OTHER_ADDRESSES_PER_DAY = 30;
 
 /** Reads everything that `requests`, all for one event, depend on. `records` is keyed by path. */
 async function readBatchState(tx, requests) {
@@ -39,10 +43,8 @@ async function readBatchState(tx, requests) {
   const paths = [...new Set([eventPath(orgId, eventId), ...requestPaths])];
   const userIds = requests.map(({ ctx }) => ctx.uid);
 
-  const [documents, registrations] = await Promise.all([
-    tx.getAll(paths),
-    findBuyerRegistrations(tx, { orgId, eventId }, userIds),
-  ]);
+  const documents = await tx.getAll(paths);
+  const registrations = await findBuyerRegistrations(tx, { orgId, eventId }, userIds);
   const records = new Map(paths.map((path, index) => [path, documents[index]]));
   return { records, registrations, created: [] };
 }
@@ -107,13 +109,36 @@ export async function registerBatch(requests) {
   });
 }
 
+/** Other instances contend for the same event, and can outlast the SDK's own retries. */
+async function registerBatchWithRetries(requests) {
+  for (let attempt = 0; attempt < MAX_BATCH_ATTEMPTS; attempt += 1) {
+    try {
+      return await registerBatch(requests);
+    } catch (error) {
+      if (error.code !== GRPC_ABORTED) throw error;
+    }
+  }
+  return refuse('busy', 'Lots of people are registering right now. Try again in a moment.');
+}
+
 // Every buyer of an event needs its `sold`, so a transaction for each would time out on the lock.
-const enqueueRequest = createBatchQueue({ batchSize: BATCH_SIZE, processBatch: registerBatch });
+const enqueueRequest = createBatchQueue({
+  batchSize: BATCH_SIZE,
+  processBatch: registerBatchWithRetries,
+});
 
 export const registerForEvent = command({
   input: registrationSchema.extend({ registrationId: id, orgId: id, eventId: id }),
   allow: affiliated,
   async run(input, ctx) {
+    if (input.attendeeEmail !== ctx.account.email) {
+      // The confirmation goes to an address that nobody has verified.
+      await limit(ctx, {
+        key: `attendeeEmail/${ctx.uid}`,
+        max: MAX_OTHER_ADDRESSES_PER_DAY,
+        per: DAY,
+      });
+    }
     const queueKey = eventPath(input.orgId, input.eventId);
     const { registration, refusal } = await enqueueRequest(queueKey, { input, ctx });
     if (refusal) throw refusal;

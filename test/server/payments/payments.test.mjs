@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '../../../functions/shared/dates.js';
 import { PermanentFailure } from '../../../functions/src/platform/index.js';
-import { buyTicket, registerAttendee } from '../ticket.mjs';
+import { buyTicket, registerAttendee, startCheckout } from '../ticket.mjs';
 import { createPaidSale } from '../tickets/support.mjs';
 import { refused } from '../world.mjs';
 
@@ -76,4 +76,14 @@ test("the receipt goes to the payer's sign-in address, not the attendee's", asyn
 test("markup in the payer's name stays text in the receipt", async () => {
   const { mail } = await readReceiptMail({ attendeeName: '<b>Ada</b>' });
   assert.ok(mail.html.includes('&lt;b&gt;Ada&lt;/b&gt;'));
+});
+
+test('a retry is refused when the provider opens a second charge for one payment', async (t) => {
+  const { world, ada, event } = await createPaidSale();
+  const { id: registrationId } = await startCheckout(world, ada, event);
+  t.mock.method(world.payments, 'createPayment', async () => ({
+    providerRef: 'second',
+    checkout: {},
+  }));
+  await refused(ada.run('startTicketPayment', { registrationId }), 'paymentExpired');
 });

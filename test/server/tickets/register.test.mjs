@@ -181,3 +181,10 @@ test('without a payment provider, a paid ticket is refused and holds no seats', 
   await refused(registerAttendee(world, ada, event), 'paymentsUnavailable');
   assert.equal(await readSoldCount(event), 0);
 });
+
+test('persistent lock contention is a refusal, not an error', async (t) => {
+  const { world, ada, event } = await createSale();
+  const abortedError = Object.assign(new Error('Transaction lock timeout.'), { code: 10 });
+  t.mock.method(world.store, 'transaction', () => Promise.reject(abortedError));
+  await refused(registerAttendee(world, ada, event), 'busy');
+});

@@ -1,5 +1,6 @@
 import { describeAvailability, formatTicketPrice } from '@lapel/functions/shared/events/labels';
 import { MAX_SEATS_PER_REGISTRATION } from '@lapel/functions/shared/tickets/limits';
+import { StyleSheet } from 'react-native';
 import { Card, FormField, Icon, Row, Stepper, Text } from '../../../components';
 import { useNow } from '../../../data';
 
@@ -34,6 +35,8 @@ function TicketTypeField({ label, event, options, value, onChange }) {
     <Card divided role="radiogroup" aria-label={label}>
       {options.map(({ ticketType, error }) => {
         const isSelected = ticketType.id === value;
+        const radioIcon = isSelected ? 'radio-button-on' : 'radio-button-off';
+        const textTone = error ? 'secondary' : 'text';
         const availability = describeAvailability(event, ticketType, now);
         return (
           <Row
@@ -46,17 +49,23 @@ function TicketTypeField({ label, event, options, value, onChange }) {
               error?.message ?? availability.label,
             ].join(', ')}
             disabled={Boolean(error)}
+            style={styles.option}
+            titleTone={textTone}
             leading={
               <Icon
-                name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-                tone={isSelected ? 'accent' : 'icon'}
+                name={error ? 'remove-circle-outline' : radioIcon}
+                tone={isSelected && !error ? 'accent' : 'icon'}
               />
             }
             title={ticketType.name}
             subtitle={error?.message ?? availability.label}
             subtitleTone={availability.isLow && !error ? 'warning' : undefined}
             lines={2}
-            trailing={<Text variant="rowTitle">{formatTicketPrice(ticketType)}</Text>}
+            trailing={
+              <Text variant="rowTitle" tone={textTone}>
+                {formatTicketPrice(ticketType)}
+              </Text>
+            }
             onPress={() => onChange(ticketType.id)}
           />
         );
@@ -64,3 +73,8 @@ function TicketTypeField({ label, event, options, value, onChange }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // A disabled row is not dimmed, because its subtitle explains why it is unavailable.
+  option: { opacity: 1 },
+});

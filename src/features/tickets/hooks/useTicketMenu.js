@@ -51,7 +51,8 @@ export function useTicketMenu(registration) {
     ];
     const choice = await choose({
       title: registration.eventTitle,
-      options: options.filter(Boolean),
+      message: isLive && paymentId ? 'For a refund, ask the organizers.' : undefined,
+      options,
     });
 
     if (choice === 'event') navigation.navigate('EventDetail', { orgId, eventId });

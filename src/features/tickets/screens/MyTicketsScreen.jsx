@@ -1,7 +1,8 @@
-import { isHold } from '@lapel/functions/shared/tickets/registration';
-import { QueryList, Screen } from '../../../components';
+import { GroupLabel, QueryList, Screen } from '../../../components';
+import { useNow } from '../../../data';
 import { useMyRegistrations } from '../../events';
 import TicketRow from '../components/TicketRow';
+import { buildTicketList } from '../services/ticketList';
 
 const EMPTY_STATE = {
   icon: 'ticket-outline',
@@ -11,11 +12,24 @@ const EMPTY_STATE = {
 
 export default function MyTicketsScreen() {
   const registrations = useMyRegistrations();
-  // A hold that ended unpaid was never a ticket.
-  const tickets = registrations.data?.filter((record) => record.confirmedAt || isHold(record));
+  const now = useNow();
+  const tickets = registrations.data && buildTicketList(registrations.data, now);
   return (
     <Screen title="My tickets" offlineNote="Your tickets still work.">
-      <QueryList query={{ ...registrations, data: tickets }} row={TicketRow} empty={EMPTY_STATE} />
+      <QueryList
+        query={{ ...registrations, data: tickets }}
+        row={GroupedTicketRow}
+        empty={EMPTY_STATE}
+      />
     </Screen>
+  );
+}
+
+function GroupedTicketRow({ item }) {
+  return (
+    <>
+      {item.groupLabel && <GroupLabel>{item.groupLabel}</GroupLabel>}
+      <TicketRow item={item} />
+    </>
   );
 }
