@@ -1,19 +1,28 @@
 import { refuse } from '@lapel/functions/shared/refusal';
 import { isRefusal } from './errors';
 
-async function commit({ changes }, backend) {
+/** The rules deny a second create, which is what a resend after a lost acknowledgement is. */
+async function isAlreadyCreated(changes, backend) {
+  const creation = changes.find((change) => change.kind === 'create');
+  if (!creation) return false;
+  try {
+    return Boolean(await backend.getDocument(creation.path));
+  } catch (error) {
+    if (isRefusal(error)) return false;
+    throw error;
+  }
+}
+
+/** The rules give no reason for a denial, so an operation can supply one as `deniedMessage`. */
+async function commitChanges({ changes, deniedMessage }, backend) {
   try {
     await backend.commit(changes);
     return { isWritten: true };
   } catch (error) {
-    // The rules deny creating twice, which is what a resend after a lost acknowledgement does.
-    const created = changes.find((change) => change.kind === 'create');
-    if (!isRefusal(error) || !created) throw error;
-    const landed = await backend.getDocument(created.path).catch((lookupError) => {
-      throw isRefusal(lookupError) ? error : lookupError;
-    });
-    if (!landed) throw error;
-    return { isWritten: false };
+    if (!isRefusal(error)) throw error;
+    if (await isAlreadyCreated(changes, backend)) return { isWritten: false };
+    if (deniedMessage) refuse(error.reason, deniedMessage);
+    throw error;
   }
 }
 
@@ -29,4 +38,4 @@ async function call({ command, input, files = {} }, backend, device) {
 
 /** Hands one outbox operation to the server. */
 export const deliver = (operation, { backend, device }) =>
-  operation.command ? call(operation, backend, device) : commit(operation, backend);
+  operation.command ? call(operation, backend, device) : commitChanges(operation, backend);

@@ -12,6 +12,7 @@ const fixed = {
   refused: '#C62828',
   offline: '#4A4A4A',
   myBubble: '#03574F',
+  highlight: 'rgba(3, 176, 162, 0.25)',
   scrim: 'rgba(0, 0, 0, 0.5)',
   shadow: 'rgba(0, 0, 0, 0.2)',
 };

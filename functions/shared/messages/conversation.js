@@ -25,7 +25,8 @@ export const getRoomId = ({ orgId, eventId }) => `room_${orgId}_${eventId}`;
 export function parseConversationId(conversationId) {
   const [prefix, firstId, secondId] = conversationId.split('_');
   if (prefix === 'direct' && secondId) return { kind: 'direct', userIds: [firstId, secondId] };
-  if (prefix === 'room' && secondId) return { kind: 'eventRoom', orgId: firstId, eventId: secondId };
+  if (prefix === 'room' && secondId)
+    return { kind: 'eventRoom', orgId: firstId, eventId: secondId };
   return { kind: 'group' };
 }
 

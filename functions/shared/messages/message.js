@@ -4,7 +4,7 @@ export const DELETED_ACCOUNT_NAME = 'Deleted account';
 
 const MAX_EXCERPT_LENGTH = 140;
 
-export const EMPTY_MESSAGE_CONTENT = {
+const EMPTY_MESSAGE_CONTENT = {
   text: '',
   imageUrl: null,
   imageAspectRatio: null,
@@ -15,6 +15,19 @@ export const EMPTY_MESSAGE_CONTENT = {
 
 /** Merging these fields into a message deletes it. The trigger then removes its copies and image. */
 export const DELETED_MESSAGE_FIELDS = { ...EMPTY_MESSAGE_CONTENT, deleted: true };
+
+/** `content` holds any of `text`, `imageUrl`, `imageAspectRatio`, `card` and `replyToId`. */
+export const buildMessage = ({ conversationId, sender, sentAt, content }) => ({
+  ...EMPTY_MESSAGE_CONTENT,
+  ...content,
+  conversationId,
+  senderId: sender.id,
+  senderName: sender.name,
+  senderPhotoUrl: sender.photoUrl ?? null,
+  sentAt,
+  editedAt: null,
+  deleted: false,
+});
 
 /** Counts code points, as the rules do. */
 export const countCharacters = (text) => [...text].length;

@@ -55,7 +55,8 @@ export const openDirectChat = command({
   async run({ userId }, ctx) {
     const { store, uid } = ctx;
     if (userId === uid) refuse('invalid', "You can't message yourself.");
-    if (await isBlocked(store, uid, userId)) refuse('unavailable', "You can't message this person.");
+    if (await isBlocked(store, uid, userId))
+      refuse('unavailable', "You can't message this person.");
 
     const conversationId = getDirectChatId(uid, userId);
     const path = getConversationPath(conversationId);
@@ -67,7 +68,10 @@ export const openDirectChat = command({
 
     const orgId = await findChatOrgId(ctx, uid, userId);
     if (!orgId) {
-      refuse('noSharedOrganization', 'You both need an active membership of the same organization.');
+      refuse(
+        'noSharedOrganization',
+        'You both need an active membership of the same organization.',
+      );
     }
     await saveDirectChat(ctx, { path, orgId, userIds });
     return { conversationId };

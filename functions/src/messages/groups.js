@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { DAY } from '../../shared/dates.js';
 import { isAffiliated } from '../../shared/membership.js';
-import { canChat, getThreadLink, groupSchema, MAX_GROUP_SIZE } from '../../shared/messages/index.js';
+import {
+  canChat,
+  getThreadLink,
+  groupSchema,
+  MAX_GROUP_SIZE,
+} from '../../shared/messages/index.js';
 import { membershipPath, userPath } from '../../shared/paths/core.js';
 import { getConversationPath } from '../../shared/paths/messages.js';
 import { buildGroupsQuery } from '../../shared/queries/messages.js';

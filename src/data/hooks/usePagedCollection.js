@@ -29,8 +29,17 @@ export function usePagedCollection(query, options = {}) {
     else if (hasMore) setGrown({ list, pages: pages + 1 });
   }, [hasMore, isWaiting, retry, list, pages]);
 
+  const pageSize = query?.limit;
+  const loadAtLeast = useCallback(
+    (recordCount) => {
+      const pageCount = Math.ceil(recordCount / pageSize);
+      if (pageCount > pages) setGrown({ list, pages: pageCount });
+    },
+    [list, pages, pageSize],
+  );
+
   return useMemo(
-    () => ({ ...shown, hasMore, isLoadingMore, loadMore }),
-    [shown, hasMore, isLoadingMore, loadMore],
+    () => ({ ...shown, hasMore, isLoadingMore, loadMore, loadAtLeast }),
+    [shown, hasMore, isLoadingMore, loadMore, loadAtLeast],
   );
 }

@@ -1,1 +1,55 @@
-export default [];
+import { useUnreadMessageCount } from './hooks/useConversations';
+import AddGroupMembersScreen from './screens/AddGroupMembersScreen';
+import DirectChatScreen from './screens/DirectChatScreen';
+import EditGroupScreen from './screens/EditGroupScreen';
+import EventRoomScreen from './screens/EventRoomScreen';
+import GroupDetailsScreen from './screens/GroupDetailsScreen';
+import MessagesScreen from './screens/MessagesScreen';
+import NameGroupScreen from './screens/NameGroupScreen';
+import NewChatScreen from './screens/NewChatScreen';
+import NewGroupScreen from './screens/NewGroupScreen';
+import ThreadScreen from './screens/ThreadScreen';
+
+export default [
+  {
+    name: 'Messages',
+    component: MessagesScreen,
+    path: 'messages',
+    access: 'member',
+    tab: { icon: 'chatbubble', useBadge: useUnreadMessageCount },
+  },
+  { name: 'NewChat', component: NewChatScreen, path: 'messages/new', access: 'member' },
+  { name: 'Thread', component: ThreadScreen, path: 'messages/:conversationId', access: 'person' },
+  {
+    name: 'DirectChat',
+    component: DirectChatScreen,
+    path: 'messages/to/:userId',
+    access: 'person',
+  },
+  {
+    name: 'EventRoom',
+    component: EventRoomScreen,
+    path: 'rooms/:orgId/:eventId',
+    access: 'person',
+  },
+  { name: 'NewGroup', component: NewGroupScreen, path: 'new-group', access: 'member' },
+  { name: 'NameGroup', component: NameGroupScreen, path: 'new-group/name', access: 'member' },
+  {
+    name: 'GroupDetails',
+    component: GroupDetailsScreen,
+    path: 'groups/:conversationId',
+    access: 'member',
+  },
+  {
+    name: 'EditGroup',
+    component: EditGroupScreen,
+    path: 'groups/:conversationId/edit',
+    access: 'member',
+  },
+  {
+    name: 'AddGroupMembers',
+    component: AddGroupMembersScreen,
+    path: 'groups/:conversationId/add',
+    access: 'member',
+  },
+];

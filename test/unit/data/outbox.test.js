@@ -124,3 +124,13 @@ test('a queued photo waits as a file through a restart, and goes once uploaded',
   expect(phone.images.localUri(path)).toBeUndefined();
   expect(keptFiles.size).toBe(0);
 });
+
+test('a denied write is refused with its deniedMessage', async () => {
+  const phone = await launch(memoryStorage());
+  const { settled } = await phone.write(note('a'), { deniedMessage: 'This room is closed.' });
+  phone.requests[0].reject(denied);
+  expect((await settled).refusal).toMatchObject({
+    reason: 'denied',
+    message: 'This room is closed.',
+  });
+});

@@ -1,0 +1,14 @@
+import { QueryView, Screen } from '../../../components';
+import { useGroup } from '../hooks/useGroup';
+import { NOT_IN_GROUP } from '../services/restrictions';
+
+/** Renders `children(group)`, or a screen named `title` that says why the group isn't there. */
+export default function GroupLoader({ conversationId, title, children }) {
+  const query = useGroup(conversationId);
+  if (query.data) return children(query.data);
+  return (
+    <Screen title={title}>
+      <QueryView query={query} empty={NOT_IN_GROUP} />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { EmptyState } from '../../../components';
+import { useCanChat } from '../hooks/useCanChat';
+import { MEMBERSHIP_REQUIRED } from '../services/restrictions';
+
+export default function NoGroups() {
+  const navigation = useNavigation();
+  const canChat = useCanChat();
+  if (!canChat) return <EmptyState {...MEMBERSHIP_REQUIRED} />;
+  return (
+    <EmptyState
+      icon="people-outline"
+      title="No groups yet"
+      hint="Bring a committee, a project team or your table at dinner into one chat."
+      action={{ title: 'Start a group', onPress: () => navigation.navigate('NewGroup') }}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { groupSchema } from '@lapel/functions/shared/messages';
+import { countOf } from '@lapel/functions/shared/text';
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Button,
+  FormError,
+  GroupLabel,
+  Row,
+  Screen,
+  useSchemaForm,
+} from '../../../components';
+import { newId, useDraft } from '../../../data';
+import { useActiveOrg } from '../../organizations';
+import GroupFields from '../components/GroupFields';
+import { useGroupCommand } from '../hooks/useGroupCommand';
+import { getGroupPeopleDraftKey } from '../services/draftKeys';
+
+export default function NameGroupScreen({ navigation }) {
+  const { orgId } = useActiveOrg();
+  const [people, , clearPeople] = useDraft(getGroupPeopleDraftKey(orgId), []);
+  const [conversationId] = useState(newId);
+  const form = useSchemaForm({
+    schema: groupSchema,
+    defaultValues: { name: '', photoUrl: null },
+    draftKey: `new-group:${orgId}`,
+  });
+  const createGroup = useGroupCommand('createGroup', form);
+
+  const handleSubmit = form.submit(async (fields) => {
+    const userIds = people.map((person) => person.id);
+    await createGroup.run({ ...fields, conversationId, orgId, userIds });
+    navigation.popToTop();
+    navigation.navigate('Thread', { conversationId });
+    clearPeople();
+  });
+
+  return (
+    <Screen
+      title="Name the group"
+      scroll
+      footer={
+        <>
+          <FormError form={form} />
+          <Button title="Create group" busy={createGroup.isBusy} onPress={handleSubmit} />
+        </>
+      }
+    >
+      <GroupFields form={form} orgId={orgId} />
+      <View>
+        <GroupLabel>{`You and ${countOf(people.length, 'other')}`}</GroupLabel>
+        {people.map(({ id, name, photoUrl }) => (
+          <Row
+            key={id}
+            leading={<Avatar id={id} name={name} photoUrl={photoUrl} size={40} />}
+            title={name}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
