@@ -13,8 +13,8 @@ const CHAT_WITH_ALVARO = {
 };
 
 async function openMessageMenu(page) {
-  await page.getByText('Our new network map').click(LONG_PRESS);
-  await page.getByRole('button', { name: 'Reply' }).waitFor();
+  await page.getByRole('log').getByText('Our new network map').click(LONG_PRESS);
+  await page.getByRole('button', { name: 'Reply', exact: true }).waitFor();
 }
 
 export default [
@@ -33,7 +33,7 @@ export default [
     ...CHAT_WITH_MEI,
     async act(page) {
       await openMessageMenu(page);
-      await page.getByRole('button', { name: 'Reply' }).click();
+      await page.getByRole('button', { name: 'Reply', exact: true }).click();
       await page.getByText('Replying to Mei Tanaka').waitFor();
       await page
         .getByRole('textbox', { name: 'Message' })
