@@ -8,11 +8,11 @@ const createProfileEntry = (contactId, shows) => ({
 });
 
 export default [
-  { name: 'Contact', ...createProfileEntry('alvaro', 'Shared events') },
+  { name: 'Contact', ...createProfileEntry('alvaro', 'Planning service for people') },
   {
     name: 'Contact, details',
-    ...createProfileEntry('alvaro', 'Shared events'),
-    act: (page) => page.getByText('Shared events').scrollIntoViewIfNeeded(),
+    ...createProfileEntry('alvaro', 'Planning service for people'),
+    act: (page) => page.getByRole('heading', { name: 'About' }).scrollIntoViewIfNeeded(),
   },
   {
     name: 'Contact, edit note',

@@ -1,5 +1,7 @@
 import { getSearchEntry, normalizeText } from './search.js';
 
+// In characters. `VISIBLE_LENGTH` is about what a row shows on a narrow phone.
+const VISIBLE_LENGTH = 38;
 const CONTEXT_LENGTH = 14;
 const MAX_SNIPPET_LENGTH = 120;
 
@@ -50,10 +52,10 @@ function flagMatches(characters, terms) {
   return flags;
 }
 
-/** Starts at a word boundary at most `CONTEXT_LENGTH` characters before `matchIndex`. */
+/** Returns a word boundary shortly before `matchIndex`, or earlier if the remaining text fits. */
 function findSnippetStart(characters, matchIndex) {
-  if (matchIndex <= 2 * CONTEXT_LENGTH) return 0;
-  const contextStart = matchIndex - CONTEXT_LENGTH;
+  const contextStart = Math.min(matchIndex - CONTEXT_LENGTH, characters.length - VISIBLE_LENGTH);
+  if (contextStart <= 0 || matchIndex < 2 * CONTEXT_LENGTH) return 0;
   const spaceIndex = characters.indexOf(' ', contextStart);
   return spaceIndex >= 0 && spaceIndex < matchIndex ? spaceIndex + 1 : contextStart;
 }

@@ -8,7 +8,7 @@ const SELECT = 'select';
 const IMPORT_OPTION = {
   value: 'ImportContacts',
   label: 'Import a file',
-  hint: 'vCard or CSV, from Google, Outlook, LinkedIn and others',
+  hint: 'vCard or CSV, such as a LinkedIn export',
   icon: 'document-attach-outline',
 };
 

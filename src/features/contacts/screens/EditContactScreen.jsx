@@ -56,9 +56,15 @@ function ContactForm({ contact }) {
       ) : (
         <IdentityFields form={form} />
       )}
-      <TextListField form={form} name="phones" label="Phone" inputMode="tel" />
-      <TextListField form={form} name="emails" label="Email" inputMode="email" />
-      <TextListField form={form} name="urls" label="Link" inputMode="url" />
+      <TextListField form={form} name="phones" label="Phone" icon="call-outline" inputMode="tel" />
+      <TextListField
+        form={form}
+        name="emails"
+        label="Email"
+        icon="mail-outline"
+        inputMode="email"
+      />
+      <TextListField form={form} name="urls" label="Link" icon="link-outline" inputMode="url" />
       <MeetingFields form={form} suggestions={meetingSuggestions} />
       {!contact && (
         <FormField
@@ -81,6 +87,7 @@ function IdentityFields({ form }) {
         form={form}
         name="name"
         label="Name"
+        icon="person-outline"
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={80}
@@ -89,6 +96,7 @@ function IdentityFields({ form }) {
         form={form}
         name="jobTitle"
         label="Job title"
+        icon="briefcase-outline"
         autoCapitalize="words"
         maxLength={MAX_DETAIL_LENGTH}
       />
@@ -96,6 +104,7 @@ function IdentityFields({ form }) {
         form={form}
         name="company"
         label="Company"
+        icon="business-outline"
         autoCapitalize="words"
         maxLength={MAX_DETAIL_LENGTH}
       />

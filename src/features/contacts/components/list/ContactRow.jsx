@@ -58,7 +58,7 @@ function ContactRow({ contact, isSelected, searchTerms, sortOrder, today, onOpen
   // A search result gives its full width to the matched line.
   const trailing = !searchTerms && (favorite || status) && (
     <View style={styles.trailing}>
-      {favorite && <Icon name="star" size={15} tone="warning" />}
+      {favorite && <Icon name="star" size={15} tone="accent" />}
       {status && <Pill {...status} />}
     </View>
   );

@@ -1,5 +1,5 @@
 import { STAGE_LABELS } from '@lapel/functions/shared/contacts/connection';
-import { countOf } from '@lapel/functions/shared/text';
+import { countOf, sameText } from '@lapel/functions/shared/text';
 import { memo, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Carousel, Chip, PickerSheet } from '../../../../components';
@@ -75,6 +75,8 @@ function PickerChip({ title, anyLabel, options, value, valueLabel = value, onCha
     setIsOpen(true);
   }
 
+  const selectedCount =
+    options.find((option) => sameText(option.value, value ?? ANY_VALUE))?.count ?? 0;
   const sheetOptions = [
     { value: ANY_VALUE, label: anyLabel },
     ...options.map((option) => ({ ...option, hint: countOf(option.count, 'contact') })),
@@ -85,7 +87,7 @@ function PickerChip({ title, anyLabel, options, value, valueLabel = value, onCha
         role="button"
         aria-checked={undefined}
         aria-label={`${title}: ${value ? valueLabel : anyLabel}`}
-        label={value ? valueLabel : title}
+        label={value ? formatChipLabel(valueLabel, selectedCount) : title}
         trailingIcon="chevron-down"
         selected={Boolean(value)}
         onPress={openSheet}

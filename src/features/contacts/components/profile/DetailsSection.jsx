@@ -23,7 +23,7 @@ function describeLink(value) {
   return { value, text: shortUrl(value), label, icon, url: getWebUrl(value) };
 }
 
-export default function DetailsSection({ person, isEditable }) {
+export default function DetailsSection({ person, hasCard, isEditable }) {
   const navigation = useNavigation();
   const { openUrl, copyText } = usePersonActions(person);
   const details = [
@@ -31,7 +31,7 @@ export default function DetailsSection({ person, isEditable }) {
     ...person.emails.map(describeEmail),
     ...person.urls.map(describeLink),
   ];
-  if (details.length === 0 && !isEditable) return null;
+  if (details.length === 0 && !hasCard && !isEditable) return null;
 
   const handleEdit = () => navigation.navigate('EditContact', { contactId: person.id });
   const editAction = isEditable && { title: 'Edit', label: 'Edit details', onPress: handleEdit };
@@ -57,6 +57,15 @@ export default function DetailsSection({ person, isEditable }) {
         ))}
         {details.length === 0 && (
           <MenuRow icon="add" title="Add a phone, email or link" onPress={handleEdit} />
+        )}
+        {hasCard && (
+          <Row
+            leading={<Icon name="card-outline" />}
+            title={<Text>Business card</Text>}
+            subtitle="Kept up to date by them"
+            trailing={<Icon name="chevron-forward" size={18} />}
+            onPress={() => navigation.navigate('HeldCard', { contactId: person.id })}
+          />
         )}
       </Card>
     </Section>

@@ -48,7 +48,7 @@ export default function PersonProfile({
 
   const favoriteAction = contact && {
     icon: contact.favorite ? 'star' : 'star-outline',
-    tone: contact.favorite ? 'warning' : 'icon',
+    tone: contact.favorite ? 'accent' : 'icon',
     label: contact.favorite ? 'Remove from favorites' : 'Add to favorites',
     onPress: () => updateContact(contact, { favorite: !contact.favorite }).catch(toast.error),
   };
@@ -66,7 +66,7 @@ export default function PersonProfile({
       <ProfileNotices person={person} contact={contact} />
       {contact && <RelationshipSection contact={contact} />}
       {contact && <NotesSection contact={contact} />}
-      <DetailsSection person={person} isEditable={Boolean(contact)} />
+      <DetailsSection person={person} hasCard={Boolean(heldCard)} isEditable={Boolean(contact)} />
       <AboutSection person={person} />
       <SharedEventsSection events={sharedEvents} />
     </Screen>
