@@ -1,0 +1,122 @@
+import { parseSearchTerms, searchContacts } from '@lapel/functions/shared/contacts/search';
+import { buildSnippet, findMatchedLine } from '@lapel/functions/shared/contacts/searchSnippet';
+import fc from 'fast-check';
+import { forAll } from '../shared/property';
+import { createContact, getNames } from './support';
+
+const ALVARO = createContact('Álvaro Núñez', {
+  jobTitle: 'Mobility Planner',
+  company: 'Metro Transit',
+  tags: ['possible speaker'],
+  metAt: 'Winter Mixer',
+  emails: ['anunez@buses.example'],
+  phones: ['+44 20 7946 0321'],
+  notes: ['Send the study.', 'Runs the night-bus pilot.'],
+});
+const CONTACTS = [
+  ALVARO,
+  createContact('Søren Kjær'),
+  createContact('Łukasz Wiśniewski'),
+  createContact('Hanna Müller', { notes: ['Plant den Nachtbus.'] }),
+  createContact('Tomás O’Reilly'),
+  createContact('陈伟', { notes: ['负责滨水区规划'] }),
+];
+
+const findNames = (searchText, contacts = CONTACTS) =>
+  getNames(searchContacts(contacts, parseSearchTerms(searchText)));
+
+function formatSnippet(text, searchText) {
+  const segments = buildSnippet(text, parseSearchTerms(searchText));
+  return segments.map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text)).join('');
+}
+
+describe('searchContacts', () => {
+  test.each([
+    ['alvaro', 'Álvaro Núñez'],
+    ['soren', 'Søren Kjær'],
+    ['lukasz', 'Łukasz Wiśniewski'],
+    ['muller', 'Hanna Müller'],
+    ['MÜLLER', 'Hanna Müller'],
+    ["o'reilly", 'Tomás O’Reilly'],
+    ['reilly', 'Tomás O’Reilly'],
+    ['伟', '陈伟'],
+    ['水区', '陈伟'],
+  ])('"%s" finds %s', (searchText, expectedName) => {
+    expect(findNames(searchText)).toEqual([expectedName]);
+  });
+
+  test.each([
+    ['job title', 'mobil'],
+    ['company', 'metro'],
+    ['tag', 'speaker'],
+    ['event', 'winter mix'],
+    ['email', 'anunez@buses.ex'],
+    ['phone digits', '79460321'],
+    ['formatted phone', '+44 (20) 7946-0321'],
+    ['national phone', '020 7946'],
+    ['note', 'night bus'],
+    ['several fields, in any order', 'pilot metro alv'],
+  ])('matches by %s', (_field, searchText) => {
+    expect(findNames(searchText)).toEqual([ALVARO.name]);
+  });
+
+  test('requires every term to match', () => {
+    expect(findNames('alvaro ferry')).toEqual([]);
+  });
+
+  test('a short Latin term matches only at the start of a word', () => {
+    expect(findNames('bus')).toEqual([ALVARO.name]);
+  });
+
+  test('punctuation alone matches nothing', () => {
+    expect(findNames('.* (')).toEqual([]);
+  });
+
+  test('ranks names, then details, then notes, then infix matches', () => {
+    const contacts = [
+      createContact('Infix', { company: 'Sparkle' }),
+      createContact('Note', { notes: ['Met in the park'] }),
+      createContact('Detail', { company: 'Parks Trust' }),
+      createContact('Jo Park'),
+    ];
+    expect(findNames('park', contacts)).toEqual(['Jo Park', 'Detail', 'Note', 'Infix']);
+  });
+
+  test('any note is found by its own text', () => {
+    forAll(fc.string({ unit: 'grapheme', maxLength: 30 }), (suffix) => {
+      const text = `x ${suffix}`;
+      expect(findNames(text, [createContact('Mei', { notes: [text] })])).toEqual(['Mei']);
+    });
+  });
+});
+
+describe('findMatchedLine', () => {
+  test('returns null when the name matches every term', () => {
+    expect(findMatchedLine(ALVARO, parseSearchTerms('nunez alv'))).toBeNull();
+  });
+
+  test('returns the line that matches the most remaining terms', () => {
+    const line = findMatchedLine(ALVARO, parseSearchTerms('alvaro the pilot'));
+    expect(line).toMatchObject({ field: 'note', text: 'Runs the night-bus pilot.' });
+  });
+
+  test('returns a phone number as it was saved', () => {
+    expect(findMatchedLine(ALVARO, parseSearchTerms('79460')).text).toBe('+44 20 7946 0321');
+  });
+});
+
+describe('buildSnippet', () => {
+  test.each([
+    ['Álvaro Núñez', 'nun alv', '[Álv]aro [Núñ]ez'],
+    ['Große Straße 5', 'strasse', 'Große [Straße] 5'],
+    ['Rene\u0301 Roy', 'rene', '[Rene\u0301] Roy'],
+    ['🚌 night\nbus', 'bus', '🚌 night [bus]'],
+  ])('highlights %j for "%s"', (text, searchText, expected) => {
+    expect(formatSnippet(text, searchText)).toBe(expected);
+  });
+
+  test('starts near a match that is deep in a long note', () => {
+    const text = `${'Some other topic. '.repeat(50)}Runs the pilot. ${'More. '.repeat(100)}`;
+    expect(formatSnippet(text, 'pilot')).toMatch(/^…Runs the \[pilot\]/);
+  });
+});
