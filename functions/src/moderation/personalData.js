@@ -21,12 +21,12 @@ async function anonymizeSender(ctx, report) {
   await deleteReportImage(ctx, { imageUrl: message.imageUrl, orgId });
   await ctx.store.update(pathOf(report), {
     message: {
+      ...message,
       senderId: null,
       senderName: '',
       text: redactIdentity(message.text, message.senderName),
       imageUrl: null,
       card: null,
-      sentAt: message.sentAt,
       deleted: !message.text,
     },
   });

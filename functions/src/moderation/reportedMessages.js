@@ -18,14 +18,14 @@ async function writeMessageCopy(tx, { reportPath, conversation, message }) {
   const report = await tx.get(reportPath);
   if (!needsCopy(report, message)) return false;
   const reporter = report.reporterId && (await tx.get(userPath(report.reporterId)));
-  const { senderId, senderName, text, imageUrl, card, sentAt, deleted } = message;
+  const { senderId, senderName, text, imageUrl, card, sentAt, editedAt, deleted } = message;
   tx.update(reportPath, {
     orgId: conversation.orgId,
     status: report.status ?? 'open',
     conversationKind: conversation.kind,
     conversationName: conversation.name,
     reporterName: reporter?.name ?? '',
-    message: { senderId, senderName, text, imageUrl, card, sentAt, deleted },
+    message: { senderId, senderName, text, imageUrl, card, sentAt, editedAt, deleted },
   });
   return true;
 }

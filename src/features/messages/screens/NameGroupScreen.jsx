@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import { newId, useDraft } from '../../../data';
 import { useActiveOrg } from '../../organizations';
+import { useProfile } from '../../profile';
 import GroupFields from '../components/GroupFields';
 import { useGroupCommand } from '../hooks/useGroupCommand';
 import { getGroupPeopleDraftKey } from '../services/draftKeys';
@@ -20,6 +21,7 @@ import { getGroupPeopleDraftKey } from '../services/draftKeys';
 export default function NameGroupScreen({ navigation }) {
   const { orgId } = useActiveOrg();
   const [people, , clearPeople] = useDraft(getGroupPeopleDraftKey(orgId), []);
+  const members = [useProfile().data, ...people];
   const [conversationId] = useState(newId);
   const form = useSchemaForm({
     schema: groupSchema,
@@ -49,8 +51,8 @@ export default function NameGroupScreen({ navigation }) {
     >
       <GroupFields form={form} orgId={orgId} />
       <View>
-        <GroupLabel>{`You and ${countOf(people.length, 'other')}`}</GroupLabel>
-        {people.map(({ id, name, photoUrl }) => (
+        <GroupLabel>{countOf(members.length, 'member')}</GroupLabel>
+        {members.map(({ id, name, photoUrl }) => (
           <Row
             key={id}
             leading={<Avatar id={id} name={name} photoUrl={photoUrl} size={40} />}
