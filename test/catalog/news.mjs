@@ -1,6 +1,6 @@
 import { postLink } from '../../functions/shared/links.js';
 
-const NEWSLETTER_LINK = postLink('northshore', 'housing-issue');
+const NEWSLETTER_LINK = postLink('northshore', 'housing-newsletter');
 const DRAFT_LINK = '/news/compose?postId=trees-issue';
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
@@ -50,7 +50,7 @@ export default [
     name: 'Post, as staff',
     as: 'nora',
     link: postLink('northshore', 'board-nominations'),
-    shows: 'Read by',
+    shows: 'notified',
   },
   {
     ...postEntry,
@@ -70,7 +70,7 @@ export default [
   {
     ...draftEntry,
     name: 'Edit a published post',
-    link: '/news/compose?postId=housing-issue',
+    link: '/news/compose?postId=housing-newsletter',
     shows: 'No changes yet',
     act: (page) => page.getByRole('button', { name: 'Add row' }).scrollIntoViewIfNeeded(),
   },
@@ -101,7 +101,7 @@ export default [
     name: 'Delivery',
     route: 'PostDelivery',
     as: 'nora',
-    link: '/news/delivery/housing-issue',
+    link: '/news/delivery/housing-newsletter',
     shows: 'Their mail server refused it',
   },
 ];

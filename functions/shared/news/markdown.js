@@ -22,13 +22,14 @@ export const escapeMarkdown = (text) => text.replace(/[\\`*_~[\]<>&]/g, '\\$&');
 export const formatFigure = ({ caption, path }) => `![${collapseWhitespace(caption)}](${path})`;
 
 export const formatEventCard = ({ title, orgId, eventId }) =>
-  `[${collapseWhitespace(title)}](${eventLink(orgId, eventId)})`;
+  `[${collapseWhitespace(title).replace(/\]\(/g, '] (')}](${eventLink(orgId, eventId)})`;
 
 function parseEmbedLine(line) {
   const figure = line.match(FIGURE_LINE);
   if (figure) return { type: 'figure', meta: { caption: figure[1], path: figure[2] } };
   const card = line.match(EVENT_CARD_LINE);
-  if (!card) return null;
+  // "](" in the title means that the line starts with a different link.
+  if (!card || card[1].includes('](')) return null;
   return { type: 'event_card', meta: { title: card[1], orgId: card[2], eventId: card[3] } };
 }
 

@@ -4,9 +4,9 @@ import { AUDIENCE_PATTERN, EVERYONE_AUDIENCE, parseAudience } from './audience.j
 import { extractTextBlocks, listEventCards, listFigures } from './markdown.js';
 
 export const MAX_TITLE_LENGTH = 120;
-export const MAX_BODY_LENGTH = 20_000;
-export const MAX_FIGURES = 30;
 
+const MAX_BODY_LENGTH = 20_000;
+const MAX_FIGURES = 30;
 const MAX_EXCERPT_LENGTH = 180;
 const WORDS_PER_MINUTE = 230;
 // Chinese and Japanese have no spaces, so two characters count as one word.
@@ -44,15 +44,15 @@ export function normalizeContent(content) {
 export const isSameContent = (first, second) =>
   CONTENT_FIELDS.every((field) => first[field] === second[field]);
 
+// The composer validates on every keystroke, so this counts without parsing the Markdown.
+const countImageReferences = (body) => body.split('](/i/').length - 1;
+
 const contentObject = z.object({
   type: z.enum(Object.keys(POST_TYPE_LABELS)),
   title: text(MAX_TITLE_LENGTH).transform((title) => title.replace(/\s+/g, ' ')),
-  // Piped, so that an oversized body is rejected before it is parsed as Markdown.
-  body: text(MAX_BODY_LENGTH).pipe(
-    z.string().refine((body) => listFigures(body).length <= MAX_FIGURES, {
-      error: `Use at most ${MAX_FIGURES} pictures.`,
-    }),
-  ),
+  body: text(MAX_BODY_LENGTH).refine((body) => countImageReferences(body) <= MAX_FIGURES, {
+    error: `Use at most ${MAX_FIGURES} pictures.`,
+  }),
   coverUrl: imagePath.nullable(),
   eventId: id.nullable(),
   audience: z.string().regex(AUDIENCE_PATTERN, 'Choose who this is for.'),
@@ -84,7 +84,7 @@ export function summarizeBody(body) {
   const wordCount = blocks.flatMap((block) => block.text.match(WORD_PATTERN) ?? []).length;
   return {
     excerpt: truncateText(paragraphs.join(' '), MAX_EXCERPT_LENGTH),
-    readingMinutes: Math.max(1, Math.round(wordCount / WORDS_PER_MINUTE)),
+    readingMinutes: Math.max(1, Math.ceil(wordCount / WORDS_PER_MINUTE)),
   };
 }
 

@@ -1,18 +1,25 @@
 import { fold, words } from '../text.js';
-import { extractPlainText } from './markdown.js';
+import { extractPlainText, extractTextBlocks } from './markdown.js';
 import { truncateText } from './post.js';
 
 const SNIPPET_LEADING_WORDS = 5;
 const MAX_SNIPPET_LENGTH = 160;
 
-function buildSnippet(post, searchText) {
+/** True if a word of `searchText` starts a word of `text`, ignoring case and accents. */
+export function hasSearchWord(text, searchText) {
   const searchWords = words(searchText);
-  const isMatch = (word) => searchWords.some((searchWord) => word.startsWith(searchWord));
-  const bodyWords = extractPlainText(post.body).split(' ');
-  const matchIndex = bodyWords.findIndex((bodyWord) => words(bodyWord).some(isMatch));
-  if (matchIndex <= SNIPPET_LEADING_WORDS) return post.excerpt;
-  const snippet = bodyWords.slice(matchIndex - SNIPPET_LEADING_WORDS).join(' ');
-  return `…${truncateText(snippet, MAX_SNIPPET_LENGTH)}`;
+  return words(text).some((word) => searchWords.some((searchWord) => word.startsWith(searchWord)));
+}
+
+function buildSnippet(post, searchText) {
+  const block = extractTextBlocks(post.body).find(({ text }) => hasSearchWord(text, searchText));
+  if (!block) return post.excerpt;
+
+  const blockWords = block.text.split(' ');
+  const matchIndex = blockWords.findIndex((word) => hasSearchWord(word, searchText));
+  const startIndex = Math.max(0, matchIndex - SNIPPET_LEADING_WORDS);
+  const snippet = truncateText(blockWords.slice(startIndex).join(' '), MAX_SNIPPET_LENGTH);
+  return startIndex > 0 ? `…${snippet}` : snippet;
 }
 
 /** Returns `post` without `body`, and with an `excerpt` around the first match. */

@@ -91,11 +91,12 @@ async function sendBatch(ctx, { post, org, recipients }) {
     return changes.status;
   }
 
-  return Promise.all(
-    addressees.map((addressee, index) =>
-      runLimited(sendToAddressee, addressee, subscriptions[index]),
-    ),
+  const sends = addressees.map((addressee, index) =>
+    runLimited(sendToAddressee, addressee, subscriptions[index]),
   );
+  // A rejection must not release the job's lease while other sends are still in flight.
+  await Promise.allSettled(sends);
+  return Promise.all(sends);
 }
 
 async function countRecipients(store, { orgId, postId }) {

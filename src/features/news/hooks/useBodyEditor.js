@@ -19,7 +19,7 @@ const continuesWord = (previousText, nextText) =>
 export function useBodyEditor({ initialBody, onChange }) {
   const [blocks, setBlocks] = useState(() => parseBlocks(initialBody));
   const [undoStack, setUndoStack] = useState([]);
-  // Set after a programmatic edit, until the input reports its next change.
+  // Controls the input's selection for the one render that follows a programmatic edit.
   const [requestedSelection, setRequestedSelection] = useState(null);
   const selectionRef = useRef(null);
   const enterStateRef = useRef(null);
@@ -27,7 +27,6 @@ export function useBodyEditor({ initialBody, onChange }) {
 
   function showBlocks(nextBlocks) {
     typingBlockIdRef.current = null;
-    setRequestedSelection(null);
     setBlocks(nextBlocks);
     onChange(serializeBlocks(nextBlocks));
   }
@@ -87,7 +86,6 @@ export function useBodyEditor({ initialBody, onChange }) {
 
   function handleSelectionChange(blockId, { start, end }) {
     selectionRef.current = { blockId, start, end };
-    setRequestedSelection(null);
   }
 
   function addEmbed(embed) {
@@ -106,6 +104,7 @@ export function useBodyEditor({ initialBody, onChange }) {
   return {
     blocks,
     requestedSelection,
+    releaseSelection: () => setRequestedSelection(null),
     canUndo: undoStack.length > 0,
     getTextState,
     formatText,

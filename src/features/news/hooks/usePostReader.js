@@ -20,7 +20,7 @@ export function usePostReader({ orgId, postId }) {
 
   const shouldMarkRead = isPublished && !readerState.isLoading;
   const markRead = useEffectEvent(() => {
-    if (!readerState.hasOpened(postId)) readerState.markRead(postId).catch(toast.error);
+    if (!readerState.hasOpened(postId)) readerState.markRead(post).catch(toast.error);
   });
   useEffect(() => {
     if (shouldMarkRead) markRead();

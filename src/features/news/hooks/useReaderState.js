@@ -41,7 +41,7 @@ export function useReaderState(orgId) {
       // False until the record loads, so that read posts never flash as unread.
       isUnread: (post) => record !== undefined && isPostUnread(post, readerState, now),
       hasOpened: (postId) => readerState.readIds.includes(postId),
-      markRead: (postId) => writeReadChanges(buildMarkReadChanges({ ...context, postId })),
+      markRead: (post) => writeReadChanges(buildMarkReadChanges({ ...context, post })),
       markReadThrough: (publishedAt) =>
         writeReadChanges(buildMarkAllReadChanges({ ...context, publishedAt })),
       setSaved,

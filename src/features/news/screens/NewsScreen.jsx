@@ -27,7 +27,7 @@ export default function NewsScreen({ navigation, route }) {
 
   return (
     <Screen
-      title="News"
+      title={isSavedFilter ? 'Saved posts' : 'News'}
       offlineNote="Recent and saved posts still open."
       actions={[
         { icon: 'search', label: 'Search news', onPress: () => navigation.navigate('SearchPosts') },
@@ -50,7 +50,6 @@ export default function NewsScreen({ navigation, route }) {
         <Feed key={filter} filter={filter} readerState={readerState} onMarkAllRead={markAllRead} />
       )}
       <NewsOptionsSheet
-        orgId={orgId}
         visible={isOptionsOpen}
         onMarkAllRead={markAllRead}
         onClose={() => setOptionsOpen(false)}

@@ -33,6 +33,7 @@ export default function SearchPostsScreen({ route }) {
         <PostList
           compact
           query={results}
+          searchText={searchText}
           isUnread={isUnread}
           header={isLocal && localNotice}
           empty={NO_RESULTS}

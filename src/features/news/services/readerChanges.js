@@ -10,16 +10,15 @@ function buildListChanges(path, field, { added, removed }) {
   return changes;
 }
 
-/** Drops the oldest `readIds` past `MAX_READ_IDS`, and writes the record that staff's count uses. */
-export function buildMarkReadChanges({ uid, orgId, postId, readerState }) {
+/** Drops the oldest `readIds` past `MAX_READ_IDS`. Staff's read count excludes the post's author. */
+export function buildMarkReadChanges({ uid, orgId, post, readerState }) {
   const excessCount = Math.max(0, readerState.readIds.length + 1 - MAX_READ_IDS);
-  return [
-    ...buildListChanges(getReaderStatePath(uid, orgId), 'readIds', {
-      added: [postId],
-      removed: readerState.readIds.slice(0, excessCount),
-    }),
-    setChange(getPostReadPath(uid, orgId, postId), { orgId, postId }),
-  ];
+  const changes = buildListChanges(getReaderStatePath(uid, orgId), 'readIds', {
+    added: [post.id],
+    removed: readerState.readIds.slice(0, excessCount),
+  });
+  if (post.authorId === uid) return changes;
+  return [...changes, setChange(getPostReadPath(uid, orgId, post.id), { orgId, postId: post.id })];
 }
 
 export function buildMarkAllReadChanges({ uid, orgId, publishedAt, readerState }) {

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Inline, Notice } from '../../../../components';
 import { space, themedStyles } from '../../../../theme';
@@ -20,8 +20,12 @@ function TextBlock({ block, editor }) {
   const isLast = index === blocks.length - 1;
   const selection = requestedSelection?.blockId === block.id ? requestedSelection.range : undefined;
 
+  const handleSelectionApplied = useEffectEvent(() => {
+    inputRef.current.focus();
+    editor.releaseSelection();
+  });
   useEffect(() => {
-    if (selection) inputRef.current.focus();
+    if (selection) handleSelectionApplied();
   }, [selection]);
 
   return (

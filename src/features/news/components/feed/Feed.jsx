@@ -30,7 +30,7 @@ export default function Feed({ filter, readerState, onMarkAllRead }) {
     header = (
       <>
         {pinnedPosts.map((post) => (
-          <PostCard key={post.id} compact post={post} isUnread={isUnread(post)} />
+          <PostCard key={post.id} compact hasByline={false} post={post} isUnread={isUnread(post)} />
         ))}
         <ComingUpRail />
       </>

@@ -1,18 +1,31 @@
 import { formatRelative } from '@lapel/functions/shared/format';
 import { formatPostLabel } from '@lapel/functions/shared/news/post';
-import { StyleSheet, View } from 'react-native';
+import { hasSearchWord } from '@lapel/functions/shared/news/search';
+import { Text as Span, View } from 'react-native';
 import { Avatar, Badge, Card, Cover, Icon, Inline, Text } from '../../../../components';
 import { useNow } from '../../../../data';
-import { space } from '../../../../theme';
+import { space, themedStyles } from '../../../../theme';
 import { useOpenPost } from '../../hooks/useOpenPost';
 import { formatAccessibilityLabel } from '../../services/labels';
 
-/** A `compact` card omits the cover. A pinned one that is `compact` also omits the byline. */
-export default function PostCard({ post, isUnread = false, compact = false }) {
+function highlightMatches(text, searchText, style) {
+  if (!searchText) return text;
+  return text.split(/(\s+)/).map((word, index) => {
+    if (!hasSearchWord(word, searchText)) return word;
+    return (
+      <Span key={index} style={style}>
+        {word}
+      </Span>
+    );
+  });
+}
+
+/** A `compact` card omits the cover. Words that match `searchText` are highlighted. */
+export default function PostCard({ post, isUnread, compact, hasByline = true, searchText }) {
+  const styles = useStyles();
   const openPost = useOpenPost();
   const now = useNow();
   const hasCover = !compact && (post.type === 'newsletter' || Boolean(post.coverUrl));
-  const hasByline = !(compact && post.pinned);
 
   return (
     <Card
@@ -29,10 +42,10 @@ export default function PostCard({ post, isUnread = false, compact = false }) {
           </Text>
           {isUnread && <Badge dot aria-hidden />}
         </Inline>
-        <Text variant="headline">{post.title}</Text>
+        <Text variant="headline">{highlightMatches(post.title, searchText, styles.match)}</Text>
         {post.excerpt ? (
           <Text tone="secondary" numberOfLines={2} style={styles.excerpt}>
-            {post.excerpt}
+            {highlightMatches(post.excerpt, searchText, styles.match)}
           </Text>
         ) : null}
         {hasByline && (
@@ -56,10 +69,11 @@ export default function PostCard({ post, isUnread = false, compact = false }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   content: { padding: 14, gap: space.xs },
   fill: { flex: 1 },
   excerpt: { fontSize: 14, lineHeight: 20 },
   byline: { marginTop: 6 },
   author: { flexShrink: 1 },
-});
+  match: { color: colors.text, backgroundColor: colors.warningTint },
+}));

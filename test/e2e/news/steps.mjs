@@ -1,0 +1,39 @@
+import { fileURLToPath } from 'node:url';
+import { expect } from '../fixtures.mjs';
+
+const PHOTO_PATH = fileURLToPath(new URL('../../server/images/photo.jpg', import.meta.url));
+
+export const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
+export const getTextbox = ({ page }, name) => page.getByRole('textbox', { name, exact: true });
+export const getHeading = ({ page }, name) => page.getByRole('heading', { name, exact: true });
+
+/** Excludes the screens beneath the current one, which stay mounted. */
+export const getVisibleText = ({ page }, text) => page.getByText(text).filter({ visible: true });
+
+/** A post's row or card, which is named "[Unread, ]title, …". */
+export const getPostButton = (phone, title) =>
+  getButton(phone, new RegExp(`^(Unread, )?${title},`));
+
+export const selectFilter = ({ page }, name) =>
+  page.getByRole('radio', { name, exact: true }).click();
+
+export async function fillPost(phone, { title, body }) {
+  await getTextbox(phone, 'Title').fill(title);
+  await getTextbox(phone, 'Text').fill(body);
+}
+
+export async function choosePhoto(phone, buttonName) {
+  await getButton(phone, buttonName).click();
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await getButton(phone, 'Choose from library').click();
+  await (await fileChooser).setFiles(PHOTO_PATH);
+}
+
+export const expectDraftSaved = ({ page }) =>
+  expect(page.getByText('Saved', { exact: true })).toBeVisible();
+
+/** Waits until the device's storage holds a key that contains `keyPart`. */
+export async function waitForStoredKey({ page }, keyPart) {
+  const listKeys = () => page.evaluate(() => window.lapelDev.device.storage.getAllKeys());
+  await expect.poll(listKeys).toContainEqual(expect.stringContaining(keyPart));
+}
