@@ -42,6 +42,7 @@ export { default as Stack } from './Stack';
 export { default as SwitchRow } from './SwitchRow';
 export { default as TabBar } from './TabBar';
 export { default as Text } from './Text';
+export { default as Toggle } from './Toggle';
 export { default as Touchable } from './Touchable';
 export { default as Gutter, useFullBleed } from './Gutter';
 export { toast } from './toast';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
 import { StyleSheet, View } from 'react-native';
-import { themedStyles } from '../../theme';
+import { space, themedStyles } from '../../theme';
 import CameraExplanation from './CameraExplanation';
 import { useCameraAccess } from './useCameraAccess';
 import { useCodeReader } from './useCodeReader';
@@ -9,7 +9,10 @@ import Viewfinder from './Viewfinder';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
-/** Fills its parent. `denied` holds the other ways in, shown when the camera can't be used. */
+/**
+ * Fills its parent. `children` are controls drawn over the bottom of the camera view, and `denied`
+ * holds the alternatives shown when the camera can't be used.
+ */
 export default function CodeScanner({
   onCode,
   paused = false,
@@ -17,6 +20,7 @@ export default function CodeScanner({
   hint,
   reason = 'Lapel uses the camera to read QR codes.',
   denied,
+  children,
 }) {
   const styles = useStyles();
   const isFocused = useIsFocused();
@@ -44,10 +48,12 @@ export default function CodeScanner({
         />
       )}
       <Viewfinder hint={hint} isSweeping={isFocused && !paused} />
+      {children ? <View style={styles.controls}>{children}</View> : null}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   scanner: { flex: 1, overflow: 'hidden', backgroundColor: colors.ink },
+  controls: { position: 'absolute', left: space.gutter, right: space.gutter, bottom: space.gutter },
 }));
