@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { QueryView, Screen } from '../components';
+import { CardHost } from '../features/cards';
 import { NotificationHost } from '../features/notifications';
 import { useMemberships } from '../features/organizations';
 import { useProfile } from '../features/profile';
@@ -26,6 +27,7 @@ function MainNavigator() {
     <>
       <RouteStack routes={MAIN_ROUTES} />
       <NotificationHost />
+      <CardHost />
     </>
   );
 }

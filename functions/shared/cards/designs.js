@@ -166,6 +166,10 @@ export const DESIGNS = {
 
 export const DEFAULT_DESIGN = 'orbit';
 export const DEFAULT_ACCENT = ACCENT_PRESETS[0].value;
+
+/** For a card whose design is unknown: another app's, or one that hasn't loaded yet. */
+export const PLAIN_CARD_STYLE = { design: 'orbit', accent: '#46586A' };
+
 export const ACCENT_PATTERN = /^#[0-9A-F]{6}$/;
 
 /**

@@ -7,6 +7,8 @@ export const CARD_TOKEN_LENGTH = 22;
 
 export const cardToken = z.string().regex(/^[A-Za-z0-9]{22}$/, 'This card link is incomplete.');
 
+export const HOLDERS_LINK = '/card/holders';
+
 // These two paths are outside CLAIMED_PREFIXES, so a phone with Lapel opens them in its browser.
 export const getVCardLink = (token) => `/v/${token}`;
 export const getBrowserLink = (token) => `/w/${token}`;
@@ -31,6 +33,10 @@ export function buildExchangeUrl({ publicUrl, token, ownerId, name }) {
 
 const fragmentSchema = z.object({ ownerId: id, name: personName });
 
+/** Returns `{ ownerId, name }` from a fragment's parameters, or null if either is malformed. */
+export const parseLinkOwner = ({ u: ownerId, n: name }) =>
+  fragmentSchema.safeParse({ ownerId, name }).data ?? null;
+
 /**
  * Parses an in-app path into `{ token, ownerId, name }`. Returns only `token` when the fragment is
  * missing or malformed, and null when `link` is not a card link.
@@ -40,6 +46,5 @@ export function parseCardLink(link) {
   if (!match || !cardToken.safeParse(match[1]).success) return null;
   const [, token, fragment = ''] = match;
   const params = new URLSearchParams(fragment);
-  const owner = fragmentSchema.safeParse({ ownerId: params.get('u'), name: params.get('n') });
-  return { token, ...owner.data };
+  return { token, ...parseLinkOwner({ u: params.get('u'), n: params.get('n') }) };
 }

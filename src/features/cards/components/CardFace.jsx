@@ -8,6 +8,8 @@ import { Icon, Picture, Text } from '../../../components';
 import { radius, space } from '../../../theme';
 import CardArt from './CardArt';
 
+export const MIN_CARD_HEIGHT = 204;
+
 const MAX_FONT_SCALE = 1.4;
 
 /** Draws a result of `buildCard`. Only `card.name` is required. */
@@ -110,10 +112,9 @@ const PADDING = 20;
 // Keeps text clear of the art along the right edge.
 const ART_INSET = 88;
 
-// functions/src/cards/web/styles.js holds the same measurements for the web page.
 const styles = StyleSheet.create({
   card: {
-    minHeight: 204,
+    minHeight: MIN_CARD_HEIGHT,
     justifyContent: 'space-between',
     gap: 10,
     padding: PADDING,

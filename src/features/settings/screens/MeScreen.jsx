@@ -16,6 +16,12 @@ export default function MeScreen({ navigation }) {
       <StaffToolsRow />
       <Card divided>
         <MenuRow
+          icon="qr-code-outline"
+          title="My card"
+          hint="Share or edit your business card"
+          onPress={open('MyCard')}
+        />
+        <MenuRow
           icon="person-outline"
           title="Edit profile"
           hint="Photo, role, interests and links"

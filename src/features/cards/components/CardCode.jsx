@@ -1,0 +1,21 @@
+import { EmptyState, QrCode, Stack, Text } from '../../../components';
+
+export default function CardCode({ code }) {
+  if (!code.text) {
+    return (
+      <EmptyState
+        icon="qr-code-outline"
+        title="Your code is on its way"
+        hint="It needs a connection this once. Until then, Contact only works."
+      />
+    );
+  }
+  return (
+    <Stack gap="sm">
+      <QrCode value={code.text} size={244} label={code.label} />
+      <Text variant="secondary" align="center">
+        {code.hint}
+      </Text>
+    </Stack>
+  );
+}

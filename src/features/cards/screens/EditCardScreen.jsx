@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import {
+  Button,
+  FormError,
+  IconButton,
+  Inline,
+  QueryView,
+  Screen,
+  toast,
+} from '../../../components';
+import CardFields from '../components/CardFields';
+import CardPreviewSheet from '../components/CardPreviewSheet';
+import FittedCardFace from '../components/FittedCardFace';
+import { useCardEditor, useDraftCard } from '../hooks/useCardEditor';
+import { useMyCard } from '../hooks/useMyCard';
+
+export default function EditCardScreen({ navigation }) {
+  const myCard = useMyCard();
+
+  function handleSaved() {
+    toast.show('Card saved.');
+    navigation.goBack();
+  }
+
+  if (!myCard.data) {
+    return (
+      <Screen title="Edit card">
+        <QueryView query={myCard} />
+      </Screen>
+    );
+  }
+  return <CardEditor profile={myCard.profile} settings={myCard.settings} onSaved={handleSaved} />;
+}
+
+function CardEditor(editorOptions) {
+  const { form, saveCard, discardChanges } = useCardEditor(editorOptions);
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+
+  function openPreview() {
+    Keyboard.dismiss();
+    setIsPreviewOpen(true);
+  }
+
+  return (
+    <Screen
+      scroll
+      title="Edit card"
+      actions={
+        <Inline gap={0}>
+          {form.formState.isDirty && (
+            <Button kind="plain" size="small" title="Discard" onPress={discardChanges} />
+          )}
+          <IconButton icon="eye-outline" label="See it as others do" onPress={openPreview} />
+        </Inline>
+      }
+      top={
+        <DraftPreview
+          form={form}
+          isSheetOpen={isPreviewOpen}
+          onCloseSheet={() => setIsPreviewOpen(false)}
+        />
+      }
+      footer={
+        <>
+          <FormError form={form} />
+          <Button title="Save card" busy={form.isSubmitting} onPress={saveCard} />
+        </>
+      }
+    >
+      <CardFields form={form} />
+    </Screen>
+  );
+}
+
+/** A separate component, so that a keystroke renders the card again and not the whole form. */
+function DraftPreview({ form, isSheetOpen, onCloseSheet }) {
+  const card = useDraftCard(form);
+  return (
+    <>
+      <FittedCardFace card={card} />
+      <CardPreviewSheet card={card} visible={isSheetOpen} onClose={onCloseSheet} />
+    </>
+  );
+}
