@@ -35,18 +35,27 @@ export function useCardCapture() {
     setScan((current) => (current.id === scanId ? { ...current, ...fields } : current));
   }
 
+  /** Adds the contact if it is missing. An `existing` one keeps where it was first met. */
+  async function recordMeeting(existing, identity, meeting) {
+    if (!existing) {
+      await contactActions.addContact({ ...identity, ...meeting });
+    } else if (meeting.metAt && !existing.metAt) {
+      await contactActions.updateContact(existing, meeting);
+    }
+  }
+
   async function exchangeCards({ token, ownerId, name, sendsCard }) {
     if (hiddenIds.has(ownerId)) refuse('notShared', NOT_SHARED_MESSAGE);
-    const isNew = !contacts.some((contact) => contact.id === ownerId);
+    const existing = contacts.find((contact) => contact.id === ownerId);
     const meeting = buildMeetingFields(event);
-    const scanId = openScan({ type: 'exchange', contactId: ownerId, isNew, sendsCard });
+    const scanId = openScan({ type: 'exchange', contactId: ownerId, isNew: !existing, sendsCard });
     const eventIds = event && { orgId: event.orgId, eventId: event.eventId };
     const input = { token, ownerId, sendsCard, metOn: meeting.metOn, event: eventIds };
 
     try {
       // The contact is a separate write, so that it and its notes outlive a refused exchange.
       const [, operation] = await Promise.all([
-        isNew && contactActions.addContact({ contactUserId: ownerId, name, ...meeting }),
+        recordMeeting(existing, { contactUserId: ownerId, name }, meeting),
         data.enqueue('exchangeCards', input, { label: 'Card exchange', text: name, quiet: true }),
       ]);
       operation.settled.then((outcome) => updateScan(scanId, { outcome }));

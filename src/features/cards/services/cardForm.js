@@ -15,7 +15,12 @@ const PHONE_ERROR = 'Enter the full number with its country code, such as +1 202
 /** Parses to international format, so the number can be dialled from any country. */
 const createPhoneSchema = (region) =>
   z.string().transform((value, context) => {
-    const number = parsePhoneNumberFromString(value, { defaultCountry: region, extract: false });
+    // A number copied from iOS Contacts is wrapped in invisible direction marks.
+    const visibleText = value.replace(/\p{Cf}/gu, '');
+    const number = parsePhoneNumberFromString(visibleText, {
+      defaultCountry: region,
+      extract: false,
+    });
     if (number?.isPossible()) return number.formatInternational();
     context.addIssue(PHONE_ERROR);
     return z.NEVER;
