@@ -17,6 +17,18 @@ export default [
   buildTabEntry('Membership, long name', 'maria', 'Your benefits'),
   { name: 'Renew', route: 'Renew', as: 'ada', link: '/membership/renew', shows: 'Pay $95' },
   buildStaffEntry('Verify a card', 'VerifyMember', '/verify-member', 'Search the roster'),
+  {
+    ...buildStaffEntry(
+      'Verify a card, refused',
+      'VerifyMember',
+      '/verify-member',
+      'Search the roster',
+    ),
+    async act(page, phone) {
+      await phone.showToCamera('not a card');
+      await page.getByText('Not valid').waitFor();
+    },
+  },
   buildStaffEntry('Manage', 'ManageOrganization', '/manage', '41 members on the roster'),
   buildStaffEntry('Organization details', 'OrganizationDetails', '/manage/details', 'Save details'),
   buildStaffEntry('How people join', 'JoinSettings', '/manage/joining', 'What happens'),

@@ -4,7 +4,7 @@ import { orgPath } from '../../shared/paths/core.js';
 import { buildMembershipPageQuery, tiersOf } from '../../shared/queries/organizations.js';
 import { queueNotification } from '../notifications/index.js';
 import { pathOf, randomToken, startJob } from '../platform/index.js';
-import { cancellationFields, standingFields } from './membershipFields.js';
+import { cancellationFields, membershipFields } from './membershipFields.js';
 
 export function startMembershipSync(writer, ctx, orgId) {
   const id = `sync-memberships-${randomToken()}`;
@@ -26,12 +26,13 @@ export function queueClosureNotification(writer, ctx, { org, userIds }) {
 function getDerivedFields({ membership, org, tiers, now }) {
   if (org.closed) return isAffiliated(membership) ? cancellationFields('staff') : {};
 
-  const { tierId, expiryDate, standingUntil } = membership;
-  const tier = tiers.find(({ id }) => id === tierId);
-  return {
-    ...(tier && { tier: tier.name }),
-    ...(standingUntil && standingFields({ expiryDate, timezone: org.timezone, now })),
-  };
+  const { tierId, startDate, expiryDate, standingUntil } = membership;
+  const tier = tiers.find(({ id }) => id === tierId) ?? { id: tierId, name: membership.tier };
+  if (!standingUntil) return { tier: tier.name };
+
+  const fields = membershipFields({ tier, startDate, expiryDate, timezone: org.timezone, now });
+  const hasZoneChanged = Number(fields.standingUntil) !== Number(standingUntil);
+  return hasZoneChanged ? fields : { tier: tier.name };
 }
 
 /** A job that updates one page of memberships after a tier rename, a zone change or a closure. */

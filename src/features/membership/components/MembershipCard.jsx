@@ -8,11 +8,15 @@ import { OrgLogo } from '../../organizations';
 import { getCardBand } from '../services/labels';
 import MembershipQr from './MembershipQr';
 
+const CARD_PADDING = 18;
+const LONG_NAME_LENGTH = 30;
+
 export default function MembershipCard({ org, membership, status }) {
   const styles = useStyles();
   const now = useNow();
   const band = getCardBand({ membership, status, timezone: org.timezone, now });
   const { name, tier, memberNumber, expiryDate } = membership;
+  const nameVariant = name.length > LONG_NAME_LENGTH ? 'rowTitle' : 'title';
 
   return (
     <View
@@ -34,13 +38,13 @@ export default function MembershipCard({ org, membership, status }) {
         </Inline>
         <Inline gap="md" align="flex-end" style={styles.details}>
           <Stack fill>
-            <Text variant="title" weight="semiBold" tone="onDark" numberOfLines={4}>
+            <Text variant={nameVariant} weight="semiBold" tone="onDark">
               {name}
             </Text>
-            <Inline wrap gap="xs" style={styles.facts}>
+            <View style={styles.facts}>
               <CardFact label="Member no." value={memberNumber} />
               {expiryDate && <CardFact label="Expiry" value={formatDate(expiryDate)} />}
-            </Inline>
+            </View>
           </Stack>
           {status !== 'pending' && <MembershipQr membership={membership} />}
         </Inline>
@@ -72,8 +76,6 @@ function CardFact({ label, value }) {
   );
 }
 
-const CARD_PADDING = 18;
-
 const useStyles = themedStyles((colors) => ({
   card: { overflow: 'hidden', borderRadius: radius.dialog },
   face: { gap: space.lg, padding: CARD_PADDING },
@@ -81,7 +83,7 @@ const useStyles = themedStyles((colors) => ({
   orgName: { flex: 1 },
   tier: { maxWidth: '40%' },
   details: { minHeight: 100 },
-  facts: { columnGap: 20 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
   band: { paddingHorizontal: CARD_PADDING, paddingVertical: space.sm },
   warning: { backgroundColor: colors.gold },
   danger: { backgroundColor: colors.refused },

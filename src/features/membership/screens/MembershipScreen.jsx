@@ -10,7 +10,7 @@ import { useLeaveOrganization } from '../hooks/useLeaveOrganization';
 import { describeStanding, parseBenefits } from '../services/labels';
 
 export default function MembershipScreen({ navigation }) {
-  const { orgId, org, membership, status, isStaff } = useActiveOrg();
+  const { orgId, org, membership, status, isStaff, inStanding } = useActiveOrg();
   const { leaveOrganization, isLeaving } = useLeaveOrganization();
   const now = useNow();
   const tier = useTiers().data?.find(({ id }) => id === membership.tierId);
@@ -47,7 +47,7 @@ export default function MembershipScreen({ navigation }) {
       )}
       <StaffToolsRow />
       {benefits.length > 0 && (
-        <Section title="Your benefits">
+        <Section title={inStanding ? 'Your benefits' : `${tier.name} benefits`}>
           <BenefitList benefits={benefits} />
         </Section>
       )}

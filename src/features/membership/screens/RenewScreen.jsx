@@ -28,7 +28,7 @@ export default function RenewScreen() {
           <>
             <Text tone="secondary">
               {inStanding
-                ? `The new period follows on from your expiry date, ${formatDate(membership.expiryDate)}.`
+                ? `Renewing adds to your expiry date of ${formatDate(membership.expiryDate)}. A change of tier applies at once.`
                 : `Your time with ${org.name} starts today.`}
             </Text>
             <Stack role="radiogroup" aria-label="Tier">

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Button, CodeScanner, Screen } from '../../../components';
 import { ThemeProvider } from '../../../theme';
@@ -7,10 +9,12 @@ import { useCardVerification } from '../hooks/useCardVerification';
 export default function VerifyMemberScreen({ navigation }) {
   const { verdict, verifyCode, isVerifying, clearVerdict } = useCardVerification();
   const [isTorchOn, setTorchOn] = useState(false);
+  const isFocused = useIsFocused();
   const userId = verdict?.member?.userId;
 
   return (
     <ThemeProvider choice="dark">
+      {isFocused && <StatusBar style="light" />}
       <Screen
         title="Verify a card"
         offlineNote="Checking a card needs a connection."

@@ -24,6 +24,7 @@ export function getCardBand({ membership, status, timezone, now }) {
 /** The text beside the status badge. */
 export function describeStanding({ membership: { startDate, expiryDate }, status, timezone, now }) {
   if (status === 'pending') return "Your membership hasn't started yet";
+  if (status === 'expired') return 'Renew to get your benefits back';
   const daysLeft = daysBetween(dateIn(timezone, now), expiryDate);
   if (daysLeft === 0) return 'Expires today';
   if (daysLeft > 0 && daysLeft <= RENEWAL_WINDOW_DAYS)

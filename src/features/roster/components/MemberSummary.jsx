@@ -1,8 +1,9 @@
 import { formatDate } from '@lapel/functions/shared/format';
 import { statusOf } from '@lapel/functions/shared/membership';
+import { roleLine } from '@lapel/functions/shared/profile';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Inline, Pill, Stack, Text } from '../../../components';
-import { useNow } from '../../../data';
+import { useCommandQuery, useNow } from '../../../data';
 import { StatusPill, useActiveOrg } from '../../organizations';
 import { describeMember } from '../services/labels';
 
@@ -10,6 +11,9 @@ export default function MemberSummary({ member }) {
   const { org } = useActiveOrg();
   const status = statusOf({ membership: member, timezone: org.timezone, now: useNow() });
   const { userId, name, photoUrl, guest, role, startDate, expiryDate } = member;
+  const profileInput = status === 'cancelled' ? null : { userId };
+  const profile = useCommandQuery('viewProfile', profileInput).data?.profile;
+  const occupation = profile && roleLine(profile);
   const facts = [
     { label: 'Member no.', value: member.memberNumber },
     { label: 'Tier', value: member.tier },
@@ -28,6 +32,11 @@ export default function MemberSummary({ member }) {
         <Text role="heading" aria-level={2} variant="title" align="center">
           {name}
         </Text>
+        {occupation ? (
+          <Text tone="secondary" align="center">
+            {occupation}
+          </Text>
+        ) : null}
         <Inline wrap justify="center">
           <StatusPill status={status} guest={guest} />
           {role === 'staff' && <Pill label="Staff" icon="shield-checkmark" tone="neutral" />}

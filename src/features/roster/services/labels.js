@@ -16,8 +16,8 @@ export function describeMember(member) {
   }
   if (member.guest) return 'Came through an open event';
   if (member.status === 'pending') return PENDING_LABELS[awaitedStep(member)];
-  const role = member.role === 'staff' && 'Staff';
-  return [role, member.tier, formatDate(member.expiryDate)].filter(Boolean).join(' · ');
+  const term = `${member.tier} until ${formatDate(member.expiryDate)}`;
+  return member.role === 'staff' ? `Staff · ${term}` : term;
 }
 
 function describeValueChange(label, previous, next) {
@@ -36,7 +36,7 @@ function describeTermChange({ previousTier, tier, previousExpiryDate, expiryDate
 
 function describePayment({ amount, currency, method, reference, tier, expiryDate }) {
   const source = [PAYMENT_METHOD_LABELS[method], reference].filter(Boolean).join(' ');
-  return `${formatMoney(amount, currency)} received (${source}). ${tier} to ${formatDate(expiryDate)}`;
+  return `${formatMoney(amount, currency)} received (${source}). ${tier} until ${formatDate(expiryDate)}`;
 }
 
 /** Returns `{ icon, tone, text }` for a roster log entry. */
