@@ -77,3 +77,6 @@ export const makers = {
     { uid: 'soren', tierId: 'free' },
   ],
 };
+
+/** Mei's `cardToken` in Northshore, fixed so that the catalog can scan her card. */
+export const MEI_CARD_TOKEN = 'SampleCardOfMeiTanakaNorthshore0';

@@ -1,3 +1,8 @@
+import { MEI_CARD_TOKEN, northshore } from '../../dev/sample/organizations.mjs';
+import { formatMembershipCode } from '../../functions/shared/membershipCard.js';
+
+const MEI_CARD_CODE = formatMembershipCode({ orgId: northshore.id, cardToken: MEI_CARD_TOKEN });
+
 const buildTabEntry = (name, as, shows) => ({
   name,
   route: 'Membership',
@@ -19,14 +24,14 @@ export default [
   buildStaffEntry('Verify a card', 'VerifyMember', '/verify-member', 'Search the roster'),
   {
     ...buildStaffEntry(
-      'Verify a card, refused',
+      'Verify a card, valid',
       'VerifyMember',
       '/verify-member',
       'Search the roster',
     ),
     async act(page, phone) {
-      await phone.showToCamera('not a card');
-      await page.getByText('Not valid').waitFor();
+      await phone.showToCamera(MEI_CARD_CODE);
+      await page.getByText('Active member').waitFor();
     },
   },
   buildStaffEntry('Manage', 'ManageOrganization', '/manage', '41 members on the roster'),

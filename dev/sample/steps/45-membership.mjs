@@ -4,7 +4,7 @@ import { getRosterLogEntryPath } from '../../../functions/shared/paths/roster.js
 import { describeRenewal } from '../../../functions/src/membership/index.js';
 import { sendRenewalReminders } from '../../../functions/src/membership/reminders.js';
 import { recordOfflinePayment } from '../../../functions/src/payments/index.js';
-import { northshore } from '../organizations.mjs';
+import { MEI_CARD_TOKEN, northshore } from '../organizations.mjs';
 import { person } from '../people.mjs';
 
 const PAYER_IDS = ['colm', 'ada', 'mei'];
@@ -74,6 +74,7 @@ export default async function addMembershipHistory({ store, ctx, now }) {
       addDuesPayment(writer, ctx, membership, 1042 + index * 317),
     );
     for (const uid of EMAIL_SHARER_IDS) writer.update(getPath(uid), { email: person(uid).email });
+    writer.update(getPath('mei'), { cardToken: MEI_CARD_TOKEN });
     for (const { daysAgo, ...change } of ROLE_AND_STATUS_CHANGES) {
       addLogEntry(writer, { ...change, createdAt: new Date(now - daysAgo * DAY) });
     }

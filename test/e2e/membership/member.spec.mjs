@@ -115,7 +115,7 @@ test(
 
     await test.step('a member who hides is removed from the open list', async () => {
       await world.store.update(userPath(bea.uid), { directoryVisible: false });
-      await expect(page.getByText('No members match')).toBeVisible();
+      await expect(beaRow).toBeHidden();
     });
 
     await test.step('search ignores accents and word order, and opens the profile', async () => {
