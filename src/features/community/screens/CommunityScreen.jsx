@@ -2,10 +2,12 @@ import { Segments } from '../../../components';
 import { useDraft } from '../../../data';
 import { ContactsPane } from '../../contacts';
 import { DirectoryPane } from '../../directory';
+import { GroupsPane } from '../../messages';
 
 const PANES = [
   { value: 'directory', label: 'Directory', Component: DirectoryPane },
   { value: 'contacts', label: 'My contacts', Component: ContactsPane },
+  { value: 'groups', label: 'Groups', Component: GroupsPane },
 ];
 
 const findPane = (value) => PANES.find((pane) => pane.value === value);
