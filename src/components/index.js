@@ -18,6 +18,7 @@ export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';
 export { default as Inline } from './Inline';
+export { default as LinkedText } from './LinkedText';
 export { default as Logo } from './Logo';
 export { default as MenuRow } from './MenuRow';
 export { default as Notice } from './Notice';

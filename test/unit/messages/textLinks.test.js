@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { splitByLinks } from '../../../src/features/messages/services/textLinks';
+import { splitByLinks } from '../../../src/components/textLinks';
 
 test.each([
   ['See https://harbor.example/plan.', ['https://harbor.example/plan']],
