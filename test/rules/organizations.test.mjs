@@ -7,7 +7,7 @@ import {
   tierPath,
 } from '../../functions/shared/paths/core.js';
 import { inviteCodePath, numberingPath } from '../../functions/shared/paths/organizations.js';
-import { membershipsOf, tiersOf } from '../../functions/shared/queries/organizations.js';
+import { membershipsOf, buildTiersQuery } from '../../functions/shared/queries/organizations.js';
 import {
   AFFILIATED,
   NOBODY,
@@ -28,7 +28,7 @@ const rules = await createRules();
 describe('an organization', () => {
   test('and its tiers are read by anyone whose membership is not cancelled', async () => {
     await rules.only(AFFILIATED, read(orgPath(ORG)));
-    await rules.only(AFFILIATED, list(tiersOf({ orgId: ORG })));
+    await rules.only(AFFILIATED, list(buildTiersQuery({ orgId: ORG })));
   });
 
   test('cannot be found by listing', () => rules.only(NOBODY, list({ path: 'organizations' })));

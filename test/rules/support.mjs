@@ -5,7 +5,7 @@ import { after, beforeEach } from 'node:test';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import * as firestore from 'firebase/firestore';
 import { accountPath, membershipPath, orgPath } from '../../functions/shared/paths/core.js';
-import { membershipThatIs } from '../memberships.mjs';
+import { buildTestMembership } from '../memberships.mjs';
 
 const DEPLOYED_RULES = new URL('../../firestore.rules', import.meta.url);
 
@@ -61,7 +61,7 @@ export const own = (actionOf) => (db, uid) => actionOf(uid)(db, uid);
 /** A cast member's membership with changes, ready for `seed`. */
 export function membershipOf(uid, changes = {}) {
   const { status, role = 'member', orgId = ORG } = CAST[uid];
-  const membership = membershipThatIs(status, {
+  const membership = buildTestMembership(status, {
     org: { id: orgId, timezone: 'UTC' },
     user: { id: uid, name: uid },
     tier: { id: 'free', name: 'Member' },

@@ -7,7 +7,7 @@ import {
   userPath,
 } from '../../functions/shared/paths/core.js';
 import { openNumbering } from '../../functions/src/organizations/index.js';
-import { membershipThatIs } from '../memberships.mjs';
+import { buildTestMembership } from '../memberships.mjs';
 
 /**
  * An organization that `staff` founded through the real command. Anything beside the name, currency
@@ -40,7 +40,7 @@ export async function foundOrganization(
       const numbering = await openNumbering(tx, orgId);
       const [user, tier] = await tx.getAll([userPath(uid), tierPath(orgId, tierId)]);
       const details = { org, user, tier, memberNumber: numbering.next(), now: world.now };
-      tx.set(membershipPath(orgId, uid), { ...membershipThatIs(status, details), ...fields });
+      tx.set(membershipPath(orgId, uid), { ...buildTestMembership(status, details), ...fields });
       numbering.save();
     });
 

@@ -5,7 +5,7 @@ import { accountPath, membershipPath } from '../../functions/shared/paths/core.j
 import { getDeliveryPath, getPostPath } from '../../functions/shared/paths/news.js';
 import { applyEdit } from '../../functions/src/news/edits.js';
 import { writePost } from '../../functions/src/news/postStore.js';
-import { membershipThatIs } from '../memberships.mjs';
+import { buildTestMembership } from '../memberships.mjs';
 
 export const buildContent = (fields) => ({
   ...BLANK_CONTENT,
@@ -71,7 +71,7 @@ export function seedPosts(world, { orgId, staff }, { count, getFields = () => ({
 /** Writes `count` accounts with active memberships, and returns their uids. */
 export async function seedMembers(world, { orgId, org }, count) {
   const uids = Array.from({ length: count }, (_, index) => `${orgId.slice(0, 8)}-member-${index}`);
-  const template = membershipThatIs('active', {
+  const template = buildTestMembership('active', {
     org,
     user: { id: '', name: '' },
     tier: { id: 'free', name: 'Member' },

@@ -3,8 +3,8 @@ import { membershipPath, orgPath, tierPath } from '../../../functions/shared/pat
 import { FIRST_SETTINGS } from '../../../functions/src/organizations/create.js';
 import {
   cancellationFields,
-  guestMembership,
-  membershipFields,
+  buildGuestMembership,
+  buildMembershipFields,
   openNumbering,
 } from '../../../functions/src/organizations/index.js';
 import { saveInviteCode } from '../../../functions/src/organizations/invites.js';
@@ -23,7 +23,7 @@ function membershipFor(member, place, { id: orgId, timezone, tiers }, now) {
     expiresIn = 45 + ((place * 37) % 310),
     memberNumber = String(3 + place * 13).padStart(5, '0'),
   } = member;
-  const guest = guestMembership({ orgId, user: { id: uid, name: person(uid).name }, now });
+  const guest = buildGuestMembership({ orgId, user: { id: uid, name: person(uid).name }, now });
   if (member.guest) return guest;
 
   const expiryDate = expiresIn === null ? null : addDays(dateIn(timezone, now), expiresIn);
@@ -34,7 +34,7 @@ function membershipFor(member, place, { id: orgId, timezone, tiers }, now) {
     role,
     memberNumber,
     createdAt: startDate ? new Date(startDate) : now,
-    ...membershipFields({ tier, startDate, expiryDate, approved, timezone, now }),
+    ...buildMembershipFields({ tier, startDate, expiryDate, approved, timezone, now }),
     ...(cancelledBy && cancellationFields(cancelledBy)),
   };
 }

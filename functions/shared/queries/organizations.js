@@ -13,7 +13,7 @@ export const membershipsWithStaleStatus = ({ now }) => ({
   limit: 400,
 });
 
-export const tiersOf = ({ orgId }) => ({
+export const buildTiersQuery = ({ orgId }) => ({
   path: tiersPath(orgId),
   orderBy: [['price', 'asc']],
   limit: MAX_TIERS,

@@ -4,7 +4,7 @@ import { isAffiliated } from '../../shared/membership.js';
 import { eventPath, membershipPath, orgPath, userPath } from '../../shared/paths/core.js';
 import { refuse } from '../../shared/refusal.js';
 import {
-  guestMembership,
+  buildGuestMembership,
   refuseIfAtMembershipLimit,
   refuseIfBarred,
 } from '../organizations/index.js';
@@ -59,7 +59,7 @@ export const joinAsGuest = command({
       refuseIfBarred(existing, publicEvent.org);
       if (!existing) await refuseIfAtMembershipLimit({ store: tx, uid });
       tx.set(membershipPath(orgId, uid), {
-        ...guestMembership({ orgId, user, now }),
+        ...buildGuestMembership({ orgId, user, now }),
         ...(existing && pickRetainedFields(existing)),
       });
     });

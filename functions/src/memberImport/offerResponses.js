@@ -6,8 +6,8 @@ import { buildOffersByEmailQuery } from '../../shared/queries/memberImport.js';
 import { refuse } from '../../shared/refusal.js';
 import { id } from '../../shared/schemas.js';
 import {
-  guestMembership,
-  membershipFields,
+  buildGuestMembership,
+  buildMembershipFields,
   openNumbering,
   refuseIfAtMembershipLimit,
   refuseIfBarred,
@@ -100,12 +100,12 @@ export const acceptMemberOffer = command({
       const memberNumber =
         offer.memberNumber || existing?.memberNumber || (await issueMemberNumber(tx, orgId));
       const fields = {
-        ...membershipFields({ ...term, timezone: org.timezone, now }),
+        ...buildMembershipFields({ ...term, timezone: org.timezone, now }),
         memberNumber,
         email: account.email,
       };
       if (existing) tx.update(path, fields);
-      else tx.set(path, { ...guestMembership({ orgId, user, now }), ...fields });
+      else tx.set(path, { ...buildGuestMembership({ orgId, user, now }), ...fields });
       tx.update(offerPath, { status: 'accepted' });
     });
   },

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { dateIn } from '../../shared/dates.js';
 import { isAffiliated, renewedExpiry } from '../../shared/membership.js';
 import { membershipPath, orgPath } from '../../shared/paths/core.js';
-import { tiersOf } from '../../shared/queries/organizations.js';
+import { buildTiersQuery } from '../../shared/queries/organizations.js';
 import { refuse } from '../../shared/refusal.js';
 import { getEarlyRenewalMessage, listRenewalTiers } from '../../shared/renewal.js';
 import { amount, calendarDate, id } from '../../shared/schemas.js';
 import { countOf } from '../../shared/text.js';
-import { membershipFields } from '../organizations/index.js';
+import { buildMembershipFields } from '../organizations/index.js';
 import { startPayment } from '../payments/index.js';
 import { affiliated, command } from '../platform/index.js';
 
@@ -15,14 +15,11 @@ export const describeRenewal = ({ name, periodMonths }) =>
   `${name} membership, ${countOf(periodMonths, 'month')}`;
 
 /** The fields of `membership` after one more period of `tier`. */
-export function buildRenewalFields({ membership, tier, paymentId = null, timezone, now }) {
+export function buildRenewalFields({ membership, tier, timezone, now }) {
   const { periodMonths } = tier;
   const startDate = membership.startDate ?? dateIn(timezone, now);
   const expiryDate = renewedExpiry({ ...membership, periodMonths, timezone, now });
-  return {
-    ...membershipFields({ tier, startDate, expiryDate, timezone, now }),
-    renewalPaymentId: paymentId,
-  };
+  return buildMembershipFields({ tier, startDate, expiryDate, timezone, now });
 }
 
 async function requireRenewalTier(reader, { membership, org, tierId, now }) {
@@ -30,7 +27,7 @@ async function requireRenewalTier(reader, { membership, org, tierId, now }) {
   if (membership.guest) refuse('guest', `Join ${org.name} with its invite code first.`);
   if (!membership.approved) refuse('notApproved', 'Staff have to approve your membership first.');
 
-  const tiers = await reader.find(tiersOf({ orgId: org.id }));
+  const tiers = await reader.find(buildTiersQuery({ orgId: org.id }));
   const tier = listRenewalTiers({ tiers, membership }).find((option) => option.id === tierId);
   if (!tier) refuse('tierUnavailable', "That tier isn't available. Choose another.");
 
@@ -103,18 +100,24 @@ export async function fulfillRenewal(tx, { now }, payment) {
     refuse('alreadyRenewed', 'Your membership had already been renewed or changed.');
   }
   const { timezone } = org;
-  tx.update(path, buildRenewalFields({ membership, tier: details.tier, paymentId, timezone, now }));
+  const fields = buildRenewalFields({ membership, tier: details.tier, timezone, now });
+  tx.update(path, { ...fields, lastPaidRenewal: { paymentId, expiryDate: fields.expiryDate } });
 }
 
-/** Restores the previous term after a refund, unless the term has changed again since `payment`. */
+/** Restores the previous term after a refund, unless `expiryDate` has changed since `payment`. */
 export async function revokeRenewal(tx, { now }, payment) {
   const path = membershipPath(payment.orgId, payment.userId);
   const [membership, org] = await tx.getAll([path, orgPath(payment.orgId)]);
-  if (membership?.renewalPaymentId !== payment.id) return;
+  const renewal = membership?.lastPaidRenewal;
+  if (renewal?.paymentId !== payment.id || renewal.expiryDate !== membership.expiryDate) return;
 
-  const fields = membershipFields({ ...payment.details.previousTerm, timezone: org.timezone, now });
+  const fields = buildMembershipFields({
+    ...payment.details.previousTerm,
+    timezone: org.timezone,
+    now,
+  });
   const { tierId, tier, startDate, expiryDate } = fields;
   const isCurrentMember = isAffiliated(membership) && membership.approved;
   const changes = isCurrentMember ? fields : { tierId, tier, startDate, expiryDate };
-  tx.update(path, { ...changes, renewalPaymentId: null });
+  tx.update(path, { ...changes, lastPaidRenewal: null });
 }

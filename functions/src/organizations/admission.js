@@ -3,7 +3,11 @@ import { isAffiliated } from '../../shared/membership.js';
 import { MAX_MEMBERSHIPS } from '../../shared/organization.js';
 import { membershipsOf } from '../../shared/queries/organizations.js';
 import { refuse } from '../../shared/refusal.js';
-import { guestMembership, membershipFields, profileFields } from './membershipFields.js';
+import {
+  buildGuestMembership,
+  buildMembershipFields,
+  buildProfileFields,
+} from './membershipFields.js';
 
 export const hasJoined = (membership) => isAffiliated(membership) && !membership.guest;
 
@@ -32,12 +36,12 @@ function termFor({ org, tier, existing, now }) {
 
 /** The record that joining leads to. `existing` is a guest's or a leaver's, if there is one. */
 export function membershipOnJoining({ org, tier, user, existing, now }) {
-  const { id, ...kept } = existing ?? guestMembership({ orgId: org.id, user, now });
+  const { id, ...kept } = existing ?? buildGuestMembership({ orgId: org.id, user, now });
   const term = termFor({ org, tier, existing, now });
   return {
     ...kept,
-    ...profileFields(user),
-    ...membershipFields({ ...term, timezone: org.timezone, now }),
+    ...buildProfileFields(user),
+    ...buildMembershipFields({ ...term, timezone: org.timezone, now }),
   };
 }
 

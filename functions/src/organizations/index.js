@@ -11,7 +11,11 @@ import { copyProfileToMemberships, refreshStatuses } from './upkeep.js';
 export { membershipOnJoining, refuseIfAtMembershipLimit, refuseIfBarred } from './admission.js';
 export { assertNotLastStaff, assertNotLastStaffAnywhere } from './lastStaff.js';
 export { openNumbering } from './memberNumbers.js';
-export { cancellationFields, guestMembership, membershipFields } from './membershipFields.js';
+export {
+  cancellationFields,
+  buildGuestMembership,
+  buildMembershipFields,
+} from './membershipFields.js';
 export { requireTier } from './tiers.js';
 
 export const area = {

@@ -14,10 +14,10 @@ export function standingFields({ expiryDate, timezone, now }) {
 }
 
 /**
- * The fields that follow from a tier and dates. Every change of tier, dates or approval goes
- * through here. Without approval or an expiry date, the membership is pending.
+ * The fields derived from `tier` and the dates. Every change of tier, dates or approval uses it.
+ * The status is pending unless `approved` and `expiryDate` are both set.
  */
-export function membershipFields({
+export function buildMembershipFields({
   tier,
   startDate = null,
   expiryDate = null,
@@ -50,18 +50,18 @@ export const cancellationFields = (by) => ({
   ...NO_STANDING,
 });
 
-export const profileFields = (user) => ({
+export const buildProfileFields = (user) => ({
   name: user.name,
   sortName: getSortName(user.name ?? ''),
   photoUrl: user.photoUrl ?? null,
 });
 
-/** A whole record with no tier and no number. A member's record starts as this one too. */
-export const guestMembership = ({ orgId, user, now }) => ({
+/** A complete record with no `tierId` or `memberNumber`, which is also the base of a member's. */
+export const buildGuestMembership = ({ orgId, user, now }) => ({
   orgId,
   userId: user.id,
-  ...profileFields(user),
-  ...membershipFields({ approved: false }),
+  ...buildProfileFields(user),
+  ...buildMembershipFields({ approved: false }),
   guest: true,
   role: 'member',
   memberNumber: null,

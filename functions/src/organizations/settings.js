@@ -5,7 +5,7 @@ import {
 } from '../../shared/organization.js';
 import { orgPath, tierPath } from '../../shared/paths/core.js';
 import { buildUpcomingEventsQuery } from '../../shared/queries/events.js';
-import { buildStaffQuery, tiersOf } from '../../shared/queries/organizations.js';
+import { buildStaffQuery, buildTiersQuery } from '../../shared/queries/organizations.js';
 import { refuse } from '../../shared/refusal.js';
 import { id } from '../../shared/schemas.js';
 import { sameText } from '../../shared/text.js';
@@ -17,7 +17,7 @@ import { assertUsableForJoining, requireTier } from './tiers.js';
 
 /** Prices are minor units, so 9500 would silently turn from $95 into ¥9,500. */
 async function repriceTiers(tx, { orgId, currency, tierPrices }) {
-  const tiers = await tx.find(tiersOf({ orgId }));
+  const tiers = await tx.find(buildTiersQuery({ orgId }));
   for (const tier of tiers.filter(({ price }) => price > 0)) {
     if (!Object.hasOwn(tierPrices, tier.id)) {
       const field = `tierPrices.${tier.id}`;

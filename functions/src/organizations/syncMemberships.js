@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isAffiliated } from '../../shared/membership.js';
 import { orgPath } from '../../shared/paths/core.js';
-import { buildMembershipPageQuery, tiersOf } from '../../shared/queries/organizations.js';
+import { buildMembershipPageQuery, buildTiersQuery } from '../../shared/queries/organizations.js';
 import { queueNotification } from '../notifications/index.js';
 import { pathOf, randomToken, startJob } from '../platform/index.js';
-import { cancellationFields, membershipFields } from './membershipFields.js';
+import { cancellationFields, buildMembershipFields } from './membershipFields.js';
 
 export function startMembershipSync(writer, ctx, orgId) {
   const id = `sync-memberships-${randomToken()}`;
@@ -30,7 +30,13 @@ function getDerivedFields({ membership, org, tiers, now }) {
   const tier = tiers.find(({ id }) => id === tierId) ?? { id: tierId, name: membership.tier };
   if (!standingUntil) return { tier: tier.name };
 
-  const fields = membershipFields({ tier, startDate, expiryDate, timezone: org.timezone, now });
+  const fields = buildMembershipFields({
+    tier,
+    startDate,
+    expiryDate,
+    timezone: org.timezone,
+    now,
+  });
   const hasZoneChanged = Number(fields.standingUntil) !== Number(standingUntil);
   return hasZoneChanged ? fields : { tier: tier.name };
 }
@@ -40,7 +46,7 @@ export function syncMemberships({ input: { orgId }, cursor }, ctx) {
   return ctx.store.transaction(async (tx) => {
     const query = buildMembershipPageQuery({ orgId, afterId: cursor });
     const org = await tx.get(orgPath(orgId));
-    const tiers = await tx.find(tiersOf({ orgId }));
+    const tiers = await tx.find(buildTiersQuery({ orgId }));
     const memberships = await tx.find(query);
 
     for (const membership of memberships) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_TIERS, tierSchema } from '../../shared/organization.js';
 import { orgPath, tierPath } from '../../shared/paths/core.js';
-import { tiersOf } from '../../shared/queries/organizations.js';
+import { buildTiersQuery } from '../../shared/queries/organizations.js';
 import { buildRosterCountQuery } from '../../shared/queries/roster.js';
 import { refuse } from '../../shared/refusal.js';
 import { getRosterCriteria } from '../../shared/roster.js';
@@ -26,7 +26,7 @@ export const saveTier = command({
   run: ({ orgId, tierId, ...fields }, ctx) =>
     ctx.store.transaction(async (tx) => {
       const org = await tx.get(orgPath(orgId));
-      const tiers = await tx.find(tiersOf({ orgId }));
+      const tiers = await tx.find(buildTiersQuery({ orgId }));
       const previous = tiers.find((tier) => tier.id === tierId);
 
       if (!previous && tiers.length >= MAX_TIERS) {

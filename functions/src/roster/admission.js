@@ -5,7 +5,7 @@ import { refuse } from '../../shared/refusal.js';
 import {
   assertNotLastStaff,
   cancellationFields,
-  membershipFields,
+  buildMembershipFields,
   membershipOnJoining,
   openNumbering,
 } from '../organizations/index.js';
@@ -29,7 +29,7 @@ const getStoredTerm = ({ tierId, tier, startDate, expiryDate }) => ({
 function buildApprovalFields({ member, tier, org, now }) {
   // A guest never asked to join, so no term starts until they choose a tier.
   if (member.guest && !member.expiryDate) {
-    return membershipFields({ tier: tier?.price > 0 ? tier : null });
+    return buildMembershipFields({ tier: tier?.price > 0 ? tier : null });
   }
   const existing = { ...member, approved: true };
   const user = { id: member.userId, name: member.name, photoUrl: member.photoUrl };
@@ -90,7 +90,10 @@ export const restoreMember = defineRosterCommand({
     const term = getStoredTerm(member);
     return {
       action: 'restore',
-      fields: { ...membershipFields({ ...term, approved, timezone: org.timezone, now }), guest },
+      fields: {
+        ...buildMembershipFields({ ...term, approved, timezone: org.timezone, now }),
+        guest,
+      },
       notification: { title: `${org.name} restored your membership`, body: 'Welcome back.' },
     };
   },

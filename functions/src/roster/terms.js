@@ -6,7 +6,7 @@ import { refuse } from '../../shared/refusal.js';
 import { membershipTermSchema, offlinePaymentSchema } from '../../shared/roster.js';
 import { calendarDate } from '../../shared/schemas.js';
 import { buildRenewalFields, describeRenewal } from '../membership/index.js';
-import { membershipFields, requireTier } from '../organizations/index.js';
+import { buildMembershipFields, requireTier } from '../organizations/index.js';
 import { recordOfflinePayment } from '../payments/index.js';
 import { assertApproved } from './admission.js';
 import { defineRosterCommand } from './rosterCommand.js';
@@ -34,10 +34,10 @@ export const changeMemberTerm = defineRosterCommand({
     const tier = await requireTier(tx, input);
     const firstDate = member.startDate ?? dateIn(timezone, now);
     const startDate = firstDate < expiryDate ? firstDate : expiryDate;
-    const fields = membershipFields({ tier, startDate, expiryDate, timezone, now });
+    const fields = buildMembershipFields({ tier, startDate, expiryDate, timezone, now });
     return {
       action: 'changeTerm',
-      fields: { ...fields, renewalPaymentId: null },
+      fields,
       details: {
         previousTier: member.tier,
         previousExpiryDate: member.expiryDate,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { membershipFields } from '../../../functions/src/organizations/index.js';
+import { buildMembershipFields } from '../../../functions/src/organizations/index.js';
 import { createMembershipFixture } from './support.mjs';
 
 const EXPIRY_TITLE = 'Your Harbor Planners membership expires soon';
@@ -15,7 +15,7 @@ async function createReminderFixture() {
   const fixture = await createMembershipFixture();
   const { world, org, tier, member } = fixture;
   const term = { tier, expiryDate: '2027-08-20', timezone: org.org.timezone, now: world.now };
-  await org.changeMembership(member, membershipFields(term));
+  await org.changeMembership(member, buildMembershipFields(term));
   return fixture;
 }
 

@@ -65,6 +65,20 @@ describe('a paid renewal', () => {
     assert.deepEqual([status, expiryDate], ['expired', '2026-11-03']);
   });
 
+  test('is not reverted by a refund once staff have changed the expiry date', async () => {
+    const { world, tier, startRenewal, readMembership, runRosterCommand } =
+      await createMembershipFixture();
+    const paymentId = await startRenewal();
+    await world.provider.approve(paymentId);
+    await runRosterCommand('changeMemberTerm', {
+      tierId: tier.id,
+      previousExpiryDate: '2028-08-20',
+      expiryDate: '2029-12-31',
+    });
+    await world.webhook('payment', world.provider.buildWebhook(paymentId, 'refunded'));
+    assert.equal((await readMembership()).expiryDate, '2029-12-31');
+  });
+
   test('applies the name and period of the chosen tier', async () => {
     const { world, org, startRenewal, readMembership } = await createMembershipFixture();
     const student = await org.addTier({ name: 'Student', price: 1000, periodMonths: 6 });

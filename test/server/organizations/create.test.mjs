@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { INVITE_ALPHABET } from '../../../functions/shared/organization.js';
 import { invitePath, membershipPath, orgPath } from '../../../functions/shared/paths/core.js';
-import { tiersOf } from '../../../functions/shared/queries/organizations.js';
+import { buildTiersQuery } from '../../../functions/shared/queries/organizations.js';
 import { foundOrganization } from '../organization.mjs';
 import { createWorld, refused } from '../world.mjs';
 
@@ -27,7 +27,7 @@ test("the founder is staff member 00001 for 12 free months, dated in the organiz
   assert.deepEqual([startDate, expiryDate], ['2027-02-02', '2028-02-02']);
   assert.deepEqual(standingUntil, new Date('2028-03-03T11:00Z'));
 
-  const tiers = await world.store.find(tiersOf({ orgId }));
+  const tiers = await world.store.find(buildTiersQuery({ orgId }));
   assert.deepEqual(
     tiers.map(({ price, periodMonths }) => [price, periodMonths]),
     [[0, 12]],

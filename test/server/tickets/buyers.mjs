@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { accountPath, membershipPath } from '../../../functions/shared/paths/core.js';
 import { Refusal } from '../../../functions/shared/refusal.js';
-import { membershipThatIs } from '../../memberships.mjs';
+import { buildTestMembership } from '../../memberships.mjs';
 
 /** Writes `buyerCount` active members of `org` directly, which is much faster than signing up. */
 export async function seedBuyers(world, org, buyerCount) {
@@ -11,7 +11,7 @@ export async function seedBuyers(world, org, buyerCount) {
   });
   await world.quietStore.batch((writer) => {
     buyers.forEach(({ uid, name, email }, index) => {
-      const membership = membershipThatIs('active', {
+      const membership = buildTestMembership('active', {
         org,
         user: { id: uid, name },
         tier: { id: 'free', name: 'Member' },

@@ -51,6 +51,8 @@ function DirectoryList({ switcher }) {
       }
     >
       <QueryList
+        // A new key resets the scroll offset.
+        key={`${filter.value}:${directory.isSearching}`}
         query={hasHeadings ? { ...directory, data: addLetterHeadings(directory.data) } : directory}
         row={DirectoryRow}
         rowProps={{ viewerInterests }}

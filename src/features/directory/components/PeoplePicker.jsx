@@ -53,6 +53,8 @@ export default function PeoplePicker({
         {value?.length > 0 && <SelectedPeople people={value} onRemove={togglePerson} />}
       </Gutter>
       <QueryList
+        // A new key resets the scroll offset.
+        key={directory.isSearching ? 'search' : 'list'}
         query={directory}
         row={PersonOption}
         rowProps={{ selectedPeople: value, onPress: onPick ?? togglePerson }}

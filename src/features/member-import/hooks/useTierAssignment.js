@@ -1,5 +1,5 @@
 import { assignTiers } from '@lapel/functions/shared/memberImport/assignTiers';
-import { tiersOf } from '@lapel/functions/shared/queries/organizations';
+import { buildTiersQuery } from '@lapel/functions/shared/queries/organizations';
 import { useMemo, useState } from 'react';
 import { useDialogs } from '../../../components';
 import { useCollection } from '../../../data';
@@ -9,7 +9,7 @@ import { tierTerms, useActiveOrg } from '../../organizations';
 export function useTierAssignment(fileMembers) {
   const { orgId, org } = useActiveOrg();
   const { choose } = useDialogs();
-  const tiersQuery = useCollection(tiersOf({ orgId }));
+  const tiersQuery = useCollection(buildTiersQuery({ orgId }));
   const [choices, setChoices] = useState({});
   const orgTiers = tiersQuery.data;
   const defaultTierId = org.joinTierId;

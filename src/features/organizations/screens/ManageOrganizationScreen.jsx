@@ -39,6 +39,12 @@ export default function ManageOrganizationScreen({ navigation }) {
             onPress={openRoute('Roster')}
           />
           <MenuRow
+            icon="mail-unread-outline"
+            title="Invited members"
+            hint="Imported, but haven't accepted yet"
+            onPress={openRoute('InvitedMembers')}
+          />
+          <MenuRow
             icon="ribbon-outline"
             title="Tiers"
             hint="Prices, periods and benefits"

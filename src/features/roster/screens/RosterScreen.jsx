@@ -65,6 +65,8 @@ export default function RosterScreen({ navigation, route }) {
       }
     >
       <QueryList
+        // A new key resets the scroll offset.
+        key={`${roster.filter}:${roster.tierId}:${roster.isSearching}`}
         query={roster.members}
         row={RosterRow}
         rowProps={{ timezone: org.timezone, now }}

@@ -5,7 +5,7 @@ import {
   MEMBERS_AUDIENCE,
   parseAudience,
 } from '@lapel/functions/shared/news/audience';
-import { tiersOf } from '@lapel/functions/shared/queries/organizations';
+import { buildTiersQuery } from '@lapel/functions/shared/queries/organizations';
 import { useState } from 'react';
 import { MenuRow, useDialogs } from '../../../../components';
 import { useCollection } from '../../../../data';
@@ -49,7 +49,7 @@ function formatCountHint({ data, error }) {
 /** `count` is the read result of `countPostAudience` for `audience`. */
 export default function AudienceRow({ orgId, audience, count, onChange }) {
   const { choose } = useDialogs();
-  const { data: tiers = [] } = useCollection(tiersOf({ orgId }));
+  const { data: tiers = [] } = useCollection(buildTiersQuery({ orgId }));
   const label = useAudienceLabel({ orgId, audience });
   const [isEventPickerOpen, setEventPickerOpen] = useState(false);
   const { eventId } = parseAudience(audience);
