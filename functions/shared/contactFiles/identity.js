@@ -3,6 +3,7 @@ import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { extractDigits } from '../contacts/details.js';
+import { detectCellType } from '../csv/cellTypes.js';
 import { shortUrl } from '../socialLinks.js';
 import { fold, words } from '../text.js';
 
@@ -86,8 +87,7 @@ const getNameWords = (name) => words(name).filter((word) => !HONORIFICS.has(word
 export const getNameKey = (name) => getNameWords(name).sort().join(' ') || name;
 
 /** True if the contact was named after its email or phone for lack of a name. */
-export const hasFallbackName = ({ name, emails, phones }) =>
-  emails.includes(name) || phones.includes(name);
+export const hasFallbackName = ({ name }) => ['email', 'phone'].includes(detectCellType(name));
 
 const isInitialOf = (initial, word) => /^[a-z]$/.test(initial) && word.startsWith(initial);
 

@@ -30,8 +30,9 @@ export function splitEmails(text) {
   });
 }
 
+/** A comma with no space after it is a dialling pause. */
 const splitPhones = (text) =>
-  splitIfAll(text, /[,;/]/, (part) => part.replace(/\D/g, '').length >= 9);
+  splitIfAll(text, /[;/]|, /, (part) => part.replace(/\D/g, '').length >= 9);
 
 const omitPlaceholders = (values) => values.filter((value) => !PLACEHOLDER.test(value));
 

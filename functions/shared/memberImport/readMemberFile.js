@@ -5,10 +5,11 @@ import { readText } from '../contactFiles/readText.js';
 import { parseDateCandidates } from '../csv/dateColumn.js';
 import { describeRow, parseDateColumn, readTable } from '../csv/index.js';
 import { refuse } from '../refusal.js';
+import { MAX_EXPIRY_DATE } from '../roster.js';
 import { email as emailSchema, personName } from '../schemas.js';
 import { scaleProgress } from '../tasks.js';
 import { matchMemberHeader, suggestMemberMapping } from './memberColumns.js';
-import { MAX_EXPIRY_DATE, MAX_IMPORTED_MEMBERS, MAX_MEMBER_NUMBER_LENGTH } from './schema.js';
+import { MAX_IMPORTED_MEMBERS, MAX_MEMBER_NUMBER_LENGTH } from './schema.js';
 
 export const NO_MEMBERS_FOUND = 'No members were found in that file.';
 
@@ -32,6 +33,7 @@ function parseMemberNumber(text) {
   return GROUPED_DIGITS.test(integerText) ? integerText.replace(/\D/g, '') : integerText;
 }
 
+/** Other systems store a life membership as a word or as the year 9999. */
 function parseExpiryDate(text, parsedDate) {
   if (NO_EXPIRY.test(text) || parsedDate > MAX_EXPIRY_DATE) return MAX_EXPIRY_DATE;
   return parsedDate;

@@ -1,11 +1,9 @@
 import { z } from 'zod';
+import { MAX_EXPIRY_DATE, MIN_EXPIRY_DATE } from '../roster.js';
 import { calendarDate, email, id, personName, text } from '../schemas.js';
 
 export const MAX_IMPORTED_MEMBERS = 20_000;
 export const MAX_MEMBER_NUMBER_LENGTH = 30;
-
-/** Other systems store a life membership as the year 9999, past which no grace period can end. */
-export const MAX_EXPIRY_DATE = '2199-12-31';
 
 /** The rows of one `importMembers` call, which are written in one transaction. */
 export const MEMBER_BATCH_SIZE = 400;
@@ -19,7 +17,7 @@ export const memberBatchSchema = z.object({
         email,
         memberNumber: text(MAX_MEMBER_NUMBER_LENGTH),
         tierId: id,
-        expiryDate: calendarDate.refine((date) => date <= MAX_EXPIRY_DATE).nullable(),
+        expiryDate: calendarDate.refine((date) => date >= MIN_EXPIRY_DATE && date <= MAX_EXPIRY_DATE).nullable(),
       }),
     )
     .min(1)

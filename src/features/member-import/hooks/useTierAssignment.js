@@ -1,15 +1,13 @@
 import { assignTiers } from '@lapel/functions/shared/memberImport/assignTiers';
-import { buildTiersQuery } from '@lapel/functions/shared/queries/organizations';
 import { useMemo, useState } from 'react';
 import { useDialogs } from '../../../components';
-import { useCollection } from '../../../data';
-import { tierTerms, useActiveOrg } from '../../organizations';
+import { buildTierOptions, useActiveOrg, useTiers } from '../../organizations';
 
 /** Matches the tiers named in `fileMembers` to the active organization's. */
 export function useTierAssignment(fileMembers) {
-  const { orgId, org } = useActiveOrg();
+  const { org } = useActiveOrg();
   const { choose } = useDialogs();
-  const tiersQuery = useCollection(buildTiersQuery({ orgId }));
+  const tiersQuery = useTiers();
   const [choices, setChoices] = useState({});
   const orgTiers = tiersQuery.data;
   const defaultTierId = org.joinTierId;
@@ -22,11 +20,7 @@ export function useTierAssignment(fileMembers) {
   async function chooseTier({ key, name, tier }) {
     const tierId = await choose({
       title: name ? `Tier for "${name}"` : 'Tier for people without one',
-      options: orgTiers.map((orgTier) => ({
-        value: orgTier.id,
-        label: orgTier.name,
-        hint: tierTerms(orgTier, org.currency),
-      })),
+      options: buildTierOptions(orgTiers, org.currency),
       value: tier?.id,
     });
     if (tierId) setChoices((previous) => ({ ...previous, [key]: tierId }));
