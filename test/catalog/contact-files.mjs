@@ -31,8 +31,18 @@ async function selectFromAddressBook(page) {
   await page.getByRole('checkbox', { name: /Björn/ }).click();
 }
 
-const IMPORT = { route: 'ImportContacts', as: 'ada', link: '/contacts/import', shows: 'Bring your contacts along' };
-const ADDRESS_BOOK = { route: 'AddressBookImport', as: 'ada', link: '/contacts/from-phone', shows: 'You choose who' };
+const IMPORT = {
+  route: 'ImportContacts',
+  as: 'ada',
+  link: '/contacts/import',
+  shows: 'Bring your contacts along',
+};
+const ADDRESS_BOOK = {
+  route: 'AddressBookImport',
+  as: 'ada',
+  link: '/contacts/from-phone',
+  shows: 'You choose who',
+};
 
 export default [
   { ...IMPORT, name: 'Import contacts' },
@@ -52,7 +62,25 @@ export default [
   },
   { ...ADDRESS_BOOK, name: 'From your phone' },
   { ...ADDRESS_BOOK, name: 'From your phone, choosing', act: selectFromAddressBook },
-  { name: 'Duplicates', route: 'DuplicateContacts', as: 'ada', link: '/contacts/duplicates', shows: 'Rob Reyes' },
-  { name: 'Merge contacts', route: 'MergeContacts', as: 'ada', link: '/contacts/merge?contactIds=roberto-reyes,rob-reyes', shows: 'After merging' },
-  { name: 'Export contacts', route: 'ExportContacts', as: 'ada', link: '/contacts/export', shows: 'Include my notes' },
+  {
+    name: 'Duplicates',
+    route: 'DuplicateContacts',
+    as: 'ada',
+    link: '/contacts/duplicates',
+    shows: 'Rob Reyes',
+  },
+  {
+    name: 'Merge contacts',
+    route: 'MergeContacts',
+    as: 'ada',
+    link: '/contacts/merge?contactIds=roberto-reyes,rob-reyes',
+    shows: 'After merging',
+  },
+  {
+    name: 'Export contacts',
+    route: 'ExportContacts',
+    as: 'ada',
+    link: '/contacts/export',
+    shows: 'Include my notes',
+  },
 ];

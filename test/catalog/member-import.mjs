@@ -8,7 +8,12 @@ const buildCsv = (expiry) =>
     'Noor Rahman,noor at home,00803,Student,07/07/2031',
   ].join('\n');
 
-const IMPORT = { route: 'ImportMembers', as: 'nora', link: '/import-members', shows: 'Move your members in' };
+const IMPORT = {
+  route: 'ImportMembers',
+  as: 'nora',
+  link: '/import-members',
+  shows: 'Move your members in',
+};
 
 export default [
   { ...IMPORT, name: 'Import members' },
@@ -28,6 +33,18 @@ export default [
       await page.getByText('Ingrid Halvorsen').waitFor();
     },
   },
-  { name: 'Invited members', route: 'InvitedMembers', as: 'nora', link: '/invited-members', shows: 'Declan Moss' },
-  { name: 'Waiting membership', route: 'Organizations', as: 'bilal', link: '/organizations', shows: 'Your membership, number 00088, is waiting for you.' },
+  {
+    name: 'Invited members',
+    route: 'InvitedMembers',
+    as: 'nora',
+    link: '/invited-members',
+    shows: 'Declan Moss',
+  },
+  {
+    name: 'Waiting membership',
+    route: 'Organizations',
+    as: 'bilal',
+    link: '/organizations',
+    shows: 'Your membership, number 00088, is waiting for you.',
+  },
 ];

@@ -2,11 +2,11 @@ import Papa from 'papaparse';
 import { refuse } from '../refusal.js';
 import { unescapeCell } from './cellEscaping.js';
 
-const WINDOW_LENGTH = 32 * 1024;
+const WINDOW_LENGTH = 8 * 1024;
 const MAX_MALFORMED_ROWS = 100;
 export const MAX_COLUMNS = 500;
 
-/** Returns `{ cells, start, end, hasQuoteError }` for each row of `text`. */
+/** Returns `{ cells, start, end, quoteError }` for each row of `text`. */
 export function parseWindow(text, delimiter) {
   const rows = [];
   Papa.parse(text, {
@@ -15,7 +15,7 @@ export function parseWindow(text, delimiter) {
     fastMode: false,
     step({ data, errors, meta }) {
       const start = rows.at(-1)?.end ?? 0;
-      rows.push({ cells: data, start, end: meta.cursor, hasQuoteError: errors.length > 0 });
+      rows.push({ cells: data, start, end: meta.cursor, quoteError: errors[0]?.code });
     },
   });
   return rows;
@@ -27,6 +27,8 @@ function parseCompleteRows(text, offset, delimiter) {
     const rows = parseWindow(text.slice(offset, offset + length), delimiter);
     if (offset + length >= text.length) return rows;
     if (rows.length > 1) return rows.slice(0, -1);
+    // Unlike a missing closing quote, a misplaced one is not resolved by more text.
+    if (rows[0].quoteError === 'InvalidQuotes') return rows;
   }
 }
 
@@ -51,7 +53,7 @@ export function* parseRows(text, { delimiter, maxRows }) {
     const windowStart = offset;
     for (const row of parseCompleteRows(text, windowStart, delimiter)) {
       rowNumber += 1;
-      if (row.hasQuoteError) {
+      if (row.quoteError) {
         // An unclosed quote consumes the following rows, so parsing resumes on the next line.
         const [line] = text.slice(offset, windowStart + row.end).split('\n', 1);
         rows.push({ rowNumber, cells: line.split(delimiter, MAX_COLUMNS), isMalformed: true });

@@ -37,7 +37,7 @@ function detectDelimiter(text, matchHeader) {
   const scores = DELIMITERS.map((delimiter) => {
     const rows = parseWindow(text.slice(0, SAMPLE_LENGTH), delimiter)
       .slice(0, MAX_PREAMBLE_ROWS)
-      .filter((row) => row.cells.length > 1 && !row.hasQuoteError)
+      .filter((row) => row.cells.length > 1 && !row.quoteError)
       .map((row) => ({ cells: row.cells.slice(0, MAX_COLUMNS) }));
     const headerCounts = selectLeadingRows(rows).map((row) => countKnownHeaders(row, matchHeader));
     const dataRowCount = rows.filter(hasContactData).length;

@@ -17,7 +17,9 @@ export const memberBatchSchema = z.object({
         email,
         memberNumber: text(MAX_MEMBER_NUMBER_LENGTH),
         tierId: id,
-        expiryDate: calendarDate.refine((date) => date >= MIN_EXPIRY_DATE && date <= MAX_EXPIRY_DATE).nullable(),
+        expiryDate: calendarDate
+          .refine((date) => date >= MIN_EXPIRY_DATE && date <= MAX_EXPIRY_DATE)
+          .nullable(),
       }),
     )
     .min(1)

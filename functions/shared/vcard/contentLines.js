@@ -109,11 +109,12 @@ function detectLineEncoding(parameters, valueBytes) {
 /** Returns the value without its transfer encoding. Backslash escapes remain. */
 export function decodeValue({ parameters, value }) {
   if (!value.includes('=') || !QUOTED_PRINTABLE_HEADER.test(parameters)) return value;
+  let charset = findCharset(parameters);
   // Literal non-ASCII characters were decoded with the file, so only ASCII runs hold bytes.
   return value.replace(/[ -~]+/g, (asciiRun) => {
     const bytes = decodeQuotedPrintable(asciiRun);
     if (bytes.every((byte) => byte < 0x80)) return bytes.toString('latin1');
-    const charset = findCharset(parameters) ?? detectLineEncoding(parameters, bytes);
+    charset ??= detectLineEncoding(parameters, bytes);
     return iconv.encodingExists(charset) ? iconv.decode(bytes, charset) : asciiRun;
   });
 }

@@ -5,5 +5,9 @@ export async function pickFile(page, { name, content, buttonName = 'Choose a fil
   const chooserPromise = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();
   const chooser = await chooserPromise;
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await chooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
 }

@@ -9,14 +9,22 @@ const JO_ROW = { name: 'Jo Åberg', email: 'jo@lapel.example', memberNumber: '00
 test('a second run changes nothing', async () => {
   const { importRows } = await setUpImport();
   await importRows({}, JO_ROW);
-  assert.deepEqual(await importRows({}, JO_ROW), { added: 0, updated: 0, unchanged: 2, rejected: [] });
+  assert.deepEqual(await importRows({}, JO_ROW), {
+    added: 0,
+    updated: 0,
+    unchanged: 2,
+    rejected: [],
+  });
 });
 
 test('a corrected row updates the waiting offer', async () => {
   const { importRows, listOffers } = await setUpImport();
   await importRows({});
   await importRows({ expiryDate: '2028-01-31' });
-  assert.deepEqual((await listOffers()).map(({ expiryDate }) => expiryDate), ['2028-01-31']);
+  assert.deepEqual(
+    (await listOffers()).map(({ expiryDate }) => expiryDate),
+    ['2028-01-31'],
+  );
 });
 
 test('rows with a taken number or a missing tier are rejected, and the rest are added', async () => {
@@ -28,11 +36,14 @@ test('rows with a taken number or a missing tier are rejected, and the rest are 
     { email: 'c@lapel.example', memberNumber: '', tierId: 'deleted' },
   );
   assert.equal(result.added, 1);
-  assert.deepEqual(result.rejected.map(({ problem }) => problem), [
-    'member number 00123 belongs to Mei Tanaka',
-    'member number 00001 belongs to Nora Weiss',
-    'their tier no longer exists',
-  ]);
+  assert.deepEqual(
+    result.rejected.map(({ problem }) => problem),
+    [
+      'member number 00123 belongs to Mei Tanaka',
+      'member number 00001 belongs to Nora Weiss',
+      'their tier no longer exists',
+    ],
+  );
 });
 
 test('the importing staff member may list their own number', async () => {
@@ -61,14 +72,20 @@ test('an existing account is notified once and nobody is emailed', async () => {
   await importRows({}, JO_ROW);
   await importRows({}, JO_ROW);
   await world.settle();
-  assert.deepEqual(world.push.sent.map(({ userId }) => userId), [mei.uid]);
+  assert.deepEqual(
+    world.push.sent.map(({ userId }) => userId),
+    [mei.uid],
+  );
   assert.deepEqual(world.mail.sent, []);
 });
 
 test('offers are searched by folded name', async () => {
   const { importRows, listOffers } = await setUpImport();
   await importRows({}, JO_ROW);
-  assert.deepEqual((await listOffers({ searchText: 'aber' })).map(({ name }) => name), ['Jo Åberg']);
+  assert.deepEqual(
+    (await listOffers({ searchText: 'aber' })).map(({ name }) => name),
+    ['Jo Åberg'],
+  );
 });
 
 test('paging returns each namesake once', async () => {

@@ -28,7 +28,10 @@ test('there is no membership until the offer is accepted', async () => {
 test('accepting gives the imported membership without further approval', async () => {
   const { acceptOffer } = await setUpOffer({ orgSettings: { requiresApproval: true } });
   const { status, role, tier, memberNumber, expiryDate } = await acceptOffer();
-  assert.deepEqual([status, role, tier, memberNumber, expiryDate], ['active', 'member', 'Professional', '00123', '2027-09-30']);
+  assert.deepEqual(
+    [status, role, tier, memberNumber, expiryDate],
+    ['active', 'member', 'Professional', '00123', '2027-09-30'],
+  );
 });
 
 test('a row without a number or expiry gets the next number and a full term', async () => {
@@ -114,7 +117,8 @@ test('an accepted offer cannot be withdrawn', async () => {
 
 test('importing and accepting leave an unsubscribe in force', async () => {
   const { world, orgId, importRows, acceptOffer } = await setUpOffer();
-  const loadSubscriptions = () => loadMailSubscriptions(world.ctx, { orgId, emails: [MEI_ROW.email] });
+  const loadSubscriptions = () =>
+    loadMailSubscriptions(world.ctx, { orgId, emails: [MEI_ROW.email] });
   await loadSubscriptions();
   const [subscriptionPath] = await world.store.findPaths({ path: MAIL_SUBSCRIPTIONS });
   await world.store.update(subscriptionPath, { isSubscribed: false });
@@ -128,7 +132,10 @@ test('importing and accepting leave an unsubscribe in force', async () => {
 test('personal data includes the offers for the address', async () => {
   const { world, mei } = await setUpOffer();
   const { offers } = await personalData.collect(mei.uid, world.ctx);
-  assert.deepEqual(offers.map(({ memberNumber }) => memberNumber), ['00123']);
+  assert.deepEqual(
+    offers.map(({ memberNumber }) => memberNumber),
+    ['00123'],
+  );
 });
 
 test('erasure removes the offer and its number reservation', async () => {

@@ -45,8 +45,16 @@ test.each([
     'Notes:\n"Some addresses, by choice, are missing."\n\nFirst Name,Last Name,Email Address,Company,Position,Phone',
     'Ada,Okafor,a@h.example,Harbor,Planner,555 0101',
   ],
-  ['a spreadsheet', 'fullName,Employer,Title,Work e-mail,Cell #', 'Ada Okafor,Harbor,Planner,a@h.example,555 0101'],
-  ['a Spanish spreadsheet', 'Nombre,Apellidos,Empresa,Cargo,Correo,Móvil', 'Ada,Okafor,Harbor,Planner,a@h.example,555 0101'],
+  [
+    'a spreadsheet',
+    'fullName,Employer,Title,Work e-mail,Cell #',
+    'Ada Okafor,Harbor,Planner,a@h.example,555 0101',
+  ],
+  [
+    'a Spanish spreadsheet',
+    'Nombre,Apellidos,Empresa,Cargo,Correo,Móvil',
+    'Ada,Okafor,Harbor,Planner,a@h.example,555 0101',
+  ],
 ])('the headers of %s are recognized', (_source, header, row) => {
   expect(readFile(`${header}\n${row}\n`)).toMatchObject({ contacts: [ADA], problems: [] });
 });
@@ -74,7 +82,10 @@ test.each([
   ['a@h.example; b@h.example'],
   ['Okafor, Ada <a@h.example>; Bea <b@h.example>'],
 ])('the email cell %s holds two addresses', (cell) => {
-  expect(readFirstContact(`Name,Email\nAda,"${cell}"`).emails).toEqual(['a@h.example', 'b@h.example']);
+  expect(readFirstContact(`Name,Email\nAda,"${cell}"`).emails).toEqual([
+    'a@h.example',
+    'b@h.example',
+  ]);
 });
 
 test('a slash inside one phone number does not split it', () => {
@@ -106,7 +117,10 @@ test('quoted line breaks survive across parsing windows', () => {
 
 test.each([
   ['"Ada,a@h.example', 'Row 2 (Ada) was left out: it has a stray quotation mark.'],
-  ['Okafor, Ada,a@h.example', 'Row 2 (Okafor) was left out: it has more cells than there are columns.'],
+  [
+    'Okafor, Ada,a@h.example',
+    'Row 2 (Okafor) was left out: it has more cells than there are columns.',
+  ],
 ])('the bad row %s is named and the next is read', (badRow, expectedProblem) => {
   const result = readFile(`Name,Email\n${badRow}\nMei,m@h.example\n`);
   expect([listNames(result), result.problems]).toEqual([['Mei'], [expectedProblem]]);

@@ -43,10 +43,13 @@ test('a fold inside a UTF-8 character is joined', () => {
   expect(readFirstContact(bytes).name).toBe('Zoë');
 });
 
-test.each(['windows-1251', 'utf8'])('a card that declares a code page is read from %s', (encoding) => {
-  const text = buildVCard(['FN;CHARSET=windows-1251:Мария'], '2.1');
-  expect(readFirstContact(iconv.encode(text, encoding)).name).toBe('Мария');
-});
+test.each(['windows-1251', 'utf8'])(
+  'a card that declares a code page is read from %s',
+  (encoding) => {
+    const text = buildVCard(['FN;CHARSET=windows-1251:Мария'], '2.1');
+    expect(readFirstContact(iconv.encode(text, encoding)).name).toBe('Мария');
+  },
+);
 
 test('the encoding option overrides detection', () => {
   const bytes = iconv.encode('Name,Email\nŁukasz,l@h.example\n', 'windows-1250');

@@ -4,7 +4,15 @@ import { runTask } from '../../../functions/shared/tasks';
 import { forAll } from '../shared/property';
 import { createContact, listNoteTexts } from './support';
 
-const BLANK_RECORD = { company: '', jobTitle: '', emails: [], phones: [], urls: [], tags: [], notes: [] };
+const BLANK_RECORD = {
+  company: '',
+  jobTitle: '',
+  emails: [],
+  phones: [],
+  urls: [],
+  tags: [],
+  notes: [],
+};
 const EMAILS = ['alvaro@metro.example'];
 
 const createRecord = (fields) => ({ ...BLANK_RECORD, ...fields });
@@ -21,10 +29,18 @@ function importRecords(records, contacts = []) {
 }
 
 describe('a record', () => {
-  const saved = createContact({ name: 'Álvaro Núñez', emails: EMAILS, phones: ['+1 202 555 0142'] });
+  const saved = createContact({
+    name: 'Álvaro Núñez',
+    emails: EMAILS,
+    phones: ['+1 202 555 0142'],
+  });
 
   test.each([
-    ['updated', 'the email in another case', { name: 'A. Nunez', emails: ['Alvaro@Metro.example'] }],
+    [
+      'updated',
+      'the email in another case',
+      { name: 'A. Nunez', emails: ['Alvaro@Metro.example'] },
+    ],
     ['updated', 'the phone in national format', { name: 'Álvaro', phones: ['(202) 555-0142'] }],
     ['new', 'only the name', { name: 'Álvaro Núñez' }],
     ['new', 'the phone and another name', { name: 'Mei Tanaka', phones: saved.phones }],
@@ -37,7 +53,12 @@ describe('a record', () => {
 
 test('an import fills blanks and overwrites nothing', () => {
   const saved = createContact({ name: 'Álvaro', company: 'Metro', emails: EMAILS });
-  const record = createRecord({ name: 'Alvaro', company: 'Old', jobTitle: 'Chair', emails: EMAILS });
+  const record = createRecord({
+    name: 'Alvaro',
+    company: 'Old',
+    jobTitle: 'Chair',
+    emails: EMAILS,
+  });
   expect(planRecords([record], [saved])[0].fields).toEqual({ jobTitle: 'Chair' });
 });
 
@@ -47,7 +68,9 @@ test('an exactly repeated record is imported once', () => {
 });
 
 test('identical parts of a split note are all kept', () => {
-  const [{ notes }] = importRecords([createRecord({ name: 'Dee', notes: ['x', 'x'].map(createNote) })]);
+  const [{ notes }] = importRecords([
+    createRecord({ name: 'Dee', notes: ['x', 'x'].map(createNote) }),
+  ]);
   expect(new Set(notes.map(({ id }) => id)).size).toBe(2);
 });
 
@@ -62,7 +85,9 @@ test('a second import does not restore a note that the user edited', () => {
   const record = createRecord({ name: 'Álvaro', notes: [createNote('Nigth bus')] });
   const [imported] = importRecords([record]);
   const notes = [{ id: 'revision', originId: imported.notes[0].id, text: 'Night bus' }];
-  expect(listNoteTexts(importRecords([record], [{ ...imported, notes }])[0])).toEqual(['Night bus']);
+  expect(listNoteTexts(importRecords([record], [{ ...imported, notes }])[0])).toEqual([
+    'Night bus',
+  ]);
 });
 
 test('importing any records twice changes nothing', () => {

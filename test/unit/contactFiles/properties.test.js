@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { cleanLine, cleanMultilineText } from '../../../functions/shared/contactFiles/cleanText';
 import { writeContactFile } from '../../../functions/shared/contactFiles/writeContactFile';
-import { BLANK_CONNECTION, connectionSchema, STAGES } from '../../../functions/shared/contacts/connection';
+import {
+  BLANK_CONNECTION,
+  connectionSchema,
+  STAGES,
+} from '../../../functions/shared/contacts/connection';
 import { NOTE_KINDS, noteSchema } from '../../../functions/shared/contacts/note';
 import { readMemberFile } from '../../../functions/shared/memberImport/readMemberFile';
 import { Refusal } from '../../../functions/shared/refusal';
@@ -16,7 +20,10 @@ const SYNTAX_FRAGMENTS = [
 ];
 
 const joinParts = (parts) => parts.join('');
-const anyFragment = fc.oneof(fc.constantFrom(...SYNTAX_FRAGMENTS), fc.string({ unit: 'grapheme', maxLength: 3 }));
+const anyFragment = fc.oneof(
+  fc.constantFrom(...SYNTAX_FRAGMENTS),
+  fc.string({ unit: 'grapheme', maxLength: 3 }),
+);
 const anyText = fc.array(anyFragment, { maxLength: 8 }).map(joinParts);
 const anyLine = anyText.map(cleanLine).filter((text) => text.length <= 40);
 const anyNote = fc.record({

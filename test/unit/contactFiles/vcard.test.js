@@ -38,7 +38,11 @@ describe('quoted-printable', () => {
 });
 
 test('groups, bare parameters and URI schemes are removed from values', () => {
-  const lines = ['FN:Ada', 'item1.EMAIL;INTERNET;PREF:a@h.example', 'TEL;VALUE=uri:tel:+1-555-0101'];
+  const lines = [
+    'FN:Ada',
+    'item1.EMAIL;INTERNET;PREF:a@h.example',
+    'TEL;VALUE=uri:tel:+1-555-0101',
+  ];
   expect(readCard(lines)).toMatchObject({ emails: ['a@h.example'], phones: ['+1-555-0101'] });
 });
 
@@ -78,7 +82,10 @@ test('an indented card is read', () => {
 
 test.each([
   [buildVCard(['NOTE:x']), 'Card 1 was left out: it has no name, company, email or phone.'],
-  [buildVCard(['KIND:group', 'FN:Board']), 'Card 1 (Board) was left out: it is a group, not a person.'],
+  [
+    buildVCard(['KIND:group', 'FN:Board']),
+    'Card 1 (Board) was left out: it is a group, not a person.',
+  ],
   ['FN:Ada\r\nEND:VCARD\r\n', 'Card 1 was left out: its first line is missing.'],
 ])('bad card %# is named and the next is read', (badCard, expectedProblem) => {
   const result = readFile(badCard + buildVCard(['FN:Mei']));

@@ -12,9 +12,16 @@ function readColumn(header, cells, options) {
   return readText([`Name,Email,${header}`, ...rows].join('\n'), options);
 }
 
-const readDates = (cells, options) => readColumn('Expiry', cells, options).members.map(({ expiryDate }) => expiryDate);
+const readDates = (cells, options) =>
+  readColumn('Expiry', cells, options).members.map(({ expiryDate }) => expiryDate);
 
-const ADA = { name: 'Ada Okafor', email: 'ada@h.example', memberNumber: '00123', tier: 'Student', expiryDate: '2027-03-04' };
+const ADA = {
+  name: 'Ada Okafor',
+  email: 'ada@h.example',
+  memberNumber: '00123',
+  tier: 'Student',
+  expiryDate: '2027-03-04',
+};
 
 test.each([
   ['Name,Email,Member #,Tier,Expires', 'Ada Okafor, ADA@h.example ,00123,Student,2027-03-04'],
@@ -22,13 +29,19 @@ test.each([
     'User ID,First name,Last name,Work email,Email,Member ID,Membership level,Member since,Renewal due',
     '9,Ada,Okafor,w@h.example,ada@h.example,00123,Student,2020-01-01,2027-03-04',
   ],
-  ['Vorname;Name;E-Mail;Mitgliedsnummer;Mitgliedsart;Gültig bis', 'Ada;Okafor;ada@h.example;00123;Student;4. März 2027'],
+  [
+    'Vorname;Name;E-Mail;Mitgliedsnummer;Mitgliedsart;Gültig bis',
+    'Ada;Okafor;ada@h.example;00123;Student;4. März 2027',
+  ],
 ])('the header %s is recognized', (header, row) => {
   expect(readText(`${header}\n${row}`)).toMatchObject({ members: [ADA], problems: [] });
 });
 
 test('a file from writeCsv is read without its escaping', () => {
-  const text = writeCsv([['Name', 'Email', 'Member number'], ['=1+1', 'a@h.example', '00123']]);
+  const text = writeCsv([
+    ['Name', 'Email', 'Member number'],
+    ['=1+1', 'a@h.example', '00123'],
+  ]);
   expect(readText(text).members).toMatchObject([{ name: '=1+1', memberNumber: '00123' }]);
 });
 
@@ -57,9 +70,16 @@ describe('expiry dates', () => {
     expect(readDates(['03/04/2027', '25/12/2027'])).toEqual(['2027-04-03', '2027-12-25']);
   });
 
-  test.each([[['03/04/2027']], [['03/04/2027', '25/12/2027', '12/25/2027']]])('the column %j is reported as ambiguous', (cells) => {
-    expect(readColumn('Expiry', cells).dateAmbiguity).toEqual({ text: '03/04/2027', dayFirst: '2027-04-03', monthFirst: '2027-03-04' });
-  });
+  test.each([[['03/04/2027']], [['03/04/2027', '25/12/2027', '12/25/2027']]])(
+    'the column %j is reported as ambiguous',
+    (cells) => {
+      expect(readColumn('Expiry', cells).dateAmbiguity).toEqual({
+        text: '03/04/2027',
+        dayFirst: '2027-04-03',
+        monthFirst: '2027-03-04',
+      });
+    },
+  );
 
   test('dateOrder resolves an ambiguous column', () => {
     expect(readDates(['03/04/2027'], { dateOrder: 'monthFirst' })).toEqual(['2027-03-04']);
@@ -96,7 +116,9 @@ test.each([
 });
 
 test('a file without emails says so', () => {
-  expect(readText('Name,Tier\nAda,Student').problems).toEqual([expect.stringContaining('No column holds email')]);
+  expect(readText('Name,Tier\nAda,Student').problems).toEqual([
+    expect.stringContaining('No column holds email'),
+  ]);
 });
 
 test.each([
@@ -105,7 +127,10 @@ test.each([
   ['Gold', {}, undefined],
   ['Gold', { gold: 'student' }, 'student'],
 ])('the tier %j with choices %j is assigned %s', (tier, choices, expectedTierId) => {
-  const orgTiers = [{ id: 'free', name: 'Friend' }, { id: 'student', name: 'Student' }];
+  const orgTiers = [
+    { id: 'free', name: 'Friend' },
+    { id: 'student', name: 'Student' },
+  ];
   const { members } = assignTiers([{ tier }], { orgTiers, defaultTierId: 'free', choices });
   expect(members[0].orgTier?.id).toBe(expectedTierId);
 });
