@@ -45,6 +45,6 @@ export default [
     route: 'Organizations',
     as: 'bilal',
     link: '/organizations',
-    shows: 'Your membership, number 00088, is waiting for you.',
+    shows: 'Membership 00088 is waiting for you.',
   },
 ];

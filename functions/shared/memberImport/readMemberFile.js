@@ -56,7 +56,7 @@ const quoteCell = (text) => `"${truncateText(text, 80)}"`;
 /** Returns why `member` can't be imported, or null if it can. */
 function findMemberProblem({ name, email, memberNumber, expiryDate }, expiryText) {
   if (!email) return 'it has no email address';
-  if (!emailSchema.safeParse(email).success) return `${quoteCell(email)} isn't one email address`;
+  if (!emailSchema.safeParse(email).success) return `${quoteCell(email)} isn't an email address`;
   if (!personName.safeParse(name).success) return 'the name is longer than 80 characters';
   if (SCIENTIFIC_NOTATION.test(memberNumber)) {
     return `a spreadsheet turned its member number into ${memberNumber}`;

@@ -102,7 +102,7 @@ describe('expiry dates', () => {
 
 test.each([
   ['Bea,,2,', 'it has no email address'],
-  ['Bea,bea@,2,', `"bea@" isn't one email address`],
+  ['Bea,bea@,2,', `"bea@" isn't an email address`],
   ['Bea,ADA@h.example,2,', 'row 2 has the same email address'],
   ['Bea,b@h.example,1,', 'row 2 has the same member number'],
   ['Bea,b@h.example,1.2E+11,', 'a spreadsheet turned its member number into 1.2E+11'],

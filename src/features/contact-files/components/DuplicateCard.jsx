@@ -7,8 +7,8 @@ import { formatContactSummary } from '../services/contactLabels';
 const MAX_VISIBLE_CONTACTS = 4;
 const MATCH_LABELS = { email: 'Same email', phone: 'Same phone' };
 const SUGGESTION_HINTS = {
-  email: 'Shared mailbox',
-  phone: 'Shared number',
+  email: 'Could be a shared mailbox',
+  phone: 'Could be a shared line',
   name: 'Same name only',
 };
 

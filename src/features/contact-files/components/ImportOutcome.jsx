@@ -34,11 +34,7 @@ export default function ImportOutcome({ title, writer, problems }) {
       <FileIntro
         icon="checkmark"
         title={`${countOf(counts.new + counts.updated, 'contact')} imported`}
-        hint={
-          isOnline
-            ? 'Only you can see them.'
-            : "They're on this phone, and will sync when you're online."
-        }
+        hint={isOnline ? 'Only you can see them.' : "They'll sync when you're back online."}
       />
       <PlanCounts counts={counts} />
       <ProblemsNotice problems={problems} />

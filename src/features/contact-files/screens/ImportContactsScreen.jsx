@@ -44,7 +44,7 @@ export default function ImportContactsScreen() {
     );
   }
 
-  const limits = `${countOf(MAX_IMPORTED_CONTACTS, 'contact')} and ${MAX_FILE_MEGABYTES} MB`;
+  const limits = `${countOf(MAX_IMPORTED_CONTACTS, 'contact')} and ${MAX_FILE_MEGABYTES}\u00a0MB`;
   return (
     <Screen
       scroll

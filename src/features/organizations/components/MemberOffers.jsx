@@ -15,7 +15,7 @@ export default function MemberOffers({ fallback = null }) {
       <Pill label={formatOfferTerm(offer)} />
       <Text tone="secondary" align="center">
         {offer.memberNumber
-          ? `Your membership, number ${offer.memberNumber}, is waiting for you.`
+          ? `Membership ${offer.memberNumber} is waiting for you.`
           : 'Your membership is waiting for you.'}
       </Text>
       <Inline gap="sm" style={styles.buttons}>
