@@ -24,6 +24,7 @@ export default [
     ...MY_CARD,
     act: (page) => page.getByRole('tab', { name: 'Contact only' }).click(),
   },
+  { name: 'My card, Mosaic', ...MY_CARD, as: 'mei' },
   { name: 'My card, long name', ...MY_CARD, as: 'maria' },
   {
     name: 'My card, menu',

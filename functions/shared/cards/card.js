@@ -76,8 +76,3 @@ export function listContactMethods(card) {
   });
   return [...phones, ...emails, ...links];
 }
-
-/** The two contact lines that fit on the card's face. */
-export function listFaceLines({ emails = [], phones = [], website = '' }) {
-  return [emails[0], phones[0], shortUrl(website)].filter(Boolean).slice(0, 2);
-}

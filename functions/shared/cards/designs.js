@@ -119,12 +119,14 @@ function drawPaper(accent) {
 
 function drawTailor(accent) {
   const lapel = ensureContrast(accent, CHARCOAL, 2.6);
-  const pin = isLightColor(lapel) ? CHARCOAL : GOLD;
+  const seam = mixColors(lapel, CHARCOAL, 0.35);
+  const pin = isLightColor(lapel) ? WHITE : GOLD;
   const shapes = [
     { path: 'M30 0H112V236L4 92L34 72L0 48z', fill: mixColors(lapel, CHARCOAL, 0.75) },
     { path: 'M40 0H112V212L16 88L46 68L12 45z', fill: lapel },
-    { path: 'M78 0H112V176z', fill: IVORY },
-    { path: buildCirclePath(54, 98, 6.5), fill: pin },
+    { path: 'M78 0H112V176z', fill: mixColors(lapel, WHITE, 0.4) },
+    { path: 'M46 68L88 50M47 0L20 43.5L47 62M50 73L25 89.5L112 202', stroke: seam },
+    { path: buildCirclePath(66, 108, 5), fill: pin },
   ];
   return {
     background: CHARCOAL,
@@ -138,19 +140,19 @@ function drawTide(accent) {
   const deepWater = ensureContrast(accent, WHITE, 13);
   const shapes = [
     {
-      path: 'M0 148C260 150 380 160 500 154S590 20 680 0V170H0z',
+      path: 'M0 170C60 170 90 168 120 162C180 150 210 20 300 0V170z',
       fill: mixColors(water, WHITE, 0.76),
     },
     {
-      path: 'M0 160C260 152 400 166 520 160S610 70 680 52V170H0z',
+      path: 'M50 170C90 170 120 169 150 164C210 154 235 70 300 52V170z',
       fill: mixColors(water, WHITE, 0.45),
     },
-    { path: 'M0 166C260 160 420 168 540 165S630 112 680 102V170H0z', fill: water },
+    { path: 'M110 170C140 170 160 169 180 166C235 158 255 112 300 102V170z', fill: water },
   ];
   return {
     background: mixColors(water, WHITE, 0.9),
     text: deepWater,
-    layers: [{ corner: 'bottomRight', width: 680, height: 170, shapes }],
+    layers: [{ corner: 'bottomRight', width: 300, height: 170, shapes }],
   };
 }
 

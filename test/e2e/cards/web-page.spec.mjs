@@ -28,6 +28,12 @@ test(
     await fillField(visitor, 'Email', 'imani@alder.example');
     await pressButton(visitor, 'Send my details');
     await expectText(visitor, 'Details sent');
+
+    await phone.page.getByRole('switch', { name: 'Let people send details' }).click();
+    await expect(async () => {
+      await page.goto(getCardUrl(ada));
+      expect(await page.locator('form').count()).toBe(0);
+    }).toPass();
     await page.close();
 
     await pressButton(phone, 'Add to contacts');

@@ -42,8 +42,8 @@ test('centered text is readable over each ring of the halo design', () => {
 
 test.each([WHITE, BLACK])('web buttons are readable with any accent on a %s page', (page) => {
   const property = fc.property(anyColor, (cardAccent) => {
-    const { accent, accentTint, onAccent } = buildAccentColors(cardAccent, page);
-    expectReadable(onAccent, accent);
+    const { accent, accentTint, button, onButton } = buildAccentColors(cardAccent, page);
+    expectReadable(onButton, button);
     expectReadable(accent, accentTint);
   });
   fc.assert(property, { numRuns: 500 });

@@ -1,7 +1,7 @@
+import { hasLongName, listRoleLines } from '../../../shared/cards/face.js';
 import { html } from '../../../shared/html.js';
 import { initialsOf } from '../../../shared/initials.js';
 import { thumbnailLink } from '../../../shared/links.js';
-import { roleLine } from '../../../shared/profile.js';
 import { renderIcon } from './icons.js';
 
 const renderShape = ({ path, fill = 'none', stroke = 'none' }) =>
@@ -21,7 +21,6 @@ const renderBadge = ({ name, logoUrl }) =>
 
 /** The web counterpart of the app's CardFace. The page lists the contact details below it. */
 export function renderCardFace(card, { layout, layers }) {
-  const role = roleLine(card);
   return html`<div class="face ${layout}-layout">
     ${layers.map(renderLayer)}
     <div class="face-header">
@@ -31,9 +30,9 @@ export function renderCardFace(card, { layout, layers }) {
       ${card.badge && renderBadge(card.badge)}
     </div>
     <div class="identity">
-      <h1><bdi>${card.name}</bdi></h1>
+      <h1 class="${hasLongName(card) && 'long-name'}"><bdi>${card.name}</bdi></h1>
       ${card.pronouns && html`<span class="pronouns">${card.pronouns}</span>`}
-      ${role && html`<p>${role}</p>`}
+      ${listRoleLines(card).map((line) => html`<p>${line}</p>`)}
     </div>
   </div>`;
 }

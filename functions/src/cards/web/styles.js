@@ -1,4 +1,5 @@
 import { BLACK, ensureContrast, mixColors, WHITE } from '../../../shared/cards/color.js';
+import { buildFill } from '../../../shared/cards/designs.js';
 
 const FACE_STYLES = `
 .face { position: relative; display: flex; flex-direction: column; justify-content: space-between;
@@ -17,9 +18,10 @@ const FACE_STYLES = `
 .badge { display: flex; align-items: center; gap: 6px; min-width: 0; max-width: 100%;
   font-size: 12px; font-weight: 500; line-height: 16px; }
 .badge img, .badge .icon { flex: none; width: 18px; height: 18px; border-radius: 5px; object-fit: cover; }
-.identity { position: relative; }
+.identity { position: relative; line-height: 20px; }
 .identity h1 { display: inline; margin: 0 4px 0 0; color: var(--face-name); font-size: 26px;
   line-height: 32px; letter-spacing: -0.3px; }
+.identity .long-name { font-size: 18px; line-height: 24px; }
 .identity p { margin: 2px 0 0; font-size: 15px; line-height: 21px; }
 .pronouns { display: inline-block; font-size: 13px; }
 .stacked-layout { padding-right: 110px; }
@@ -42,6 +44,7 @@ small { display: block; color: var(--secondary); font-size: 13px; line-height: 1
 .headline { margin: 24px 8px 0; font-size: 17px; line-height: 24px; text-align: center; }
 .actions { display: flex; flex-wrap: wrap; gap: 10px; margin: 22px 0; }
 .actions .button { flex: 1 1 150px; gap: 8px; margin: 0; padding: 0 12px; }
+.button:not(.tinted) { background: var(--button); color: var(--onButton); }
 .card { padding: 0; overflow: hidden; list-style: none; }
 .card li + li { border-top: 1px solid var(--border); }
 .row { display: flex; align-items: center; gap: 12px; min-height: 62px; padding: 10px 14px;
@@ -67,7 +70,8 @@ const formatVariables = (colors, prefix = '') =>
 /** Returns the layout's accent colours, derived from the card's `accent` to be readable on `page`. */
 export function buildAccentColors(accent, page) {
   const accentTint = mixColors(ensureContrast(accent, page, 2), page, page === WHITE ? 0.88 : 0.72);
-  return { accent: ensureContrast(accent, accentTint), accentTint, onAccent: page };
+  const { color: button, text: onButton } = buildFill(ensureContrast(accent, page, 1.8));
+  return { accent: ensureContrast(accent, accentTint), accentTint, button, onButton };
 }
 
 export function buildCardStyles(accent, faceColors) {

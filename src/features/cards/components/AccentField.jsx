@@ -62,20 +62,27 @@ function Swatch({ label, color, isSelected, icon = isSelected && 'checkmark', on
   );
 }
 
+function parseHexColor(text) {
+  const color = `#${text.trim().replace('#', '').toUpperCase()}`;
+  return ACCENT_PATTERN.test(color) ? color : null;
+}
+
 /** Calls `onChange` only with a complete colour, so the preview never flickers while typing. */
 function HexColorField({ value, onChange }) {
   const [typedText, setTypedText] = useState(null);
+  const isInvalid = typedText !== null && !parseHexColor(typedText);
 
   function handleChange(text) {
     setTypedText(text);
-    const color = `#${text.trim().replace('#', '').toUpperCase()}`;
-    if (ACCENT_PATTERN.test(color)) onChange(color);
+    const color = parseHexColor(text);
+    if (color) onChange(color);
   }
 
   return (
     <TextField
       label="Color code"
       hint="Your brand's six-character hex code. Text stays readable on any color."
+      error={isInvalid ? 'Enter six characters, using 0 to 9 and A to F.' : undefined}
       value={typedText ?? value}
       autoCapitalize="characters"
       autoCorrect={false}

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { EmptyState, QrCode, Stack, Text } from '../../../components';
 
 export default function CardCode({ code }) {
@@ -12,10 +13,14 @@ export default function CardCode({ code }) {
   }
   return (
     <Stack gap="sm">
-      <QrCode value={code.text} size={244} label={code.label} />
-      <Text variant="secondary" align="center">
+      <QrCode value={code.text} size={252} label={code.label} />
+      <Text variant="secondary" align="center" style={styles.hint}>
         {code.hint}
       </Text>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { maxWidth: 310, alignSelf: 'center' },
+});

@@ -1,7 +1,6 @@
-import { listFaceLines } from '@lapel/functions/shared/cards/card';
 import { buildCardTheme } from '@lapel/functions/shared/cards/designs';
+import { hasLongName, listContactLines, listRoleLines } from '@lapel/functions/shared/cards/face';
 import { initialsOf } from '@lapel/functions/shared/initials';
-import { roleLine } from '@lapel/functions/shared/profile';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Picture, Text } from '../../../components';
@@ -21,8 +20,8 @@ export default function CardFace({ card, style }) {
   );
   const layoutStyles = LAYOUT_STYLES[layout];
   const mutedStyle = [{ color: colors.mutedText }, layoutStyles.text];
-  const role = roleLine(card);
-  const lines = listFaceLines(card);
+  const nameStyle = hasLongName(card) ? styles.longName : layoutStyles.name;
+  const lines = listContactLines(card);
 
   return (
     <View style={[styles.card, layoutStyles.card, { backgroundColor: colors.background }, style]}>
@@ -33,10 +32,7 @@ export default function CardFace({ card, style }) {
         {card.badge ? <CardBadge badge={card.badge} color={colors.mutedText} /> : null}
       </View>
       <View style={[styles.identity, layoutStyles.identity]}>
-        <CardText
-          variant="title"
-          style={[{ color: colors.name }, layoutStyles.text, layoutStyles.name]}
-        >
+        <CardText variant="title" style={[{ color: colors.name }, layoutStyles.text, nameStyle]}>
           {card.name}
           {card.pronouns ? (
             <CardText variant="secondary" style={[styles.pronouns, { color: colors.mutedText }]}>
@@ -44,11 +40,11 @@ export default function CardFace({ card, style }) {
             </CardText>
           ) : null}
         </CardText>
-        {role ? (
-          <CardText numberOfLines={3} style={[styles.role, mutedStyle]}>
-            {role}
+        {listRoleLines(card).map((line) => (
+          <CardText key={line} numberOfLines={2} style={[styles.role, mutedStyle]}>
+            {line}
           </CardText>
-        ) : null}
+        ))}
       </View>
       {lines.length > 0 && (
         <View style={[styles.lines, layoutStyles.lines]}>
@@ -124,7 +120,9 @@ const styles = StyleSheet.create({
   outline: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: CARD_RADIUS },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   identity: { gap: 1 },
-  pronouns: { lineHeight: 28, letterSpacing: 0 },
+  longName: { fontSize: 16, lineHeight: 20 },
+  // An undefined `lineHeight` inherits the name's, which Android would otherwise shrink to this one.
+  pronouns: { lineHeight: undefined, letterSpacing: 0 },
   role: { fontSize: 14, lineHeight: 19 },
   lines: { gap: 1 },
   photo: {

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { Button, Inline, Logo, QrCode, Sheet, Text, toast } from '../../../components';
 import { useDevice } from '../../../data';
 import { radius, space, themedStyles } from '../../../theme';
-import CardFace from './CardFace';
+import ScaledCardFace from './ScaledCardFace';
+
+// Fixed, so that every phone produces the same image. With its frame it fits a 360-point screen.
+const CARD_WIDTH = 302;
 
 /** Shows the image before sharing it, which also lets its photo load before the capture. */
 export default function CardImageSheet({ card, code, visible, onClose }) {
@@ -34,7 +37,7 @@ export default function CardImageSheet({ card, code, visible, onClose }) {
     >
       <View style={styles.frame}>
         <View ref={imageRef} collapsable={false} style={styles.image}>
-          <CardFace card={card} />
+          <ScaledCardFace card={card} maxWidth={CARD_WIDTH} />
           <QrCode value={code.text} size={240} label="QR code in the image" />
           <Inline justify="center">
             <Logo size={22} />
@@ -50,6 +53,7 @@ export default function CardImageSheet({ card, code, visible, onClose }) {
 
 const useStyles = themedStyles((colors) => ({
   frame: {
+    alignSelf: 'center',
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,3 +1,4 @@
+import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { formatDay } from '@lapel/functions/shared/format';
 import { useNavigation } from '@react-navigation/native';
 import { Avatar, Row } from '../../../components';
@@ -13,9 +14,7 @@ export default function HolderRow({ item: holder, now }) {
     <Row
       leading={<Avatar id={holder.id} name={name} photoUrl={contact?.photoUrl} />}
       title={name}
-      subtitle={[formatDay(holder.sharedAt, now), contact?.metAt || contact?.company]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinLabels(formatDay(holder.sharedAt, now), contact?.company)}
       trailing={<SharingButton key={holder.id} holder={{ ...holder, name }} />}
       onPress={contact ? openContact : undefined}
     />

@@ -1,3 +1,4 @@
+import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { formatRelative } from '@lapel/functions/shared/format';
 import { View } from 'react-native';
 import { Avatar, Button, Card, Icon, Inline, Stack, Text } from '../../../components';
@@ -13,9 +14,7 @@ export default function ReplyCard({ item: reply, now, onAccept, onDismiss }) {
           <Avatar id={reply.id} name={name} />
           <Stack gap={1} fill>
             <Text variant="rowTitle">{name}</Text>
-            <Text variant="secondary">
-              {[company, formatRelative(createdAt, now)].filter(Boolean).join(' · ')}
-            </Text>
+            <Text variant="secondary">{joinLabels(company, formatRelative(createdAt, now))}</Text>
           </Stack>
         </Inline>
         {email ? <DetailLine icon="mail-outline" text={email} /> : null}

@@ -24,7 +24,7 @@ export default function SwitchedField({
       form={form}
       name={name}
       label={label}
-      hint={isShown ? undefined : 'Hidden from your card'}
+      hint={isShown === false ? 'Hidden from your card' : undefined}
       trailing={controls}
       {...fieldProps}
     />

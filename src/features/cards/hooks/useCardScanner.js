@@ -65,8 +65,7 @@ export function useCardScanner() {
 
   async function readClipboard() {
     const text = await device.clipboard.paste();
-    if (!text.trim())
-      refuse('emptyClipboard', "There's nothing to paste. Copy a card's link first.");
+    if (!text.trim()) refuse('emptyClipboard', "Nothing to paste. Copy a card's link first.");
     await processText(text, { isPasted: true });
   }
 

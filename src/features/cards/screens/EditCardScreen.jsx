@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   Button,
   FormError,
@@ -9,6 +9,7 @@ import {
   Screen,
   toast,
 } from '../../../components';
+import { space } from '../../../theme';
 import CardFields from '../components/CardFields';
 import CardPreviewSheet from '../components/CardPreviewSheet';
 import FittedCardFace from '../components/FittedCardFace';
@@ -77,9 +78,13 @@ function CardEditor(editorOptions) {
 function DraftPreview({ form, isSheetOpen, onCloseSheet }) {
   const card = useDraftCard(form);
   return (
-    <>
+    <View style={styles.preview}>
       <FittedCardFace card={card} />
       <CardPreviewSheet card={card} visible={isSheetOpen} onClose={onCloseSheet} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { paddingBottom: space.sm },
+});

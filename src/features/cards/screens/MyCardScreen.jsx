@@ -63,7 +63,7 @@ function MyCardContent({ card, token, onEdit }) {
       <CardCode code={code} />
       {!isReachable && (
         <Notice
-          message="Your card has no email or phone on it yet."
+          message="No email or phone is on your card."
           action={{ title: 'Add', label: 'Add an email or phone', onPress: onEdit }}
         />
       )}

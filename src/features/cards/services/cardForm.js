@@ -10,7 +10,7 @@ import { linkKindOf, MAX_SOCIAL_LINKS } from '@lapel/functions/shared/socialLink
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
-const PHONE_ERROR = 'Enter the full number with its country code, such as +1 202 555 0142.';
+const PHONE_ERROR = 'Enter the full number, with its country code.';
 
 /** Parses to international format, so the number can be dialled from any country. */
 const createPhoneSchema = (region) =>

@@ -59,7 +59,6 @@ function QuickNote({ contact, onClose, children, ...sheetProps }) {
           maxLength={MAX_NOTE_LENGTH}
           onChange={(text) => setDraft({ ...draft, text })}
         />
-        <FormField form={form} name="tags" as={ContactTagField} label="Tags" />
         <FormField
           form={form}
           name="followUpAt"
@@ -69,6 +68,7 @@ function QuickNote({ contact, onClose, children, ...sheetProps }) {
           presets={getFollowUpPresets(today)}
           clearable
         />
+        <FormField form={form} name="tags" as={ContactTagField} label="Tags" />
       </Stack>
     </Sheet>
   );
