@@ -17,11 +17,11 @@ export const speakers = {
     company: 'Fjord Housing',
     bio: 'Bea has financed and finished 900 cooperative homes, most of them on land that nobody else bid for.',
   },
-  priya: {
-    name: 'प्रिया शर्मा',
+  rosa: {
+    name: 'Rosa Delgado',
     jobTitle: 'Housing Planner',
     company: 'Bay County',
-    bio: "Priya wrote the county's backyard cottage rules and now helps homeowners use them.",
+    bio: "Rosa wrote the county's backyard cottage rules and now helps homeowners use them.",
   },
   mei: {
     name: 'Mei Tanaka',
@@ -35,11 +35,11 @@ export const speakers = {
     company: 'Atelier Vert',
     bio: 'Chloé designs shade. Her studio has replaced the asphalt of thirty schoolyards with trees and rain gardens.',
   },
-  layla: {
-    name: 'ليلى منصور',
+  yusuf: {
+    name: 'Yusuf Demir',
     jobTitle: 'Resilience Officer',
     company: 'Port of Northshore',
-    bio: 'Layla coordinates flood planning between the port, the city and the people who live beside both.',
+    bio: 'Yusuf coordinates flood planning between the port, the city and the people who live beside both.',
   },
   wei: {
     name: '陈伟',
@@ -67,7 +67,7 @@ export const sessionsByEvent = {
       description: 'The new infill rules, tested on three real sites and their budgets.',
       hours: [2, 3],
       room: 'Main hall',
-      speakerIds: ['bea', 'priya'],
+      speakerIds: ['bea', 'rosa'],
       presentationUrl: 'https://slides.example/cities-forward/infill.pdf',
     },
     'night-buses': {
@@ -95,7 +95,7 @@ export const sessionsByEvent = {
       title: 'A working port and higher water',
       hours: [26, 27],
       room: 'Main hall',
-      speakerIds: ['layla'],
+      speakerIds: ['yusuf'],
     },
     closing: {
       title: 'Closing panel: what we start on Monday',

@@ -1,3 +1,11 @@
+import { imageLink } from '../../functions/shared/links.js';
+
+/** Keyed by the file name in dev/sample/images. */
+export const coverImageIds = {
+  skyline: 'sample-event-cover-skyline',
+  junction: 'sample-event-cover-junction',
+};
+
 const buildFreeTicket = (quantity, fields) => ({
   id: 'standard',
   name: 'Standard',
@@ -12,6 +20,7 @@ const BOATHOUSE = { venueName: 'The Boathouse', address: '3 Cannery Wharf, North
 export const northshoreEvents = {
   'cities-forward': {
     title: 'Cities Forward',
+    coverUrl: imageLink(coverImageIds.skyline),
     description:
       'Two days of talks and workshops on how mid-sized cities move, house and shade their people.\n\nLunch is included on both days. The hall is step-free, and the main stage is captioned.',
     tags: ['Transport', 'Housing', 'Climate'],
@@ -40,6 +49,7 @@ export const northshoreEvents = {
   },
   'walking-tour': {
     title: 'Safer streets walking tour',
+    coverUrl: imageLink(coverImageIds.junction),
     description:
       'Two miles and six rebuilt junctions, with the engineers who rebuilt them. We go in any weather, at a pace that suits wheelchairs.',
     tags: ['Transport', 'Public space', 'Road safety'],

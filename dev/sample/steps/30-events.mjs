@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { DAY, HOUR, addDays, dateIn } from '../../../functions/shared/dates.js';
 import { buildEventRecords } from '../../../functions/shared/events/records.js';
 import {
@@ -11,7 +12,7 @@ import {
   writeEvent,
   writeTicketTypes,
 } from '../../../functions/src/events/eventStore.js';
-import { makersEvents, northshoreEvents } from '../events.mjs';
+import { coverImageIds, makersEvents, northshoreEvents } from '../events.mjs';
 import { makers, northshore } from '../organizations.mjs';
 
 function buildSchedule({ inDays, days = 1, hours }, timezone, now) {
@@ -44,8 +45,15 @@ function addEvent(writer, { id: orgId, timezone, currency }, [eventId, sample], 
   writeTicketTypes(writer, { orgId, eventId }, ticketTypes);
 }
 
-export default function addEvents({ store, now }) {
-  return store.batch((writer) => {
+const readImage = (name) =>
+  readFileSync(new URL(`../images/${name}.jpg`, import.meta.url), 'base64');
+
+export default async function addEvents({ store, run, now }) {
+  for (const [name, id] of Object.entries(coverImageIds)) {
+    const files = { full: readImage(name), thumbnail: readImage(`${name}-thumbnail`) };
+    await run('nora', 'uploadImage', { id, use: 'cover', orgId: northshore.id, ...files });
+  }
+  await store.batch((writer) => {
     for (const entry of Object.entries(northshoreEvents)) addEvent(writer, northshore, entry, now);
     for (const entry of Object.entries(makersEvents)) addEvent(writer, makers, entry, now);
   });

@@ -36,9 +36,14 @@ export function describeAvailability(event, ticketType, now) {
   return { label: joinLabels(restriction, `${seatCount.toLocaleString()} left`), isLow: false };
 }
 
-/** "Thu 18 Mar, 9:00–17:00 PDT". The year replaces the weekday when it differs from that of `now`. */
-export function formatVenueTime({ startAt, endAt, timezone }, now) {
+/** The `formatDate` style: the year replaces the weekday when it differs from that of `now`. */
+export function getDateStyle({ startAt, timezone }, now) {
   const getYear = (instant) => dateIn(timezone, instant).slice(0, 4);
-  const style = getYear(startAt) === getYear(now) ? 'withWeekday' : 'medium';
+  return getYear(startAt) === getYear(now) ? 'withWeekday' : 'medium';
+}
+
+/** "Thu 18 Mar, 9:00–17:00 PDT". */
+export function formatVenueTime({ startAt, endAt, timezone }, now) {
+  const style = getDateStyle({ startAt, timezone }, now);
   return formatTimeRange(startAt, endAt, { timezone, style, withDate: true, withZone: true });
 }

@@ -5,7 +5,8 @@ export const getTextbox = (scope, name) => scope.getByRole('textbox', { name, ex
 /** Screens beneath the focused one stay in the DOM, so a text lookup must skip hidden matches. */
 export const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
-export const closeDialog = (page, name) => getButton(page.getByRole('dialog', { name }), 'Close').last().click();
+export const closeDialog = (page, name) =>
+  getButton(page.getByRole('dialog', { name }), 'Close').last().click();
 
 export async function pickHour(page, fieldLabel, hourLabel) {
   await getButton(page, new RegExp(`^${fieldLabel}:`)).click();

@@ -3,9 +3,10 @@ import {
   formatPriceRange,
   formatVenueTime,
 } from '@lapel/functions/shared/events/labels';
+import { formatDate } from '@lapel/functions/shared/format';
 import { formatMoney } from '@lapel/functions/shared/money';
 import {
-  formatLocalTime,
+  formatLocalHours,
   formatRecommendationReason,
   getEventBadge,
 } from '../../../src/features/events/services/labels';
@@ -21,15 +22,16 @@ describe('times', () => {
   });
 
   test('the local time is null in a zone with the same offset', () => {
-    expect(formatLocalTime(buildEvent(), 'America/Edmonton')).toBeNull();
+    expect(formatLocalHours(buildEvent(), 'America/Edmonton')).toBeNull();
   });
 
-  test("the local time omits a date equal to the venue's", () => {
-    expect(formatLocalTime(buildEvent(), 'America/New_York')).toMatch(/^12:00.*EDT, your time$/);
+  test("the local time omits a day equal to the venue's", () => {
+    expect(formatLocalHours(buildEvent(), 'America/New_York')).toMatch(/^12:00.*, your time$/);
   });
 
-  test("the local time includes a date that differs from the venue's", () => {
-    expect(formatLocalTime(buildEvent(), 'Asia/Tokyo')).toMatch(/21.*1:00.*JST/);
+  test("the local time includes a day that differs from the venue's", () => {
+    const weekday = formatDate('2027-03-21', { style: 'weekdayShort' });
+    expect(formatLocalHours(buildEvent(), 'Asia/Tokyo')).toContain(`${weekday}, 1:00`);
   });
 });
 

@@ -10,6 +10,8 @@ const NO_PRESENTATION = {
   hint: "It will be here once it's shared with attendees.",
 };
 
+const getHost = (httpsUrl) => httpsUrl.replace('https://', '').split(/[/?#]/)[0];
+
 /** The URL comes from the session record, so a crafted deep link can't open an arbitrary page. */
 export default function PresentationScreen({ route }) {
   const query = useAgendaSession(route.params);
@@ -33,7 +35,7 @@ export default function PresentationScreen({ route }) {
             {title}
           </Text>
           <Text variant="caption" numberOfLines={1}>
-            {new URL(url).hostname}
+            {getHost(url)}
           </Text>
         </View>
       }

@@ -1,9 +1,9 @@
-import { formatVenueTime } from '@lapel/functions/shared/events/labels';
 import { isInProgress } from '@lapel/functions/shared/events/status';
 import { View } from 'react-native';
 import {
   ActionTiles,
   IconTile,
+  LinkedText,
   Pill,
   QueryView,
   Row,
@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../../components';
 import { useNow } from '../../../data';
-import { formatLocalTime, useAddToCalendar } from '../../events';
+import { ScheduleRow, useAddToCalendar } from '../../events';
 import SpeakerRow from '../components/SpeakerRow';
 import { useAgendaSession } from '../hooks/useAgenda';
 import { useAgendaNavigation } from '../hooks/useAgendaNavigation';
@@ -71,12 +71,7 @@ export default function SessionScreen({ route }) {
           {isScheduled && isInProgress(session, now) && <Pill label="Happening now" />}
         </Stack>
         <View>
-          <Row
-            leading={<IconTile icon="time-outline" />}
-            title={formatVenueTime(schedule, now)}
-            subtitle={formatLocalTime(schedule)}
-            lines={3}
-          />
+          <ScheduleRow schedule={schedule} now={now} />
           {session.room ? (
             <Row
               leading={<IconTile icon="location" />}
@@ -87,7 +82,7 @@ export default function SessionScreen({ route }) {
           ) : null}
         </View>
         <ActionTiles actions={actions} />
-        {session.description ? <Text selectable>{session.description}</Text> : null}
+        {session.description ? <LinkedText selectable text={session.description} /> : null}
         {session.speakers.length > 0 && (
           <Section title={session.speakers.length === 1 ? 'Speaker' : 'Speakers'}>
             {session.speakers.map((speaker) => (

@@ -1,5 +1,5 @@
 import { joinLabels } from '@lapel/functions/shared/events/labels';
-import { Avatar, QueryView, Screen, Section, Stack, Text } from '../../../components';
+import { Avatar, LinkedText, QueryView, Screen, Section, Stack, Text } from '../../../components';
 import { useNow } from '../../../data';
 import SessionRow from '../components/SessionRow';
 import { useSpeaker } from '../hooks/useAgenda';
@@ -38,7 +38,7 @@ export default function SpeakerScreen({ route }) {
             ) : null}
           </Stack>
         </Stack>
-        {speaker.bio ? <Text selectable>{speaker.bio}</Text> : null}
+        {speaker.bio ? <LinkedText selectable text={speaker.bio} /> : null}
         {sessions.length > 0 && (
           <Section title="Sessions">
             {buildAgendaItems(sessions, event.timezone).map((item) => (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '../../../components';
+import { LinkedText, Text, Touchable } from '../../../components';
 import { space } from '../../../theme';
 
 const COLLAPSED_LINE_COUNT = 8;
@@ -16,12 +16,11 @@ export default function EventDescription({ text }) {
   return (
     <View>
       {/* Android ignores `numberOfLines` on selectable text. */}
-      <Text
+      <LinkedText
+        text={text}
         selectable={!isCollapsed}
         numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
-      >
-        {text}
-      </Text>
+      />
       {isCollapsed && (
         <Touchable onPress={() => setExpanded(true)} style={styles.expand}>
           <Text tone="accent" weight="medium">

@@ -1,11 +1,10 @@
-import { formatVenueTime } from '@lapel/functions/shared/events/labels';
 import { isUpcoming } from '@lapel/functions/shared/events/status';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconTile, Row, toast } from '../../../components';
 import { useDevice } from '../../../data';
 import { space } from '../../../theme';
 import { useAddToCalendar } from '../hooks/useAddToCalendar';
-import { formatLocalTime } from '../services/labels';
+import ScheduleRow from './ScheduleRow';
 
 /** The time and venue rows of an event. */
 export default function EventFacts({ event, now }) {
@@ -19,11 +18,9 @@ export default function EventFacts({ event, now }) {
 
   return (
     <View style={styles.facts}>
-      <Row
-        leading={<IconTile icon="calendar-outline" />}
-        title={formatVenueTime(event, now)}
-        subtitle={formatLocalTime(event)}
-        lines={4}
+      <ScheduleRow
+        schedule={event}
+        now={now}
         trailing={
           isUpcoming(event, now) && (
             <Button

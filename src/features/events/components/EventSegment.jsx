@@ -1,5 +1,4 @@
 import { ChipBar } from '../../../components';
-import { useRecommendedEvents } from '../hooks/useRecommendedEvents';
 import { useSegmentEvents } from '../hooks/useSegmentEvents';
 import { EMPTY_STATES } from '../services/emptyStates';
 import EventList from './EventList';
@@ -8,9 +7,8 @@ import RecommendedCards from './RecommendedCards';
 const ALL_TAGS = { value: null, label: 'All' };
 
 export default function EventSegment({ segment, emptyAction }) {
-  const { events, tagOptions, tagKey, setTagKey } = useSegmentEvents(segment);
-  const recommendedEvents = useRecommendedEvents();
-  const showsRecommended = segment === 'upcoming' && !tagKey && recommendedEvents.length > 0;
+  const { events, recommendedEvents, tagOptions, tagKey, setTagKey } = useSegmentEvents(segment);
+  const showsRecommended = !tagKey && recommendedEvents.length > 0;
 
   return (
     <>

@@ -5,13 +5,9 @@ import { Notice } from '../../../components';
 export default function EventStatusNotice({ event, now }) {
   const { status, movedFrom, timezone, cancelReason } = event;
   if (status === 'draft') {
-    return (
-      <Notice
-        tone="neutral"
-        icon="eye-off-outline"
-        message="This is a draft. Only staff can see it."
-      />
-    );
+    const nextStep = event.ticketQuantity === 0 ? ' Add a ticket type to publish it.' : '';
+    const message = `This is a draft. Only staff can see it.${nextStep}`;
+    return <Notice tone="neutral" icon="eye-off-outline" message={message} />;
   }
   if (status === 'cancelled') {
     return <Notice tone="danger" title="This event was cancelled" message={cancelReason} />;

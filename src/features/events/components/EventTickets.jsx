@@ -9,7 +9,7 @@ import TicketTypeList from './TicketTypeList';
 const NO_TICKET_TYPES = {
   icon: 'ticket-outline',
   title: 'No ticket types yet.',
-  hint: 'Edit the event and add one, free or paid, before you publish.',
+  hint: 'Edit the event to add one, free or paid.',
 };
 
 /** The user's live `registrations` for `event`, and the ticket types on offer. */

@@ -12,10 +12,11 @@ import {
   buildRegisteredEvents,
   buildTagOptions,
   filterByTag,
+  removeDuplicateEvents,
   sortUpcomingFirst,
 } from '../services/listItems';
 import { useEventList } from './useEventLists';
-import { useInterests } from './useRecommendedEvents';
+import { useInterests, useRecommendedEvents } from './useRecommendedEvents';
 import { useMyRegistrations } from './useRegistrations';
 
 const QUERY_BUILDERS = {
@@ -28,6 +29,7 @@ const QUERY_BUILDERS = {
 export function useSegmentEvents(segment) {
   const { orgId } = useActiveOrg();
   const interests = useInterests();
+  const recommendations = useRecommendedEvents();
   const now = useNow();
   const [selectedTagKey, setTagKey] = useState(null);
 
@@ -54,14 +56,20 @@ export function useSegmentEvents(segment) {
   }
 
   const unfiltered = isRegistered ? registrations : eventList;
-  const tagOptions = buildTagOptions(selectEvents(unfiltered.data ?? []), interests);
+  const recommendedEvents = segment === 'upcoming' ? recommendations : [];
+  const loadedEvents = [...selectEvents(unfiltered.data ?? []), ...recommendedEvents];
+  const tagOptions = buildTagOptions(removeDuplicateEvents(loadedEvents), interests);
   const tagKey = tagOptions.find((option) => option.value === selectedTagKey)?.value ?? null;
 
   // The server filters only while pages remain. Until it answers, the loaded pages are filtered.
   const needsQuery = tagKey && eventList.hasMore;
   const tagged = useEventList(needsQuery && QUERY_BUILDERS[segment], { tagKeys: [tagKey] });
   const source = tagged.data ? tagged : unfiltered;
-  const events = { ...source, data: source.data && filterByTag(selectEvents(source.data), tagKey) };
+  const events = {
+    ...source,
+    data: source.data && filterByTag(selectEvents(source.data), tagKey),
+    isLoading: source.isLoading || tagged.isLoading,
+  };
 
-  return { events, tagOptions, tagKey, setTagKey };
+  return { events, recommendedEvents, tagOptions, tagKey, setTagKey };
 }

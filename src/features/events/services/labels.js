@@ -2,6 +2,7 @@ import { dateIn, daysBetween, zoneOffset } from '@lapel/functions/shared/dates';
 import {
   LOW_SEAT_COUNT,
   formatPriceRange,
+  getDateStyle,
   joinLabels,
 } from '@lapel/functions/shared/events/labels';
 import { countEventSeatsLeft } from '@lapel/functions/shared/events/seats';
@@ -31,14 +32,26 @@ export function formatStart(event, now, style = 'withWeekday') {
   return joinLabels(day, formatStartTime(event));
 }
 
-/** "12:00–20:00 EDT, your time". Returns null when `localZone` shows the venue's clock. */
-export function formatLocalTime({ startAt, endAt, timezone }, localZone) {
+/** "Thu 18 Mar" or "Thu 18 Mar – Fri 19 Mar", in the venue's zone. */
+export function formatDateRange({ startAt, endAt, timezone }, now) {
+  const options = { timezone, style: getDateStyle({ startAt, timezone }, now) };
+  const startDate = formatDate(startAt, options);
+  const endDate = formatDate(endAt, options);
+  return startDate === endDate ? startDate : `${startDate} – ${endDate}`;
+}
+
+/** "9:00–17:00 PDT", or "Thu, 9:00 – Fri, 17:00 PDT" over several days. */
+export const formatVenueHours = ({ startAt, endAt, timezone }) =>
+  formatTimeRange(startAt, endAt, { timezone, style: 'weekdayShort', withZone: true });
+
+/** "12:00–20:00, your time". Returns null when `localZone` shows the venue's clock. */
+export function formatLocalHours({ startAt, endAt, timezone }, localZone) {
   const hasSameOffset = (instant) =>
     zoneOffset(timezone, instant) === zoneOffset(localZone, instant);
   if (hasSameOffset(startAt) && hasSameOffset(endAt)) return null;
   const withDate = dateIn(timezone, startAt) !== dateIn(localZone, startAt);
-  const range = formatTimeRange(startAt, endAt, { timezone: localZone, withDate, withZone: true });
-  return `${range}, your time`;
+  const options = { timezone: localZone, style: 'weekdayShort', withDate };
+  return `${formatTimeRange(startAt, endAt, options)}, your time`;
 }
 
 export function formatRecommendationReason({ matchingTags }) {

@@ -1,0 +1,23 @@
+import { IconTile, Row, Text } from '../../../components';
+import { formatDateRange, formatLocalHours, formatVenueHours } from '../services/labels';
+
+/** `schedule` is `{ startAt, endAt, timezone }`, of an event or a session. */
+export default function ScheduleRow({ schedule, now, trailing }) {
+  const localHours = formatLocalHours(schedule);
+  return (
+    <Row
+      leading={<IconTile icon="calendar-outline" />}
+      title={formatDateRange(schedule, now)}
+      subtitle={
+        <>
+          <Text variant="secondary" tone="text">
+            {formatVenueHours(schedule)}
+          </Text>
+          {localHours && <Text variant="secondary">{localHours}</Text>}
+        </>
+      }
+      lines={3}
+      trailing={trailing}
+    />
+  );
+}
