@@ -48,12 +48,13 @@ export const formatDateTime = (instant, { style = 'withWeekday', ...options } = 
 
 /** "9:00–17:00", led by its date if `withDate`. A range over several days always has both dates. */
 export function formatTimeRange(start, end, { withDate = false, withZone, ...options } = {}) {
-  const last = { ...options, withZone };
   if (dateIn(options.timezone, start) !== dateIn(options.timezone, end)) {
-    return `${formatDateTime(start, options)} – ${formatDateTime(end, last)}`;
+    return `${formatDateTime(start, options)} – ${formatDateTime(end, { ...options, withZone })}`;
   }
-  const first = withDate ? formatDateTime(start, options) : formatTime(start, options);
-  return `${first}–${formatTime(end, { ...last, style: 'time' })}`;
+  // `options.style` applies to the date only.
+  const timeOptions = { ...options, style: 'time' };
+  const startText = withDate ? formatDateTime(start, options) : formatTime(start, timeOptions);
+  return `${startText}–${formatTime(end, { ...timeOptions, withZone })}`;
 }
 
 /** "Today", "Yesterday", "Tomorrow", a weekday of the past week, or else the date. */

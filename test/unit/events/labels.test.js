@@ -6,6 +6,7 @@ import {
 import { formatDate } from '@lapel/functions/shared/format';
 import { formatMoney } from '@lapel/functions/shared/money';
 import {
+  formatDateRange,
   formatLocalHours,
   formatRecommendationReason,
   getEventBadge,
@@ -19,6 +20,11 @@ describe('times', () => {
 
   test('the venue time includes a year other than the current one', () => {
     expect(formatVenueTime(buildEvent(), Date.parse('2028-06-01'))).toContain('2027');
+  });
+
+  test('the date range names both days of a two-day event', () => {
+    const event = buildEvent({ endAt: Date.parse('2027-03-21T18:00:00Z') });
+    expect(formatDateRange(event, NOW)).toMatch(/20.* – .*21/);
   });
 
   test('the local time is null in a zone with the same offset', () => {

@@ -92,3 +92,9 @@ describe('relative times', () => {
     expect(formatDay('2027-03-18', now, BRITISH)).toBe('Today');
   });
 });
+
+test('formatTimeRange ignores the date `style` when it shows no date', () => {
+  const [start, end] = [Date.parse('2027-03-18T10:00:00Z'), Date.parse('2027-03-18T17:00:00Z')];
+  const options = { timezone: 'UTC', locale: 'en-GB', style: 'weekdayShort' };
+  expect(formatTimeRange(start, end, options)).toBe('10:00–17:00');
+});
