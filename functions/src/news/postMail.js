@@ -6,12 +6,15 @@ import { renderBodyText } from './bodyText.js';
 import { loadPostEvents } from './eventCards.js';
 
 const { secondary, border } = PALETTE.light;
+const LIST_STYLE = 'margin:0 0 16px;padding:0 24px;';
 const CELL_STYLE = `padding:8px;border-bottom:1px solid ${border};`;
 
 const INLINE_STYLES = {
   h2: 'margin:28px 0 8px;font-size:20px;line-height:26px;',
   h3: 'margin:20px 0 4px;font-size:17px;line-height:24px;',
   p: 'margin:0 0 16px;',
+  ul: LIST_STYLE,
+  ol: LIST_STYLE,
   table: 'width:100%;margin:0 0 16px;border-collapse:collapse;font-size:15px;color:inherit;',
   th: CELL_STYLE,
   td: CELL_STYLE,

@@ -13,6 +13,7 @@ import {
   getPostButton,
   getTextbox,
   getVisibleText,
+  waitForStoredKey,
 } from './steps.mjs';
 
 const tag = '@news';

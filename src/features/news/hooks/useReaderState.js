@@ -39,7 +39,8 @@ export function useReaderState(orgId) {
       savedIds: readerState.savedIds,
       unreadCutoff: getUnreadCutoff(readerState, now),
       // False until the record loads, so that read posts never flash as unread.
-      isUnread: (post) => record !== undefined && isPostUnread(post, readerState, now),
+      isUnread: (post) =>
+        record !== undefined && post.authorId !== data.uid && isPostUnread(post, readerState, now),
       hasOpened: (postId) => readerState.readIds.includes(postId),
       markRead: (post) => writeReadChanges(buildMarkReadChanges({ ...context, post })),
       markReadThrough: (publishedAt) =>

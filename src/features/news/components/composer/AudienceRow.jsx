@@ -5,11 +5,10 @@ import {
   MEMBERS_AUDIENCE,
   parseAudience,
 } from '@lapel/functions/shared/news/audience';
-import { buildTiersQuery } from '@lapel/functions/shared/queries/organizations';
 import { useState } from 'react';
 import { MenuRow, useDialogs } from '../../../../components';
-import { useCollection } from '../../../../data';
 import { EventPickerSheet } from '../../../events';
+import { useTiers } from '../../../organizations';
 import { useAudienceLabel } from '../../hooks/useAudienceLabel';
 import { formatPeopleCount } from '../../services/labels';
 
@@ -49,7 +48,7 @@ function formatCountHint({ data, error }) {
 /** `count` is the read result of `countPostAudience` for `audience`. */
 export default function AudienceRow({ orgId, audience, count, onChange }) {
   const { choose } = useDialogs();
-  const { data: tiers = [] } = useCollection(buildTiersQuery({ orgId }));
+  const { data: tiers = [] } = useTiers();
   const label = useAudienceLabel({ orgId, audience });
   const [isEventPickerOpen, setEventPickerOpen] = useState(false);
   const { eventId } = parseAudience(audience);

@@ -67,7 +67,7 @@ export default function Feed({ filter, readerState, onMarkAllRead }) {
           <Button
             size="small"
             icon="arrow-up"
-            title={deferredCount === 1 ? 'New post' : countOf(deferredCount, 'new post')}
+            title={countOf(deferredCount, 'new post')}
             label={`Show ${countOf(deferredCount, 'new post')}`}
             onPress={showDeferredPosts}
           />
