@@ -37,7 +37,7 @@ Projects of this size rarely carry a planner's fee, so the work will be in patte
 2. **The Stair House**, by Studio Nova: one stair, and windows on both sides.
 3. **Cannery Row**, by Lantern Homes: mass timber on a very narrow lot.
 
-Next month we look at street trees. Send your photos and questions to [the editor](mailto:editor@northshore.example).
+Next month we look at street trees. Send your photos and questions to editor@northshore.example.
 `;
 
 // `daysAgo` sets `publishedAt`, `inDays` sets `scheduledAt`, and a post with neither is a draft.
@@ -60,7 +60,7 @@ export const northshorePosts = {
   },
   'board-nominations': {
     title: 'Board nominations are open',
-    body: 'Three seats are up this year. Any member in good standing may stand, and we would especially like to hear from people in their first ten years of practice.\n\nSend 200 words to [the board](mailto:board@northshore.example) by the end of the month.',
+    body: 'Three seats are up this year. Any member in good standing may stand, and we would especially like to hear from people in their first ten years of practice.\n\nSend 200 words to board@northshore.example by the end of the month.',
     audience: 'members',
     daysAgo: 3,
   },

@@ -10,6 +10,7 @@ const ALLOWED_LINK_PREFIXES = [
 ];
 const FIGURE_LINE = /^!\[(.*)\]\((\/i\/[A-Za-z0-9-]{20,64})\)$/;
 const EVENT_CARD_LINE = /^\[(.*)\]\(\/e\/([A-Za-z0-9-]{1,128})\/([A-Za-z0-9-]{1,128})\)$/;
+const ANY_TOP_LEVEL_DOMAIN = '[a-z]{3,24}';
 const WWW_LINK_TAIL = /^[a-z\d-]+(\.[a-z\d-]+)+(\/\S*[\w/])?/i;
 
 export const isAllowedLink = (url) =>
@@ -66,6 +67,8 @@ export function createPostParser() {
       match.url = `https://${match.url}`;
     },
   });
+  // The default list would leave an address such as "ada@harbor.studio" unlinked.
+  parser.linkify.tlds(ANY_TOP_LEVEL_DOMAIN, true);
   parser.block.ruler.before('table', 'embed', tokenizeEmbed, { alt: ['paragraph', 'blockquote'] });
   parser.core.ruler.push('line_breaks', normalizeLineBreaks);
   return parser;

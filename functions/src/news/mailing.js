@@ -107,13 +107,20 @@ async function countRecipients(store, { orgId, postId }) {
   return Object.fromEntries(await Promise.all(entries));
 }
 
+/** Returns `counts` after each of `statuses` has replaced one "queued". */
+function addStatuses(counts, statuses) {
+  const nextCounts = { ...counts, queued: counts.queued - statuses.length };
+  for (const status of statuses) nextCounts[status] += 1;
+  return nextCounts;
+}
+
 function getMailStatus({ queuedCount, hasBatchFailed }) {
   if (queuedCount === 0) return 'done';
   return hasBatchFailed ? 'waiting' : 'sending';
 }
 
-/** Job step: mails one batch. The recipient records hold the progress, so the cursor is unused. */
-export async function mailPost({ input }, ctx) {
+/** Job step: mails one batch. Recipient records hold the progress; `cursor` caches their counts. */
+export async function mailPost({ input, cursor }, ctx) {
   const { store } = ctx;
   const { orgId, postId, publicationCount } = input;
   const [post, org] = await store.getAll([getPostPath(orgId, postId), orgPath(orgId)]);
@@ -125,12 +132,16 @@ export async function mailPost({ input }, ctx) {
   const statuses = await sendBatch(ctx, { post, org, recipients });
   const hasBatchFailed = statuses.length > 0 && statuses.every((status) => status === 'queued');
 
-  const mailCounts = await countRecipients(store, input);
+  // The first and last batches recount, which also corrects a `cursor` that a crash left stale.
+  const canUseCursor = cursor && statuses.length === MAIL_BATCH_SIZE;
+  const mailCounts = canUseCursor
+    ? addStatuses(cursor, statuses)
+    : await countRecipients(store, input);
   const mailStatus = getMailStatus({ queuedCount: mailCounts.queued, hasBatchFailed });
   await store.update(getDeliveryPath(orgId, postId), { mailCounts, mailStatus });
   // Throwing makes the job runner back off before the next attempt.
   if (hasBatchFailed) throw new Error(`Every send in a batch of post "${postId}" failed.`);
-  return mailStatus === 'done' ? null : { queuedCount: mailCounts.queued };
+  return mailStatus === 'done' ? null : mailCounts;
 }
 
 export const retryPostMail = command({

@@ -45,6 +45,7 @@ test.each([
 test.each([
   ['Go to www.example.org/map.', ['https://www.example.org/map']],
   ['Write to ada@example.org.', ['mailto:ada@example.org']],
+  ['Write to ada@harbor.example.', ['mailto:ada@harbor.example']],
   ['We are done.It is in notes.md', []],
 ])('bare addresses in "%s"', (body, expected) => {
   expect(listLinks(body)).toEqual(expected);
