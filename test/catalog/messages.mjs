@@ -26,6 +26,13 @@ export default [
     link: '/messages',
     shows: 'No messages yet',
   },
+  {
+    name: 'Groups',
+    route: 'Community',
+    as: 'ada',
+    link: '/community?pane=groups',
+    shows: 'Mentoring Circle',
+  },
   { name: 'Direct chat', ...CHAT_WITH_MEI },
   { name: 'Message menu', ...CHAT_WITH_MEI, act: openMessageMenu },
   {
@@ -63,7 +70,7 @@ export default [
     route: 'DirectChat',
     as: 'ada',
     link: '/messages/to/chloe',
-    shows: 'Say hello',
+    shows: 'This chat is between the two of you. Staff see a message only if it is reported.',
   },
   {
     name: 'Group chat',

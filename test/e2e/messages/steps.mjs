@@ -6,10 +6,12 @@ import { foundOrganization } from '../../server/organization.mjs';
 import { expect } from '../fixtures.mjs';
 
 export const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
-export const getComposer = ({ page }) => page.getByRole('textbox', { name: 'Message', exact: true });
+export const getComposer = ({ page }) =>
+  page.getByRole('textbox', { name: 'Message', exact: true });
 export const getMessagesTab = ({ page }) => page.getByRole('tab', { name: 'Messages' });
 export const getThread = ({ page }) => page.getByRole('log', { name: 'Messages' });
-export const getBubble = (phone, text) => getThread(phone).getByRole('article').filter({ hasText: text });
+export const getBubble = (phone, text) =>
+  getThread(phone).getByRole('article').filter({ hasText: text });
 
 /** An organization with two active members, Ada and Mei. */
 export async function createMembers(world) {

@@ -6,7 +6,11 @@ const PREVIEWS = [
   { senderId: 'mei', text: 'From Mei', sentAt: 2 },
   { senderId: 'ada', text: 'From Ada', sentAt: 1 },
 ];
-const DIRECT_CHAT = { id: getDirectChatId('ada', 'mei'), kind: 'direct', members: { mei: { name: 'Mei Tanaka' } } };
+const DIRECT_CHAT = {
+  id: getDirectChatId('ada', 'mei'),
+  kind: 'direct',
+  members: { mei: { name: 'Mei Tanaka' } },
+};
 
 function buildItemForAda(fields, hiddenIds = new Set()) {
   const conversation = { previews: PREVIEWS, recentSendTimes: {}, members: {}, ...fields };
@@ -37,6 +41,10 @@ test.each([
   ['an outgoing message in a read-only room', { senderId: 'ada' }, false, ['copy', 'delete']],
   ['a refused message', { senderId: 'ada', refusal: {} }, true, ['resend', 'copy', 'discard']],
 ])('the menu of %s', (_description, fields, canPost, expectedValues) => {
-  const options = listMessageOptions({ message: { text: 'Hello', ...fields }, uid: 'ada', canPost });
+  const options = listMessageOptions({
+    message: { text: 'Hello', ...fields },
+    uid: 'ada',
+    canPost,
+  });
   expect(options.map((option) => option.value)).toEqual(expectedValues);
 });

@@ -1,10 +1,21 @@
-import { applyMessageToSummary, buildExcerpt, countUnreadMessages, shouldNotify } from '@lapel/functions/shared/messages';
+import {
+  applyMessageToSummary,
+  buildExcerpt,
+  countUnreadMessages,
+  shouldNotify,
+} from '@lapel/functions/shared/messages';
 import fc from 'fast-check';
 
 const EMPTY_SUMMARY = { previews: [], recentSendTimes: {} };
 
 const createMessages = (senderIds) =>
-  senderIds.map((senderId, index) => ({ id: `message-${index}`, senderId, senderName: senderId, text: `Text ${index}`, sentAt: index + 1 }));
+  senderIds.map((senderId, index) => ({
+    id: `message-${index}`,
+    senderId,
+    senderName: senderId,
+    text: `Text ${index}`,
+    sentAt: index + 1,
+  }));
 
 const summarizeMessages = (messages) => messages.reduce(applyMessageToSummary, EMPTY_SUMMARY);
 
@@ -18,10 +29,16 @@ function countUnreadByAda(messages, { readThrough = 0, hiddenIds = [] } = {}) {
 }
 
 test('the summary is independent of the order and repetition of triggers', () => {
-  const senderIds = fc.array(fc.constantFrom('ada', 'mei', 'bea', 'jo', 'wei'), { minLength: 1, maxLength: 130, size: 'max' });
+  const senderIds = fc.array(fc.constantFrom('ada', 'mei', 'bea', 'jo', 'wei'), {
+    minLength: 1,
+    maxLength: 130,
+    size: 'max',
+  });
   const scenarios = senderIds.map(createMessages).chain((messages) => {
     const repeatedMessages = [...messages, ...messages];
-    const deliveries = fc.shuffledSubarray(repeatedMessages, { minLength: repeatedMessages.length });
+    const deliveries = fc.shuffledSubarray(repeatedMessages, {
+      minLength: repeatedMessages.length,
+    });
     return fc.tuple(fc.constant(messages), deliveries);
   });
 
@@ -35,7 +52,9 @@ test('the summary is independent of the order and repetition of triggers', () =>
 
 describe('countUnreadMessages', () => {
   test('counts incoming messages after readThrough', () => {
-    expect(countUnreadByAda(createMessages(['mei', 'mei', 'ada', 'bea']), { readThrough: 1 })).toBe(2);
+    expect(countUnreadByAda(createMessages(['mei', 'mei', 'ada', 'bea']), { readThrough: 1 })).toBe(
+      2,
+    );
   });
 
   test('skips hidden senders', () => {

@@ -12,7 +12,9 @@ test.each([
 });
 
 test('the segments concatenate to the original text', () => {
-  const fragments = fc.array(fc.oneof(fc.string({ unit: 'grapheme' }), fc.webUrl(), fc.emailAddress()));
+  const fragments = fc.array(
+    fc.oneof(fc.string({ unit: 'grapheme' }), fc.webUrl(), fc.emailAddress()),
+  );
   fc.assert(
     fc.property(fragments, (parts) => {
       const text = parts.join(' ');

@@ -1,6 +1,16 @@
-import { buildThreadRows, mergeUnsentMessages } from '../../../src/features/messages/services/threadRows';
+import {
+  buildThreadRows,
+  mergeUnsentMessages,
+} from '../../../src/features/messages/services/threadRows';
 
-const createMessage = (sentAt, overrides) => ({ id: `at-${sentAt}`, senderId: 'mei', senderName: 'Mei', text: 'Hello', sentAt, ...overrides });
+const createMessage = (sentAt, overrides) => ({
+  id: `at-${sentAt}`,
+  senderId: 'mei',
+  senderName: 'Mei',
+  text: 'Hello',
+  sentAt,
+  ...overrides,
+});
 
 /** Takes and returns its lists oldest first, as the thread is read. */
 function buildRowsForAda(messages, overrides) {
@@ -17,18 +27,29 @@ function buildRowsForAda(messages, overrides) {
 
 test('a day starts at local midnight', () => {
   const midnight = new Date(2027, 2, 18).getTime();
-  const rows = buildRowsForAda([midnight - 2, midnight - 1, midnight].map((time) => createMessage(time)));
+  const rows = buildRowsForAda(
+    [midnight - 2, midnight - 1, midnight].map((time) => createMessage(time)),
+  );
   expect(rows.map((row) => row.isFirstOfDay)).toEqual([true, false, true]);
 });
 
 test('the unread line counts the incoming messages that preceded opening the thread', () => {
-  const messages = [createMessage(1), createMessage(2, { senderId: 'ada' }), createMessage(3), createMessage(4), createMessage(5)];
+  const messages = [
+    createMessage(1),
+    createMessage(2, { senderId: 'ada' }),
+    createMessage(3),
+    createMessage(4),
+    createMessage(5),
+  ];
   const rows = buildRowsForAda(messages, { unreadRange: { after: 1, through: 4 } });
   expect(rows.map((row) => row.unreadCount)).toEqual([0, 0, 2, 0, 0]);
 });
 
 test('there is no unread line until the first unread message has loaded', () => {
-  const rows = buildRowsForAda([createMessage(8), createMessage(9)], { hasMore: true, unreadRange: { after: 1, through: 9 } });
+  const rows = buildRowsForAda([createMessage(8), createMessage(9)], {
+    hasMore: true,
+    unreadRange: { after: 1, through: 9 },
+  });
   expect(rows.map((row) => row.unreadCount)).toEqual([0, 0]);
 });
 

@@ -2,6 +2,7 @@ import { countOf } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Avatar, Icon, Text, Touchable } from '../../../components';
 import { radius, space, themedStyles } from '../../../theme';
 import MessageBubble from './MessageBubble';
@@ -61,7 +62,18 @@ function MessageRow({
   );
 }
 
-export default memo(MessageRow);
+/** Every snapshot and outbox change rebuilds `message` and `quote`, so they compare by field. */
+function arePropsEqual(previousProps, nextProps) {
+  const { message: previousMessage, quote: previousQuote, ...previousRest } = previousProps;
+  const { message: nextMessage, quote: nextQuote, ...nextRest } = nextProps;
+  return (
+    shallowEqual(previousMessage, nextMessage) &&
+    shallowEqual(previousQuote, nextQuote) &&
+    shallowEqual(previousRest, nextRest)
+  );
+}
+
+export default memo(MessageRow, arePropsEqual);
 
 function DayChip({ label }) {
   const styles = useStyles();
