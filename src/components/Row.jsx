@@ -71,7 +71,12 @@ export default function Row({
 
 function Line({ content, ...props }) {
   if (isValidElement(content)) return content;
-  return content ? <Text {...props}>{content}</Text> : null;
+  // Without `align`, a right-to-left name would sit at the far end of its row.
+  return content ? (
+    <Text align="left" {...props}>
+      {content}
+    </Text>
+  ) : null;
 }
 
 const useStyles = themedStyles((colors) => ({

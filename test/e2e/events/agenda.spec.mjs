@@ -57,6 +57,15 @@ test(
       await expect.poll(() => world.store.count(starsQuery)).toBe(1);
     });
 
+    await test.step('a session is deleted from its editor', async () => {
+      await page.getByRole('tab', { name: 'All sessions' }).click();
+      await getButton(page, 'Coffee').click();
+      await getButton(page, 'Edit session').click();
+      await getButton(page, 'Delete session').click();
+      await getButton(page, 'Delete').click();
+      await expect(getButton(page, /^(Keynote|Coffee)/)).toHaveText([/^Keynote/]);
+    });
+
     await test.step('offline during the keynote, it is marked Now and leads to its speaker', async () => {
       await phone.setOffline();
       await page.clock.setSystemTime(Number(event.startAt) + HOUR / 2);

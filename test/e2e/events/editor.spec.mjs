@@ -1,4 +1,5 @@
 import { eventLink } from '../../../functions/shared/links.js';
+import { buildDraftEventsQuery } from '../../../functions/shared/queries/events.js';
 import { createEvent } from '../../server/event.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { registerAttendee } from '../../server/ticket.mjs';
@@ -51,7 +52,7 @@ test(
   'staff create, preview, publish and duplicate an event in another zone',
   { tag: '@news' },
   async ({ world, openPhone }) => {
-    const { staff } = await foundOrganization(world);
+    const { orgId, staff } = await foundOrganization(world);
     const phone = await openPhone(staff, { link: '/events' });
     const { page } = phone;
     const venueTime = getVisibleText(page, /10:00\sAM–1:00\sPM M[SD]T/);
@@ -68,6 +69,12 @@ test(
       await pickHour(page, 'End time', '9 AM');
       await expect(page.getByText('The end must be after the start.')).toBeVisible();
       await pickHour(page, 'End time', '1 PM');
+    });
+
+    await test.step('a second ticket type is added and removed', async () => {
+      await getButton(page, 'Add a ticket type').click();
+      await getButton(page, 'Remove ticket type 2').click();
+      await expect(getTextbox(page, 'Ticket name')).toHaveValue('General admission');
     });
 
     await test.step('a cover is chosen from the library', async () => {
@@ -103,6 +110,14 @@ test(
       await getButton(page, 'Save draft').click();
       await expect(getHeading(page, 'Valley summit')).toBeVisible();
       await expect(page.getByText('Only staff can see it.')).toBeVisible();
+    });
+
+    await test.step('deleting the duplicate leaves the original', async () => {
+      await getButton(page, 'Manage event').click();
+      await getButton(page, 'Delete draft').click();
+      await getButton(page, 'Delete').click();
+      await expect(getButton(page, /Mountain summit/)).toBeVisible();
+      expect(await world.store.count(buildDraftEventsQuery({ orgId }))).toBe(0);
     });
   },
 );

@@ -11,6 +11,7 @@ import {
 import {
   findNextRegistration,
   findRegistration,
+  selectSuggestions,
 } from '../../../src/features/events/services/registrations';
 import { NOW, buildEvent, getIds } from './fixtures';
 
@@ -75,6 +76,17 @@ describe('buildRegisteredEvents', () => {
   test('keeps an event that staff cancelled', () => {
     const registration = buildRegistration({ status: 'refunded', endReason: 'eventCancelled' });
     expect(buildRegisteredEvents([registration], [])).toMatchObject([{ status: 'cancelled' }]);
+  });
+});
+
+describe('selectSuggestions', () => {
+  test('omits an event that has started', () => {
+    const events = [buildEventAt('current', NOW), buildEventAt('future', NOW + HOUR)];
+    expect(getIds(selectSuggestions(events, [], NOW))).toEqual(['future']);
+  });
+
+  test('omits an event that the user has registered for', () => {
+    expect(selectSuggestions([buildEvent()], [buildRegistration()], NOW)).toEqual([]);
   });
 });
 

@@ -3,7 +3,7 @@ import { Carousel, Section } from '../../../components';
 import { useNow } from '../../../data';
 import EventTile from './EventTile';
 
-/** A titled section of event tiles. `getCaption(event, now)` supplies each tile's last line. */
+/** A titled section of event tiles. `getCaption(event)` supplies each tile's last line. */
 export default function EventRail({ title, events, getCaption }) {
   const navigation = useNavigation();
   const now = useNow();
@@ -18,7 +18,7 @@ export default function EventRail({ title, events, getCaption }) {
     <EventTile
       key={event.id}
       event={event}
-      caption={getCaption(event, now)}
+      caption={getCaption(event)}
       now={now}
       isFullWidth={isSingle}
     />

@@ -20,7 +20,7 @@ export default function RecommendedEvents() {
       />
     );
   }
-  if (upcoming.data?.length > 0) return <ComingUpRail />;
+  if (upcoming.data?.length > 0) return <ComingUpRail prefersSuggestions />;
   return (
     <Section title="Coming up">
       <QueryView compact query={upcoming} empty={EMPTY_STATES.upcoming} />

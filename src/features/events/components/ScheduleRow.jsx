@@ -1,9 +1,12 @@
+import { isTimeZone } from '@lapel/functions/shared/dates';
 import { IconTile, Row, Text } from '../../../components';
+import { useDevice } from '../../../data';
 import { formatDateRange, formatLocalHours, formatVenueHours } from '../services/labels';
 
 /** `schedule` is `{ startAt, endAt, timezone }`, of an event or a session. */
 export default function ScheduleRow({ schedule, now, trailing }) {
-  const localHours = formatLocalHours(schedule);
+  const { timezone } = useDevice().locale();
+  const localHours = formatLocalHours(schedule, isTimeZone(timezone) ? timezone : undefined);
   return (
     <Row
       leading={<IconTile icon="calendar-outline" />}

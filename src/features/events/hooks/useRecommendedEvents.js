@@ -1,16 +1,15 @@
 import { recommendEvents } from '@lapel/functions/shared/events/recommendations';
-import { isUpcoming } from '@lapel/functions/shared/events/status';
 import { buildRecommendationCandidatesQuery } from '@lapel/functions/shared/queries/events';
 import { fold } from '@lapel/functions/shared/text';
 import { useNow } from '../../../data';
 import { useProfile } from '../../profile';
-import { findRegistration } from '../services/registrations';
+import { selectSuggestions } from '../services/registrations';
 import { useEventList, useUpcomingEvents } from './useEventLists';
 import { useMyRegistrations } from './useRegistrations';
 
 export const useInterests = () => useProfile().data?.interests ?? [];
 
-/** Upcoming events that match the user's interests, excluding those already registered for. */
+/** Future events that match the user's interests, excluding those already registered for. */
 export function useRecommendedEvents() {
   const interests = useInterests();
   const upcoming = useUpcomingEvents();
@@ -23,8 +22,6 @@ export function useRecommendedEvents() {
     tagKeys: interests.map(fold),
   });
 
-  const candidates = (matching.data ?? upcoming.data ?? [])
-    .filter((event) => isUpcoming(event, now))
-    .filter((event) => !findRegistration(registrations, { orgId: event.orgId, eventId: event.id }));
-  return recommendEvents(candidates, interests);
+  const candidates = matching.data ?? upcoming.data ?? [];
+  return recommendEvents(selectSuggestions(candidates, registrations, now), interests);
 }

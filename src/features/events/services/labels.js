@@ -44,13 +44,21 @@ export function formatDateRange({ startAt, endAt, timezone }, now) {
 export const formatVenueHours = ({ startAt, endAt, timezone }) =>
   formatTimeRange(startAt, endAt, { timezone, style: 'weekdayShort', withZone: true });
 
-/** "12:00–20:00, your time". Returns null when `localZone` shows the venue's clock. */
+/**
+ * "12:00–20:00 EDT, your time". Returns null when `localZone` shows the venue's clock.
+ * Without `localZone`, it uses the device's offset and names no zone.
+ */
 export function formatLocalHours({ startAt, endAt, timezone }, localZone) {
   const hasSameOffset = (instant) =>
     zoneOffset(timezone, instant) === zoneOffset(localZone, instant);
   if (hasSameOffset(startAt) && hasSameOffset(endAt)) return null;
   const withDate = dateIn(timezone, startAt) !== dateIn(localZone, startAt);
-  const options = { timezone: localZone, style: 'weekdayShort', withDate };
+  const options = {
+    timezone: localZone,
+    style: 'weekdayShort',
+    withDate,
+    withZone: Boolean(localZone),
+  };
   return `${formatTimeRange(startAt, endAt, options)}, your time`;
 }
 

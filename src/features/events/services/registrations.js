@@ -21,3 +21,10 @@ export function findNextRegistration(registrations, orgId, now) {
     .sort((a, b) => a.startAt - b.startAt);
   return candidates[0] ?? null;
 }
+
+/** The `events` worth suggesting: not started at `now`, and with no registration or hold. */
+export function selectSuggestions(events, registrations, now) {
+  return events
+    .filter((event) => now < event.startAt)
+    .filter((event) => !findRegistration(registrations, { orgId: event.orgId, eventId: event.id }));
+}
