@@ -1,3 +1,4 @@
+import './coveredScreens.css';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createBrowserDevice } from './device';
 
