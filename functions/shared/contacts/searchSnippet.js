@@ -1,13 +1,22 @@
-import { getSearchEntry, normalizeText } from './search.js';
+import { getSearchLines, normalizeText } from './searchText.js';
 
 // In characters. `VISIBLE_LENGTH` is about what a row shows on a narrow phone.
 const VISIBLE_LENGTH = 38;
 const CONTEXT_LENGTH = 14;
-const MAX_SNIPPET_LENGTH = 120;
+const MAX_SNIPPET_LENGTH = 72;
 
-/** Returns the index of `term` in `keywords`, which starts with a space, or -1. */
+const normalizedCharacters = new Map();
+
+function normalizeCharacter(character) {
+  if (!normalizedCharacters.has(character))
+    normalizedCharacters.set(character, normalizeText(character));
+  return normalizedCharacters.get(character);
+}
+
+/** Returns the index of `term` in `keywords`, preferring the start of a word, or -1. */
 function findTerm(keywords, term) {
-  const wordIndex = keywords.indexOf(term.wordPrefix);
+  if (keywords.startsWith(term.text)) return 0;
+  const wordIndex = keywords.indexOf(` ${term.text}`);
   if (wordIndex >= 0) return wordIndex + 1;
   return term.allowsInfix ? keywords.indexOf(term.text) : -1;
 }
@@ -19,7 +28,7 @@ const hasTerm = (line, term) => findTerm(line.keywords, term) >= 0;
  * when the name matches all of them.
  */
 export function findMatchedLine(contact, terms) {
-  const [nameLine, ...otherLines] = getSearchEntry(contact).lines;
+  const [nameLine, ...otherLines] = getSearchLines(contact);
   const remainingTerms = terms.filter((term) => !hasTerm(nameLine, term));
 
   let bestLine = null;
@@ -36,10 +45,10 @@ export function findMatchedLine(contact, terms) {
 
 /** Returns one flag per character. Normalizing changes lengths ("ß" is "ss"), hence the index map. */
 function flagMatches(characters, terms) {
-  let keywords = ' ';
-  const sourceIndexes = [0];
+  let keywords = '';
+  const sourceIndexes = [];
   characters.forEach((character, index) => {
-    keywords += normalizeText(character);
+    keywords += normalizeCharacter(character);
     while (sourceIndexes.length < keywords.length) sourceIndexes.push(index);
   });
 

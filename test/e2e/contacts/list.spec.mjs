@@ -49,6 +49,13 @@ test(
       expect(await page.getByTestId('contact-row').count()).toBeLessThan(100);
     });
 
+    await test.step('opening a profile keeps the scroll position and the row count', async () => {
+      await pressButtons(phone, 'Z-1', 'Add to favorites', 'Remove from favorites');
+      expect(await page.getByTestId('contact-row').count()).toBeLessThan(100);
+      await pressButtons(phone, 'Back');
+      await expect(getButton(phone, 'Z-1')).toBeInViewport();
+    });
+
     await test.step('sorting by company returns to the top', async () => {
       await pressButtons(phone, 'Sort contacts', 'Company');
       await expect(getHeading(phone, 'Aqua Works')).toBeInViewport();
@@ -107,11 +114,12 @@ test('selected contacts change together, with Undo', CONTACTS_TAG, async ({ worl
   });
 
   await test.step('tag', async () => {
-    await selectTwoContacts();
+    await pressButtons(phone, 'More options', 'Select contacts');
+    await page.getByRole('checkbox', { name: 'Select all 3' }).click();
     await pressButtons(phone, 'Tag');
     await saveTag(phone, 'board');
     await pressButtons(phone, 'More options', 'Manage tags');
-    await expect(getButton(phone, 'board 2 contacts')).toBeVisible();
+    await expect(getButton(phone, 'board 3 contacts')).toBeVisible();
   });
 });
 

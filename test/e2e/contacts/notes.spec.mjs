@@ -47,9 +47,17 @@ test('a note is drafted, saved, edited and deleted', CONTACTS_TAG, async ({ worl
     await expect(getRow(phone, 'Call Send the study')).toBeVisible();
   });
 
-  await test.step('an edited note can be deleted and restored', async () => {
-    await editNote(phone, 'Send the study', 'Send the figures');
+  await test.step('a dismissed edit can be resumed and saved', async () => {
+    await getRow(phone, 'Send the study').click();
+    await getTextbox(phone, 'Note').fill('Send the figures');
+    await submitSheet(phone, 'Close');
+    await getRow(phone, 'Unsaved edit').click();
+    await expect(getButton(phone, 'Discard changes')).toBeVisible();
+    await submitSheet(phone, 'Save');
     await expect(getRow(phone, 'Send the study')).toBeHidden();
+  });
+
+  await test.step('a deleted note can be restored', async () => {
     await getRow(phone, 'Send the figures').click();
     await submitSheet(phone, 'Delete note');
     await expect(page.getByText('No notes yet')).toBeVisible();

@@ -38,14 +38,12 @@ test('a member is viewed, saved and organized', CONTACTS_TAG, async ({ world, op
     await phone.page.getByRole('radio', { name: 'Engaged' }).click();
     await pressButtons(phone, 'Add a tag', 'Add mentor');
     await saveTag(phone, 'gis');
-    await expect
-      .poll(readConnection)
-      .toMatchObject({
-        contactUserId: mei.uid,
-        stage: 'engaged',
-        favorite: true,
-        tags: ['mentor', 'gis'],
-      });
+    await expect.poll(readConnection).toMatchObject({
+      contactUserId: mei.uid,
+      stage: 'engaged',
+      favorite: true,
+      tags: ['mentor', 'gis'],
+    });
   });
 
   await test.step('a renamed tag changes on the profile', async () => {

@@ -1,5 +1,6 @@
-import { parseSearchTerms, searchContacts } from '@lapel/functions/shared/contacts/search';
+import { createSearchIndex } from '@lapel/functions/shared/contacts/searchIndex';
 import { buildSnippet, findMatchedLine } from '@lapel/functions/shared/contacts/searchSnippet';
+import { parseSearchTerms } from '@lapel/functions/shared/contacts/searchText';
 import fc from 'fast-check';
 import { forAll } from '../shared/property';
 import { createContact, getNames } from './support';
@@ -22,8 +23,8 @@ const CONTACTS = [
   createContact('陈伟', { notes: ['负责滨水区规划'] }),
 ];
 
-const findNames = (searchText, contacts = CONTACTS) =>
-  getNames(searchContacts(contacts, parseSearchTerms(searchText)));
+const findNames = (searchText, contacts = CONTACTS, searchIndex = createSearchIndex()) =>
+  getNames(searchIndex.searchContacts(contacts, parseSearchTerms(searchText)));
 
 function formatSnippet(text, searchText) {
   const segments = buildSnippet(text, parseSearchTerms(searchText));
@@ -87,6 +88,31 @@ describe('searchContacts', () => {
       const text = `x ${suffix}`;
       expect(findNames(text, [createContact('Mei', { notes: [text] })])).toEqual(['Mei']);
     });
+  });
+});
+
+describe('a reused index', () => {
+  const originalContact = createContact('Mei', { notes: ['Ferries'] });
+  const editedContact = createContact('Mei', { notes: ['Festival'] });
+
+  test('finds the new text of an edited contact', () => {
+    const searchIndex = createSearchIndex();
+    findNames('fe', [originalContact], searchIndex);
+    expect(findNames('fes', [editedContact], searchIndex)).toEqual(['Mei']);
+  });
+
+  test('does not find the previous text of an edited contact', () => {
+    const searchIndex = createSearchIndex();
+    findNames('fe', [originalContact], searchIndex);
+    expect(findNames('fer', [editedContact], searchIndex)).toEqual([]);
+  });
+
+  test('indexes contacts again after dropping stale documents', () => {
+    const searchIndex = createSearchIndex();
+    const staleContacts = Array.from({ length: 5001 }, () => createContact('Stale'));
+    findNames('fer', [...staleContacts, originalContact], searchIndex);
+    searchIndex.dropStaleDocuments(1);
+    expect(findNames('fer', [originalContact], searchIndex)).toEqual(['Mei']);
   });
 });
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { isRefusal, useCommandQuery } from '../../../data';
 import { buildPerson } from '../services/person';
 import { useContact, useHeldCard } from './useContacts';
@@ -16,6 +17,14 @@ export function usePerson(contactId) {
   const viewQuery = useCommandQuery('viewProfile', mayHaveAccount ? { userId: contactId } : null, {
     mirror: true,
   });
+
+  // An exchange that completes while the profile is open can grant access.
+  const hasCard = heldCard !== null;
+  const { refetch } = viewQuery;
+  useEffect(() => {
+    if (hasCard && mayHaveAccount) refetch({ cancelRefetch: false });
+  }, [hasCard, mayHaveAccount, refetch]);
+
   if (contact === undefined) return contactQuery;
 
   const isDenied = isRefusal(viewQuery.error);

@@ -31,7 +31,6 @@ export default function EditNoteSheet({ contact, note, onClosed }) {
     defaultValues: { kind: note.kind, text: note.text, date: initialDate },
     draftKey: getEditDraftKey(note),
   });
-  const { isDirty } = form.formState;
 
   function getNotedAt(date) {
     if (date === initialDate) return note.notedAt;
@@ -39,7 +38,8 @@ export default function EditNoteSheet({ contact, note, onClosed }) {
   }
 
   const handleSave = form.submit(async ({ kind, text, date }) => {
-    if (isDirty) await editNote(contact, note, { kind, text, notedAt: getNotedAt(date) });
+    const isChanged = kind !== note.kind || text !== note.text || date !== initialDate;
+    if (isChanged) await editNote(contact, note, { kind, text, notedAt: getNotedAt(date) });
     setIsVisible(false);
   });
 
@@ -52,7 +52,7 @@ export default function EditNoteSheet({ contact, note, onClosed }) {
     if (await deleteNote(contact, note)) setIsVisible(false);
   }
 
-  const secondaryButtonProps = isDirty
+  const secondaryButtonProps = form.formState.isDirty
     ? { kind: 'neutral', title: 'Discard changes', onPress: handleDiscard }
     : { kind: 'danger', title: 'Delete note', onPress: handleDelete };
   const footer = (

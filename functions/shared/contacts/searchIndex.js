@@ -1,0 +1,106 @@
+import { getSearchLines } from './searchText.js';
+
+// Lower ranks sort first. `NO_MATCH` is the initial value of a typed array.
+const NO_MATCH = 0;
+const RANKS = { name: 1, detail: 2, note: 3, infix: 4 };
+const MAX_STALE_DOCUMENTS = 5000;
+
+/**
+ * An inverted index from words to contacts. Each contact object is one document, so a changed
+ * contact is indexed again and its previous document stays, unreachable, until `dropStaleDocuments`.
+ */
+export function createSearchIndex() {
+  const entriesByWord = new Map();
+  const entriesBySubstring = new Map();
+  let documentIdsByContact = new WeakMap();
+  let documentCount = 0;
+
+  function addPosting(word, documentId, rank) {
+    let entry = entriesByWord.get(word);
+    if (!entry) {
+      entry = { word, documentIds: [], ranks: [] };
+      entriesByWord.set(word, entry);
+    }
+    // Lines arrive in rank order, so the first posting of a document is its best.
+    if (entry.documentIds.at(-1) === documentId) return;
+    entry.documentIds.push(documentId);
+    entry.ranks.push(rank);
+  }
+
+  /** Returns the document id of `contact`, indexing it on first use. */
+  function addContact(contact) {
+    const existingId = documentIdsByContact.get(contact);
+    if (existingId !== undefined) return existingId;
+
+    const documentId = documentCount;
+    documentCount += 1;
+    documentIdsByContact.set(contact, documentId);
+    entriesBySubstring.clear();
+    for (const { field, keywords } of getSearchLines(contact)) {
+      const rank = RANKS[field] ?? RANKS.detail;
+      for (const word of keywords.split(' ')) addPosting(word, documentId, rank);
+    }
+    return documentId;
+  }
+
+  /** Each keystroke narrows the previous one's entries, so only the first scans every word. */
+  function findEntries(substring) {
+    if (!entriesBySubstring.has(substring)) {
+      const candidates = entriesBySubstring.get(substring.slice(0, -1)) ?? [
+        ...entriesByWord.values(),
+      ];
+      const entries = candidates.filter(({ word }) => word.includes(substring));
+      entriesBySubstring.set(substring, entries);
+    }
+    return entriesBySubstring.get(substring);
+  }
+
+  /** Returns the best rank of `term` in each document, by document id. */
+  function rankDocuments(term) {
+    const bestRanks = new Uint8Array(documentCount);
+    for (const { word, documentIds, ranks } of findEntries(term.text)) {
+      const isPrefix = word.startsWith(term.text);
+      if (!isPrefix && !term.allowsInfix) continue;
+      for (let index = 0; index < documentIds.length; index += 1) {
+        const rank = isPrefix ? ranks[index] : RANKS.infix;
+        const bestRank = bestRanks[documentIds[index]];
+        if (bestRank === NO_MATCH || rank < bestRank) bestRanks[documentIds[index]] = rank;
+      }
+    }
+    return bestRanks;
+  }
+
+  return {
+    addContact,
+
+    /** Returns the `contacts` that match all `terms`, best rank first and otherwise in input order. */
+    searchContacts(contacts, terms) {
+      const documentIds = contacts.map(addContact);
+      const ranksByTerm = terms.map(rankDocuments);
+      const matchesByRank = Array.from({ length: terms.length * RANKS.infix + 1 }, () => []);
+      documentIds.forEach((documentId, index) => {
+        const totalRank = sumRanks(ranksByTerm, documentId);
+        if (totalRank !== NO_MATCH) matchesByRank[totalRank].push(contacts[index]);
+      });
+      return [].concat(...matchesByRank);
+    },
+
+    /** Empties the index once it holds far more documents than the `contactCount` that exist. */
+    dropStaleDocuments(contactCount) {
+      if (documentCount - contactCount <= MAX_STALE_DOCUMENTS) return;
+      entriesByWord.clear();
+      entriesBySubstring.clear();
+      documentIdsByContact = new WeakMap();
+      documentCount = 0;
+    },
+  };
+}
+
+function sumRanks(ranksByTerm, documentId) {
+  let totalRank = 0;
+  for (const ranks of ranksByTerm) {
+    if (ranks[documentId] === NO_MATCH) return NO_MATCH;
+    totalRank += ranks[documentId];
+  }
+  return totalRank;
+}

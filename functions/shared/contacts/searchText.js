@@ -1,0 +1,54 @@
+import { roleLine } from '../profile.js';
+import { fold } from '../text.js';
+import { extractDigits } from './details.js';
+
+const APOSTROPHE = /['’]/g;
+const SEPARATOR = /[^ \p{L}\p{M}\p{N}]/gu;
+const COUNTRY_CODE_LENGTHS = [1, 2, 3];
+const MIN_INFIX_LENGTH = 4;
+
+// Contacts are immutable, so their lines stay valid for the lifetime of the object.
+const linesByContact = new WeakMap();
+
+/** Folds case and accents, drops apostrophes and replaces other punctuation with spaces. */
+export const normalizeText = (text) => fold(text).replace(APOSTROPHE, '').replace(SEPARATOR, ' ');
+
+/**
+ * Splits `searchText` into terms. A short Latin term matches only at the start of a word; digits and
+ * other scripts, some of which have no word separators, match anywhere.
+ */
+export function parseSearchTerms(searchText) {
+  const words = new Set(normalizeText(searchText).split(' ').filter(Boolean));
+  return [...words].map((word) => ({
+    text: word,
+    allowsInfix: word.length >= MIN_INFIX_LENGTH || /[^a-z]/.test(word),
+  }));
+}
+
+/** An international number is also indexed in national form, with a trunk 0 for its country code. */
+function getPhoneKeywords(phone) {
+  const digits = extractDigits(phone);
+  if (!phone.startsWith('+')) return digits;
+  const nationalForms = COUNTRY_CODE_LENGTHS.map((length) => `0${digits.slice(length)}`);
+  return [digits, ...nationalForms].join('/');
+}
+
+const createLine = (field, text, keywords = normalizeText(text)) => ({ field, text, keywords });
+
+function buildSearchLines(contact) {
+  return [
+    createLine('name', contact.name),
+    createLine('role', roleLine(contact)),
+    createLine('tags', contact.tags.join(', ')),
+    createLine('metAt', contact.metAt),
+    ...contact.emails.map((email) => createLine('email', email)),
+    ...contact.phones.map((phone) => createLine('phone', phone, getPhoneKeywords(phone))),
+    ...contact.notes.map((note) => createLine('note', note.text)),
+  ];
+}
+
+/** Returns `{ field, text, keywords }` for the name, the details and the notes, in that order. */
+export function getSearchLines(contact) {
+  if (!linesByContact.has(contact)) linesByContact.set(contact, buildSearchLines(contact));
+  return linesByContact.get(contact);
+}
