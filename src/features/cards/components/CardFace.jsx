@@ -29,7 +29,9 @@ export default function CardFace({ card, style }) {
       <CardArt layers={layers} />
       <View style={[styles.header, layoutStyles.header]}>
         <CardPhoto card={card} colors={colors} />
-        {card.badge ? <CardBadge badge={card.badge} color={colors.mutedText} /> : null}
+        {card.badge ? (
+          <CardBadge badge={card.badge} color={colors.mutedText} layout={layout} />
+        ) : null}
       </View>
       <View style={[styles.identity, layoutStyles.identity]}>
         <CardText variant="title" style={[{ color: colors.name }, layoutStyles.text, nameStyle]}>
@@ -83,7 +85,7 @@ function CardPhoto({ card, colors }) {
   );
 }
 
-function CardBadge({ badge, color }) {
+function CardBadge({ badge, color, layout }) {
   return (
     <View style={styles.badge}>
       {badge.logoUrl ? (
@@ -94,7 +96,7 @@ function CardBadge({ badge, color }) {
       <CardText
         variant="caption"
         weight="medium"
-        numberOfLines={1}
+        numberOfLines={layout === 'banner' ? 1 : 2}
         style={[styles.badgeName, { color }]}
       >
         {badge.name}
