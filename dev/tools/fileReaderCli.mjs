@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
+import { isUnicodeEncoding } from '../../functions/shared/contactFiles/readText.js';
 import { Refusal } from '../../functions/shared/refusal.js';
 import { runTask } from '../../functions/shared/tasks.js';
 
@@ -34,6 +35,9 @@ function readRecords({ readRecordFile, listName, emptyMessage }, { bytes, option
     const result = runTask(readRecordFile(bytes, options));
     const { problems, dateAmbiguity } = result;
     const records = result[listName];
+    if (!options.encoding && !isUnicodeEncoding(result.encoding)) {
+      console.warn(`Warning: decoded as ${result.encoding}. If names look wrong, pass --encoding.`);
+    }
     if (dateAmbiguity && !options.dateOrder) problems.unshift(describeAmbiguity(dateAmbiguity));
     else if (records.length === 0) problems.push(emptyMessage);
     return { records, problems };

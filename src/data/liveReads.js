@@ -1,7 +1,7 @@
 import { withoutDates } from './changes';
 import { isRefusal } from './errors';
 import { answerLocally } from './localQuery';
-import { changedDocument, changedRecords } from './overlay';
+import { changedDocument, applyChanges } from './overlay';
 
 /** A source says what to listen to, and under which `key` the cache and the mirror hold it. */
 export const documentSource = (path) => ({ key: path, version: path, path });
@@ -59,7 +59,7 @@ export function createLiveReads({ backend, cache, mirror, listeners }) {
       }
       for (const key of mirror.keysStarting(`${collection}?`)) {
         const { query, value } = mirror.get(key);
-        save(key, { query, value: answerLocally(query, changedRecords(value, changes)) });
+        save(key, { query, value: answerLocally(query, applyChanges(value, changes)) });
       }
     },
   };

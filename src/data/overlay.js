@@ -41,8 +41,19 @@ export function changedRecord(record, { kind, id, fields }) {
 export const changedDocument = (record, id, changes) =>
   changes.filter((change) => change.id === id).reduce(changedRecord, record);
 
-export function changedRecords(records, changes) {
+const resultsByChange = new WeakMap();
+
+/** Memoized, so that a pending record keeps its identity and whatever derives from it is reused. */
+function applyChange(record, change) {
+  const cached = resultsByChange.get(change);
+  if (cached && cached.record === record) return cached.result;
+  const result = changedRecord(record, change);
+  resultsByChange.set(change, { record, result });
+  return result;
+}
+
+export function applyChanges(records, changes) {
   const byId = new Map(records.map((record) => [record.id, record]));
-  for (const change of changes) byId.set(change.id, changedRecord(byId.get(change.id), change));
+  for (const change of changes) byId.set(change.id, applyChange(byId.get(change.id), change));
   return [...byId.values()].filter(Boolean);
 }

@@ -17,6 +17,16 @@ export const buildOrgOffersQuery = ({ orgId, status, cursor }) => ({
   limit: OFFER_PAGE_SIZE,
 });
 
+export const buildNumberRangeQuery = ({ orgId, min, max }) => ({
+  path: MEMBERSHIPS,
+  where: [
+    ['orgId', '==', orgId],
+    ['memberNumber', '>=', min],
+    ['memberNumber', '<=', max],
+  ],
+  limit: 100,
+});
+
 /** `memberNumbers` holds at most 30 values. */
 export const buildNumberHoldersQuery = ({ orgId, memberNumbers }) => ({
   path: MEMBERSHIPS,

@@ -3,7 +3,10 @@ import { memberBatchSchema } from '../../shared/memberImport/schema.js';
 import { addressPath } from '../../shared/paths/auth.js';
 import { tierPath } from '../../shared/paths/core.js';
 import { getNumberReservationPath } from '../../shared/paths/memberImport.js';
-import { buildNumberHoldersQuery } from '../../shared/queries/memberImport.js';
+import {
+  buildNumberHoldersQuery,
+  buildNumberRangeQuery,
+} from '../../shared/queries/memberImport.js';
 import { fold } from '../../shared/text.js';
 import { queueNotification } from '../notifications/index.js';
 import { openNumbering } from '../organizations/index.js';
@@ -22,18 +25,31 @@ async function readByKey(reader, keys, getPath) {
   return new Map(uniqueKeys.map((key, index) => [key, records[index]]));
 }
 
-/** Returns a Map from each of `memberNumbers` in use to its membership or reservation. */
-async function readNumberHolders(tx, orgId, memberNumbers) {
-  const queries = [];
+/** Returns at least the memberships that hold any of `memberNumbers`. */
+async function findNumberedMemberships(tx, orgId, memberNumbers) {
+  if (memberNumbers.length === 0) return [];
+  // An organization that is moving in has few memberships, so one range query usually suffices.
+  const sortedNumbers = [...memberNumbers].sort();
+  const range = buildNumberRangeQuery({ orgId, min: sortedNumbers[0], max: sortedNumbers.at(-1) });
+  const memberships = await tx.find(range);
+  if (memberships.length < range.limit) return memberships;
+
+  const reads = [];
   for (let start = 0; start < memberNumbers.length; start += VALUES_PER_FILTER) {
     const filterValues = memberNumbers.slice(start, start + VALUES_PER_FILTER);
-    queries.push(buildNumberHoldersQuery({ orgId, memberNumbers: filterValues }));
+    reads.push(tx.find(buildNumberHoldersQuery({ orgId, memberNumbers: filterValues })));
   }
-  const [holders, ...membershipLists] = await Promise.all([
-    readByKey(tx, memberNumbers, (memberNumber) => getNumberReservationPath(orgId, memberNumber)),
-    ...queries.map((query) => tx.find(query)),
-  ]);
-  for (const membership of membershipLists.flat()) holders.set(membership.memberNumber, membership);
+  return (await Promise.all(reads)).flat();
+}
+
+/** Returns a Map from each of `memberNumbers` in use to its reservation or membership. */
+async function readNumberHolders(tx, orgId, memberNumbers) {
+  const getPath = (memberNumber) => getNumberReservationPath(orgId, memberNumber);
+  const holders = await readByKey(tx, memberNumbers, getPath);
+  const unreservedNumbers = memberNumbers.filter((memberNumber) => !holders.get(memberNumber));
+  for (const membership of await findNumberedMemberships(tx, orgId, unreservedNumbers)) {
+    holders.set(membership.memberNumber, holders.get(membership.memberNumber) ?? membership);
+  }
   return holders;
 }
 

@@ -4,7 +4,7 @@ import { useData } from '../context';
 import { isRefusal } from '../errors';
 import { documentSource, querySource } from '../liveReads';
 import { answerLocally } from '../localQuery';
-import { changedDocument, changedRecords } from '../overlay';
+import { changedDocument, applyChanges } from '../overlay';
 import { useCached, usePendingChanges, useReadState } from './useReadState';
 
 /** Callers build their query on each render, so it counts as new only when it reads differently. */
@@ -36,7 +36,7 @@ function useLiveRead(wanted, { keep = false }, overlay) {
 const overlayDocument = ({ path }, record, changes) => changedDocument(record, idOf(path), changes);
 
 const overlayList = ({ query }, records, changes) =>
-  answerLocally(query, changedRecords(records ?? [], changes));
+  answerLocally(query, applyChanges(records ?? [], changes));
 
 /** A live document; `data` is null when it doesn't exist. */
 export const useDocument = (path, options = {}) =>

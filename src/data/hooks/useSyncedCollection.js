@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useOnline } from '../../store';
 import { useData } from '../context';
-import { changedRecords } from '../overlay';
+import { applyChanges } from '../overlay';
 import { syncedKey } from '../syncedCollections';
 import { useCached, usePendingChanges, useReadState } from './useReadState';
 
@@ -13,7 +13,7 @@ const overlaid = new WeakMap();
 function withChanges(records, changes) {
   if (changes.length === 0) return records;
   if (overlaid.get(changes)?.records !== records) {
-    const result = changedRecords(records, changes).filter((record) => !record.deleted);
+    const result = applyChanges(records, changes).filter((record) => !record.deleted);
     overlaid.set(changes, { records, result });
   }
   return overlaid.get(changes).result;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { membershipPath } from '../../../functions/shared/paths/core.js';
 import { foundOrganization } from '../organization.mjs';
 import { refused } from '../world.mjs';
 import { MEI_ROW, setUpImport } from './support.mjs';
@@ -44,6 +45,26 @@ test('rows with a taken number or a missing tier are rejected, and the rest are 
       'their tier no longer exists',
     ],
   );
+});
+
+test('a taken number is found among more memberships than one range query returns', async () => {
+  const { world, orgId, importRows } = await setUpImport();
+  await world.quietStore.batch((writer) => {
+    for (let number = 100; number <= 210; number += 1) {
+      writer.set(membershipPath(orgId, `u${number}`), {
+        orgId,
+        name: 'Sam',
+        memberNumber: `00${number}`,
+      });
+    }
+  });
+  const { rejected } = await importRows(
+    { memberNumber: '00050' },
+    { ...JO_ROW, memberNumber: '00210' },
+  );
+  assert.deepEqual(rejected, [
+    { email: JO_ROW.email, problem: 'member number 00210 belongs to Sam' },
+  ]);
 });
 
 test('the importing staff member may list their own number', async () => {

@@ -1,5 +1,5 @@
 import { getConnectionsPath, getNotesPath } from '@lapel/functions/shared/paths/contacts';
-import { changedRecords, expectedChanges } from '../../../src/data/overlay';
+import { applyChanges, expectedChanges } from '../../../src/data/overlay';
 import { createContactActions } from '../../../src/features/contacts/services/contactActions';
 import { createContactJoin } from '../../../src/features/contacts/services/contactJoin';
 import { findConflictingNoteIds } from '../../../src/features/contacts/services/notes';
@@ -20,7 +20,7 @@ async function createScenario(fields) {
   async function writeChanges(changes) {
     writes.push(changes);
     for (const [path, pathChanges] of expectedChanges({ changes, createdAt: writes.length })) {
-      recordsByPath.set(path, changedRecords(recordsByPath.get(path) ?? [], pathChanges));
+      recordsByPath.set(path, applyChanges(recordsByPath.get(path) ?? [], pathChanges));
     }
   }
 

@@ -6,7 +6,7 @@ import { useDevice, useUid } from '../../../data';
 import { useContactActions } from '../../contacts';
 import { buildImportChanges, buildUndoImportChanges } from '../services/importChanges';
 
-const ENTRIES_PER_WRITE = 400;
+const ENTRIES_PER_WRITE = 200;
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 

@@ -1,5 +1,5 @@
 import { runTaskInSlices } from '@lapel/functions/shared/tasks';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const INITIAL_OUTCOME = { createTask: null, data: undefined, error: null };
 
@@ -18,8 +18,10 @@ export function useTask(createTask) {
 
     function handleSettled(data, error) {
       if (signal.aborted) return;
-      setOutcome({ createTask, data, error });
-      setProgress(0);
+      startTransition(() => {
+        setOutcome({ createTask, data, error });
+        setProgress(0);
+      });
     }
     runTaskInSlices(createTask(), { signal, onProgress: setProgress }).then(
       (data) => handleSettled(data, null),
