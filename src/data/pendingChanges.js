@@ -42,13 +42,16 @@ export function trackPendingChanges(outbox) {
   }
 
   // A command's answer can outrun the listener, so what it created stays shown meanwhile.
+  // `retainPreview` extends that to the other changes of its preview.
   outbox.onDelivered((operation) => {
     const deleted = operation.changes
       .filter((change) => change.kind === 'remove' || change.fields.deleted)
       .map((change) => change.path);
     endBridges((bridge) => bridge.changes.some((change) => deleted.includes(change.path)));
 
-    const changes = operation.changes.filter((change) => change.kind === 'create');
+    const changes = operation.changes.filter(
+      (change) => operation.retainPreview || change.kind === 'create',
+    );
     if (!operation.command || changes.length === 0) return;
     const bridge = { ...operation, changes };
     bridge.timer = setTimeout(() => endBridges((other) => other === bridge), LISTENER_LAG);

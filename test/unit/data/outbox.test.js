@@ -1,5 +1,5 @@
 import { Refusal } from '@lapel/functions/shared/refusal';
-import { createChange, setChange } from '../../../src/data/changes';
+import { createChange, mergeChange, setChange } from '../../../src/data/changes';
 import { unreachable } from '../../../src/data/errors';
 import { launch, memoryStorage, pass } from './phone';
 
@@ -104,6 +104,18 @@ test('what a command created stays shown until its listener can have caught up',
   expect(phone.pending.in('connections')[0].fields).toEqual({ name: 'Mei' });
   await pass(10_000);
   expect(phone.pending.in('connections')).toEqual([]);
+});
+
+test('`retainPreview` keeps a merge shown until its listener can have caught up', async () => {
+  const phone = await launch(memoryStorage());
+  const preview = [mergeChange('seats/ada', { checkedInAt: 1 })];
+  await phone.enqueue('checkInSeat', {}, { preview, retainPreview: true });
+  await pass();
+  phone.requests[0].resolve({});
+  await pass();
+  expect(phone.pending.in('seats')[0].fields).toEqual({ checkedInAt: 1 });
+  await pass(10_000);
+  expect(phone.pending.in('seats')).toEqual([]);
 });
 
 test('a queued photo waits as a file through a restart, and goes once uploaded', async () => {
