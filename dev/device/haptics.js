@@ -8,5 +8,6 @@ const record = (kind) => async () => {
 export const haptics = {
   select: record('select'),
   success: record('success'),
+  warning: record('warning'),
   error: record('error'),
 };

@@ -10,5 +10,6 @@ const play = (feedback) =>
 export const haptics = {
   select: () => play(selectionAsync()),
   success: () => play(notificationAsync(NotificationFeedbackType.Success)),
+  warning: () => play(notificationAsync(NotificationFeedbackType.Warning)),
   error: () => play(notificationAsync(NotificationFeedbackType.Error)),
 };

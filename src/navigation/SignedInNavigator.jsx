@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { QueryView, Screen } from '../components';
 import { CardHost } from '../features/cards';
+import { CheckInHost } from '../features/checkin';
 import { NotificationHost } from '../features/notifications';
 import { useMemberships } from '../features/organizations';
 import { useProfile } from '../features/profile';
@@ -28,6 +29,7 @@ function MainNavigator() {
       <RouteStack routes={MAIN_ROUTES} />
       <NotificationHost />
       <CardHost />
+      <CheckInHost />
     </>
   );
 }

@@ -1,9 +1,23 @@
 import { isLiveRegistration } from '../events/status.js';
 
+const TICKET_CODE_PATTERN = /^evt:([A-Za-z0-9-]{1,128}):([A-Za-z0-9]{32})$/;
+
+export const SOURCE_LABELS = {
+  app: 'Registered in Lapel',
+  complimentary: 'Complimentary',
+  door: 'Sold at the door',
+};
+
 export const getTicketLink = (registrationId) => `/tickets/${registrationId}`;
 
 /** The text of a seat's QR code. */
 export const formatTicketCode = (eventId, token) => `evt:${eventId}:${token}`;
+
+/** Returns `{ eventId, token }`, or null when `code` is not in the format of `formatTicketCode`. */
+export function parseTicketCode(code) {
+  const match = TICKET_CODE_PATTERN.exec(code.trim());
+  return match && { eventId: match[1], token: match[2] };
+}
 
 export const isHold = ({ status }) => status === 'pendingPayment';
 

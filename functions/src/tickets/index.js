@@ -8,6 +8,8 @@ import { sendEventReminder } from './reminders.js';
 import { issueTicket, viewRegistration } from './staffCommands.js';
 import { startTicketPayment, ticketPurpose } from './ticketPayments.js';
 
+export { clearCheckIn, recordCheckIn } from './registrationStore.js';
+
 export const area = {
   commands: {
     registerForEvent,

@@ -75,7 +75,10 @@ export const buildSeatRecord = (ticket, seatIndex) => ({
   price: ticket.amount / ticket.quantity,
   status: 'confirmed',
   confirmedAt: ticket.confirmedAt,
+  voidedAt: null,
   checkedInAt: null,
   checkedInBy: null,
+  scanId: null,
+  undoneScanIds: [],
   updatedAt: serverTime(),
 });

@@ -79,6 +79,40 @@ export function confirmHold(tx, hold, membership, now) {
   return ticket;
 }
 
+/** A registration is checked in while any of its seats is, from the time of the earliest arrival. */
+function updateArrival(tx, ticket, seatIndex, seatChanges, now) {
+  const seats = ticket.seats.with(seatIndex, {
+    ...ticket.seats[seatIndex],
+    checkedInAt: seatChanges.checkedInAt,
+  });
+  const arrivalTimes = seats.map(({ checkedInAt }) => checkedInAt).filter(Boolean);
+  const hasArrival = arrivalTimes.length > 0;
+  const liveStatus = hasArrival ? 'checkedIn' : 'confirmed';
+  const changes = {
+    seats,
+    status: isLiveRegistration(ticket) ? liveStatus : ticket.status,
+    checkedInAt: hasArrival ? new Date(Math.min(...arrivalTimes)) : null,
+    checkedInBy: hasArrival ? (ticket.checkedInBy ?? seatChanges.checkedInBy) : null,
+  };
+  updateRegistration(tx, ticket, changes, now);
+  tx.update(getSeatPaths(ticket)[seatIndex], { ...seatChanges, updatedAt: serverTime() });
+}
+
+export function recordCheckIn(tx, ticket, seatIndex, { scanId, checkedInAt, checkedInBy }, now) {
+  updateArrival(tx, ticket, seatIndex, { scanId, checkedInAt, checkedInBy }, now);
+}
+
+/** Remembers the seat's `scanId`, so that a late retry of that scan changes nothing. */
+export function clearCheckIn(tx, ticket, { seatIndex, scanId }, now) {
+  const seatChanges = {
+    scanId: null,
+    checkedInAt: null,
+    checkedInBy: null,
+    undoneScanIds: arrayUnion(scanId),
+  };
+  updateArrival(tx, ticket, seatIndex, seatChanges, now);
+}
+
 /** It only writes. */
 export function endHolds(tx, holds, endReason, now) {
   returnSeats(tx, holds);
@@ -110,6 +144,6 @@ export async function voidTickets(tx, tickets, endReason, now) {
   for (const ticket of tickets) {
     const status = ticket.paymentId ? 'refunded' : 'cancelled';
     updateRegistration(tx, ticket, { status, endReason }, now);
-    updateSeatRecords(tx, ticket, { status });
+    updateSeatRecords(tx, ticket, { status, voidedAt: now });
   }
 }

@@ -42,6 +42,16 @@ export function useStaffMenu(event, { onCancelEvent }) {
     const isDraft = event.status === 'draft';
     const isOpen = isUpcoming(event, Date.now());
     return [
+      isOpen && {
+        icon: 'scan-outline',
+        label: 'Check-in',
+        run: () => openRoute('CheckIn'),
+      },
+      !isDraft && {
+        icon: 'bar-chart-outline',
+        label: 'Sales and attendees',
+        run: () => openRoute('EventReport'),
+      },
       event.status !== 'cancelled' && {
         icon: 'create-outline',
         label: 'Edit event',

@@ -1,7 +1,7 @@
 import { isLiveRegistration } from '@lapel/functions/shared/events/status';
 import { formatDateTime } from '@lapel/functions/shared/format';
 import { formatPaymentTotal, isCharged, isRefundPending } from '@lapel/functions/shared/payments';
-import { formatOrder } from '@lapel/functions/shared/tickets/registration';
+import { formatOrder, SOURCE_LABELS } from '@lapel/functions/shared/tickets/registration';
 import {
   Avatar,
   Button,
@@ -16,12 +16,6 @@ import { PaymentStatusPill, SummaryCard } from '../../payments';
 import TicketStatusPill from '../components/TicketStatusPill';
 import { useManagedRegistration } from '../hooks/useManagedRegistration';
 import { describeArrivals } from '../services/labels';
-
-const SOURCE_LABELS = {
-  app: 'Registered in Lapel',
-  complimentary: 'Complimentary',
-  door: 'Sold at the door',
-};
 
 export default function ManageRegistrationScreen({ route }) {
   const { registration, revokeTicket, isRevoking } = useManagedRegistration(route.params);

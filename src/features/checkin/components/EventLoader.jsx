@@ -1,0 +1,14 @@
+import { QueryView, Screen } from '../../../components';
+import { useEvent } from '../../events';
+import { EVENT_MISSING } from '../services/emptyStates';
+
+/** Calls `children(event)` once the event of `ids` has loaded, and keeps it for offline use. */
+export default function EventLoader({ title, ids, children }) {
+  const query = useEvent(ids, { keep: true });
+  if (query.data) return children(query.data);
+  return (
+    <Screen title={title}>
+      <QueryView query={query} empty={EVENT_MISSING} />
+    </Screen>
+  );
+}
