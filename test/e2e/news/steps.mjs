@@ -29,8 +29,7 @@ export async function choosePhoto(phone, buttonName) {
   await (await fileChooser).setFiles(PHOTO_PATH);
 }
 
-export const expectDraftSaved = ({ page }) =>
-  expect(page.getByText('Saved', { exact: true })).toBeVisible();
+export const expectDraftSaved = (phone) => expect(getVisibleText(phone, /^Saved$/)).toBeVisible();
 
 /** Waits until the device's storage holds a key that contains `keyPart`. */
 export async function waitForStoredKey({ page }, keyPart) {
