@@ -50,6 +50,7 @@ export default function PostDraftsScreen({ navigation, route }) {
   const now = useNow();
   const newPostButton = useNewPostMenu({ includeDrafts: false });
   const isScheduled = route.params?.status === 'scheduled';
+  const selectedStatus = isScheduled ? 'scheduled' : 'draft';
   const buildQuery = isScheduled ? buildScheduledPostsQuery : buildDraftsQuery;
   const posts = usePagedCollection(buildQuery({ orgId }));
   const openComposer = (postId) => navigation.navigate('ComposePost', { postId });
@@ -62,12 +63,13 @@ export default function PostDraftsScreen({ navigation, route }) {
         <Segments
           label="Status"
           options={STATUS_OPTIONS}
-          value={isScheduled ? 'scheduled' : 'draft'}
+          value={selectedStatus}
           onChange={(status) => navigation.setParams({ status })}
         />
       }
     >
       <QueryList
+        key={selectedStatus}
         query={posts}
         row={DraftRow}
         rowProps={{ timezone: org.timezone, now, onOpen: openComposer }}
