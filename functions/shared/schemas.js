@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isTimeZone } from './dates.js';
 import { isCurrency, MAX_AMOUNT } from './money.js';
-import { uniqueTexts } from './text.js';
+import { formatCount, uniqueTexts } from './text.js';
 
 const HAS_SCHEME = /^[a-z][a-z\d+-]*:(?!\d)/i;
 const HTTPS_URL = /^https:\/\/[\p{L}\p{M}\d_-]+(\.[\p{L}\p{M}\d_-]+)+(:\d+)?([/?#]\S*)?$/u;
@@ -13,7 +13,10 @@ const EMAIL =
 export const id = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
 
 export const text = (max) =>
-  z.string().trim().max(max, `Use at most ${max.toLocaleString()} characters.`);
+  z
+    .string()
+    .trim()
+    .max(max, `Use at most ${formatCount(max)} characters.`);
 
 export const personName = text(80).min(1, 'Enter a name.');
 

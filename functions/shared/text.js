@@ -1,4 +1,5 @@
-// Letters that Unicode doesn't split into a base letter and an accent.
+// Letters that Unicode doesn't split into a base letter and an accent, and the curly quotes that an
+// iPhone's keyboard substitutes for straight ones.
 const PLAIN_LETTERS = {
   ß: 'ss',
   æ: 'ae',
@@ -11,6 +12,10 @@ const PLAIN_LETTERS = {
   ħ: 'h',
   ı: 'i',
   ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 const NOT_ASCII = /[\u0080-\uffff]/;
@@ -33,5 +38,13 @@ export const sameText = (a, b) => fold(a.trim()) === fold(b.trim());
 export const uniqueTexts = (texts) =>
   texts.filter((text, index) => texts.findIndex((other) => sameText(text, other)) === index);
 
+// On Hermes each `localeCompare` or `toLocaleString` call constructs a native formatter.
+const collator = new Intl.Collator();
+const countFormatter = new Intl.NumberFormat();
+
+export const compareText = (a, b) => collator.compare(a, b);
+
+export const formatCount = (count) => countFormatter.format(count);
+
 export const countOf = (count, one, many = `${one}s`) =>
-  `${count.toLocaleString()} ${count === 1 ? one : many}`;
+  `${formatCount(count)} ${count === 1 ? one : many}`;

@@ -1,9 +1,10 @@
 import { dateIn } from '../dates.js';
+import { compareText } from '../text.js';
 
 // Derives what the agenda shows, for the app and the event's public page.
 
 const compareByTimeThenRoom = (a, b) =>
-  a.startAt - b.startAt || a.endAt - b.endAt || a.room.localeCompare(b.room);
+  a.startAt - b.startAt || a.endAt - b.endAt || compareText(a.room, b.room);
 
 /** Sorts `sessions` and gives each its `speakers` records, in the order of `speakerIds`. */
 export function attachSpeakers(sessions, speakers) {

@@ -1,6 +1,7 @@
 import { dateIn } from '../dates.js';
 import { formatTimeRange } from '../format.js';
 import { formatMoney } from '../money.js';
+import { formatCount } from '../text.js';
 import { countSeatsLeft } from './seats.js';
 import { isUpcoming } from './status.js';
 
@@ -33,7 +34,7 @@ export function describeAvailability(event, ticketType, now) {
   if (seatCount <= LOW_SEAT_COUNT) {
     return { label: joinLabels(restriction, `Only ${seatCount} left`), isLow: true };
   }
-  return { label: joinLabels(restriction, `${seatCount.toLocaleString()} left`), isLow: false };
+  return { label: joinLabels(restriction, `${formatCount(seatCount)} left`), isLow: false };
 }
 
 /** The `formatDate` style: the year replaces the weekday when it differs from that of `now`. */

@@ -1,4 +1,5 @@
 import { formatDate } from '@lapel/functions/shared/format';
+import { formatCount } from '@lapel/functions/shared/text';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../data';
 import Text from '../Text';
@@ -23,7 +24,7 @@ export default function DayGrid({ month, value, today, range, onPick }) {
             <GridCell
               key={date}
               round
-              text={Number(date.slice(8)).toLocaleString()}
+              text={formatCount(Number(date.slice(8)))}
               label={formatDate(date, { style: 'full' })}
               isChosen={date === value}
               isCurrent={date === today}

@@ -33,6 +33,10 @@ test('texts that differ in case or accents are one, in the first spelling', () =
   expect(uniqueTexts(['AI', 'Café', 'ai', 'cafe', 'C++', 'C'])).toEqual(['AI', 'Café', 'C++', 'C']);
 });
 
+test('the curly apostrophe that an iPhone types equals a straight one', () => {
+  expect(sameText('Planners’ Guild', "Planners' Guild")).toBe(true);
+});
+
 test('counts agree with their noun', () => {
   expect(countOf(1, 'seat')).toBe('1 seat');
   expect(countOf(0, 'seat')).toBe('0 seats');
