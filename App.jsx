@@ -1,12 +1,13 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, OfflineStrip, OverlayProvider } from './src/components';
-import { DataProvider, useOnline } from './src/data';
+import { DataProvider, useDevice, useOnline } from './src/data';
 import RootNavigator from './src/navigation/RootNavigator';
+import { useIncomingLinks } from './src/navigation/useIncomingLinks';
 import { useThemeChoice } from './src/store';
 import { fontAssets, ThemeProvider } from './src/theme';
 
@@ -16,9 +17,16 @@ function Splash() {
   return null;
 }
 
-function Shell() {
+function Shell({ isLaunchHandledRef }) {
+  const device = useDevice();
   const [themeChoice] = useThemeChoice();
   const isOnline = useOnline();
+  useIncomingLinks(isLaunchHandledRef);
+
+  useEffect(() => {
+    device.setColorScheme(themeChoice);
+  }, [device, themeChoice]);
+
   return (
     <ThemeProvider choice={themeChoice}>
       <OverlayProvider>
@@ -36,6 +44,8 @@ export function createApp(services) {
 
   return function App() {
     const [hasFonts, fontError] = useFonts(fontAssets);
+    // Per mount, because Android can start a new activity, with a new link, in the same runtime.
+    const isLaunchHandledRef = useRef(false);
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -46,7 +56,7 @@ export function createApp(services) {
                 isHeld={!hasFonts && !fontError}
                 fallback={<Splash />}
               >
-                <Shell />
+                <Shell isLaunchHandledRef={isLaunchHandledRef} />
               </DataProvider>
             </ErrorBoundary>
           </KeyboardProvider>

@@ -23,6 +23,10 @@ module.exports = {
     bundleIdentifier: identifier,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's Save Image action requires this key.
+      NSPhotoLibraryAddUsageDescription: 'Lapel saves the image of your card to your photos.',
+    },
   },
   android: {
     package: identifier,
@@ -79,6 +83,8 @@ module.exports = {
         remindersPermission: false,
       },
     ],
+    // The text is English only. Android would otherwise mirror the layout on an Arabic or Hebrew phone.
+    ['expo-localization', { supportsRTL: false }],
     ['./plugins/withAsyncStorageSize', { megabytes: 200 }],
   ],
 };

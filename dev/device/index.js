@@ -29,6 +29,7 @@ export function createBrowserDevice() {
     locale,
     network: createNetwork(),
     photos,
+    setColorScheme: () => undefined,
     share,
     snapshot,
     storage,

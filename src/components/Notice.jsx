@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tones, useTheme } from '../theme';
+import { useAnnouncement } from './announce';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -19,9 +20,12 @@ export default function Notice({
   style,
   children,
   message = children,
+  isAnnounced = tone === 'danger',
 }) {
   const { colors } = useTheme();
   const { ink, ground } = tones[tone];
+  const spokenParts = [title, message].filter((part) => part && typeof part === 'string');
+  useAnnouncement(isAnnounced && spokenParts.join('. '));
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -1,19 +1,28 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../theme';
+import { useAnnouncement } from './announce';
 import Icon from './Icon';
 import Text from './Text';
 import { useConnectionNotice } from './useConnectionNotice';
 
 const HEIGHT = 30;
 const USUAL_NOTE = "Showing what's saved.";
+const SUMMARIES = { offline: "You're offline.", restored: 'Back online' };
 
-const StripContext = createContext({ height: 0, setNote: () => {} });
+const StripContext = createContext({ height: 0, windowInsets: null, setNote: () => {} });
 
 /** How far the strip has pushed the app down from the top of the window. */
 export const useStripHeight = () => useContext(StripContext).height;
+
+/** The safe area insets of the whole window, for a modal, which covers the strip. */
+export function useWindowInsets() {
+  const insets = useSafeAreaInsets();
+  return useContext(StripContext).windowInsets ?? insets;
+}
 
 /** Puts a screen's own words on the strip while that screen is focused. */
 export function OfflineNote({ note }) {
@@ -36,19 +45,20 @@ export default function OfflineStrip({ isOnline, children }) {
   const [note, setNote] = useState(null);
 
   const height = notice ? insets.top + HEIGHT : 0;
-  const strip = useMemo(() => ({ height, setNote }), [height]);
+  const strip = useMemo(() => ({ height, windowInsets: insets, setNote }), [height, insets]);
   const insetsBelow = useMemo(() => (height ? { ...insets, top: 0 } : insets), [height, insets]);
   const isRestored = notice === 'restored';
   const tone = isRestored ? 'onAccent' : 'onDark';
+  useAnnouncement(SUMMARIES[notice]);
 
   return (
     <View style={styles.app}>
       {notice && (
         <View
           role="status"
-          aria-live="polite"
-          style={[styles.strip, isRestored && styles.restored, { marginTop: insets.top }]}
+          style={[styles.strip, isRestored && styles.restored, { height, paddingTop: insets.top }]}
         >
+          <StatusBar style="light" />
           <Icon
             name={isRestored ? 'cloud-done-outline' : 'cloud-offline-outline'}
             size={15}
@@ -62,7 +72,7 @@ export default function OfflineStrip({ isOnline, children }) {
             maxFontSizeMultiplier={1.2}
             style={styles.words}
           >
-            {isRestored ? 'Back online' : `You're offline. ${note?.text ?? USUAL_NOTE}`}
+            {isRestored ? SUMMARIES.restored : `${SUMMARIES.offline} ${note?.text ?? USUAL_NOTE}`}
           </Text>
         </View>
       )}
@@ -76,7 +86,6 @@ export default function OfflineStrip({ isOnline, children }) {
 const useStyles = themedStyles((colors) => ({
   app: { flex: 1, backgroundColor: colors.page },
   strip: {
-    height: HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,11 @@
-import { useEffect } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { FADE_MS, themedStyles } from '../theme';
+import { useWindowInsets } from './OfflineStrip';
 import Outlet from './overlays/Outlet';
 import { useLayer } from './overlays/useLayer';
 
@@ -20,6 +23,17 @@ export default function Overlay({
   children,
 }) {
   const layer = useLayer({ visible: Boolean(visible), isDialog, onClosed });
+  const navigation = useContext(NavigationContext);
+  const windowInsets = useWindowInsets();
+  const handleScreenBlur = useEffectEvent(() => onClose());
+
+  useEffect(() => {
+    if (!visible) return undefined;
+    Keyboard.dismiss();
+    // A modal is above the navigator, so it would hide the screen that a link or a push opens.
+    return navigation?.addListener('blur', () => handleScreenBlur());
+  }, [visible, navigation]);
+
   if (!layer.isMounted) return null;
   return (
     <Modal
@@ -32,10 +46,12 @@ export default function Overlay({
       onRequestClose={onClose}
       onDismiss={layer.onDismiss}
     >
-      <Stage isLeaving={layer.isLeaving} rise={rise} onClose={onClose}>
-        {children}
-      </Stage>
-      <Outlet layerId={layer.id} />
+      <SafeAreaInsetsContext value={windowInsets}>
+        <Stage isLeaving={layer.isLeaving} rise={rise} onClose={onClose}>
+          {children}
+        </Stage>
+        <Outlet layerId={layer.id} />
+      </SafeAreaInsetsContext>
     </Modal>
   );
 }

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 import ChoiceSheet from './overlays/ChoiceSheet';
 import ConfirmDialog from './overlays/ConfirmDialog';
 import { DialogsContext, LayersContext, OpenDialogContext } from './overlays/context';
@@ -16,7 +15,6 @@ const asker = (Dialog, setQuestions) => (props) =>
       setQuestions((questions) => questions.filter((question) => question.id !== id));
       resolve(answer);
     }
-    Keyboard.dismiss();
     setQuestions((questions) => [...questions, { id, Dialog, props, settle }]);
   });
 

@@ -13,6 +13,7 @@ import Fab, { EndClearanceContext, FAB_CLEARANCE } from './Fab';
 import Gutter from './Gutter';
 import { OfflineNote, useStripHeight } from './OfflineStrip';
 import ScreenHeader from './ScreenHeader';
+import { useHardwareBack } from './useHardwareBack';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /**
@@ -41,6 +42,7 @@ export default function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const refreshControl = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  useHardwareBack(onBack);
 
   const isTab = tabBarHeight !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -87,6 +89,7 @@ export default function Screen({
             <KeyboardAwareScrollView
               bottomOffset={footerHeight + space.xxl}
               keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
               refreshControl={refreshControl}
               contentContainerStyle={styles.grow}
               tabIndex={0}

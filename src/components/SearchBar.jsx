@@ -1,7 +1,8 @@
-import { TextInput, View } from 'react-native';
-import { fonts, radius, space, themedStyles, type, useTheme } from '../theme';
+import { View } from 'react-native';
+import { fonts, radius, space, themedStyles, type } from '../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import TextInput from './TextInput';
 
 export default function SearchBar({
   value,
@@ -12,7 +13,6 @@ export default function SearchBar({
   ...props
 }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   return (
     <View style={[styles.bar, style]}>
       <Icon name="search" size={18} style={styles.lens} />
@@ -22,14 +22,10 @@ export default function SearchBar({
         value={value}
         onChangeText={onChange}
         placeholder={placeholder}
-        placeholderTextColor={colors.secondary}
-        selectionColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
-        maxFontSizeMultiplier={2}
         style={styles.input}
         {...props}
       />

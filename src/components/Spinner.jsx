@@ -3,5 +3,5 @@ import { useTheme } from '../theme';
 
 export default function Spinner({ tone = 'accent', label = 'Loading', ...props }) {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={label} color={colors[tone]} {...props} />;
+  return <ActivityIndicator accessibilityLabel={label} color={colors[tone]} {...props} />;
 }

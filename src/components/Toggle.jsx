@@ -5,7 +5,7 @@ export default function Toggle({ label, value, onChange, disabled }) {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={Boolean(value)}
       onValueChange={onChange}
       disabled={disabled}

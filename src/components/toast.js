@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { announceMessage } from './announce';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 7000;
@@ -22,7 +22,7 @@ function present(type, message, action) {
     params: { type, text1: message, props: { action }, onHide },
   };
   resumeToast();
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 export const toast = {

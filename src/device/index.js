@@ -2,6 +2,7 @@ import { addressBook } from './addressBook';
 import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { codes } from './codes';
+import { setColorScheme } from './colorScheme';
 import { files } from './files';
 import { haptics } from './haptics';
 import { links } from './links';
@@ -27,6 +28,7 @@ export function createDevice() {
     locale,
     network: createNetwork(),
     photos,
+    setColorScheme,
     share,
     snapshot,
     storage,

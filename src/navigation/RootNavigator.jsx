@@ -5,7 +5,6 @@ import { useTheme } from '../theme';
 import RouteStack from './RouteStack';
 import { signedOutRoutes } from './routeGroups';
 import SignedInNavigator from './SignedInNavigator';
-import { useIncomingLinks } from './useIncomingLinks';
 import { useLinkOpener } from './useLinkOpener';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -19,7 +18,6 @@ function SignedOutNavigator() {
 export default function RootNavigator() {
   const uid = useUid();
   const { isDark } = useTheme();
-  useIncomingLinks();
 
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={DOCUMENT_TITLE}>

@@ -3,11 +3,11 @@ import { useDevice, useServices } from '../data';
 import { linkIn } from '@lapel/functions/shared/links';
 import { useOpenLink } from '../store';
 
-// The system goes on reporting the launch link, which must not open again for the next person.
-const launched = new WeakSet();
-
-/** Passes on the links that the system hands to the app, at launch and while it runs. */
-export function useIncomingLinks() {
+/**
+ * Opens the links that the system delivers, at launch and while the app runs. The system keeps
+ * reporting the launch link, so `isLaunchHandledRef` must outlive a change of user.
+ */
+export function useIncomingLinks(isLaunchHandledRef) {
   const { links } = useDevice();
   const { publicUrl } = useServices().settings;
   const openLink = useOpenLink();
@@ -17,8 +17,8 @@ export function useIncomingLinks() {
       const link = url && linkIn(url, publicUrl);
       if (link && !/^\/([?#]|$)/.test(link)) openLink(link);
     };
-    if (!launched.has(links)) Promise.resolve(links.initial()).then(onUrl);
-    launched.add(links);
+    if (!isLaunchHandledRef.current) Promise.resolve(links.initial()).then(onUrl);
+    isLaunchHandledRef.current = true;
     return links.watch(onUrl);
-  }, [links, openLink, publicUrl]);
+  }, [isLaunchHandledRef, links, openLink, publicUrl]);
 }

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../theme';
+import { useAnnouncement } from '../announce';
 import Text from '../Text';
 
 /** What every field shares: its label above, and its error or hint beneath. */
 export default function Field({ label, error, hint, note, isActive, style, children }) {
   const styles = useStyles();
+  useAnnouncement(error);
   const restingTone = isActive ? 'accent' : 'secondary';
   return (
     <View style={style}>
@@ -18,7 +20,7 @@ export default function Field({ label, error, hint, note, isActive, style, child
         <View style={styles.beneath}>
           <View style={styles.message}>
             {error ? (
-              <Text variant="secondary" tone="danger" role="alert" aria-live="polite">
+              <Text variant="secondary" tone="danger" role="alert">
                 {error}
               </Text>
             ) : null}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { themedStyles } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -22,18 +21,13 @@ export default function PickerField({
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
 
-  function open() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <Field label={label} error={error} hint={hint} isActive={isOpen} style={style}>
       <Touchable
         role="button"
         aria-label={`${label}: ${text || placeholder}`}
         disabled={disabled}
-        onPress={open}
+        onPress={() => setIsOpen(true)}
       >
         <Underline isActive={isOpen} error={error}>
           <Text

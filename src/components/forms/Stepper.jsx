@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { radius, themedStyles } from '../../theme';
+import { announceMessage } from '../announce';
 import IconButton from '../IconButton';
 import Inline from '../Inline';
 import Stack from '../Stack';
@@ -19,7 +20,11 @@ export default function Stepper({
 }) {
   const styles = useStyles();
   const count = value ?? min;
-  const step = useSelect((by) => onChange(Math.min(max, Math.max(min, count + by))));
+  const changeCount = useSelect((delta) => {
+    const nextCount = Math.min(max, Math.max(min, count + delta));
+    onChange(nextCount);
+    announceMessage(`${label}: ${nextCount}`);
+  });
   const name = label.toLowerCase();
   return (
     <Field error={error} style={style}>
@@ -34,9 +39,9 @@ export default function Stepper({
             tone="accent"
             label={`Decrease ${name}`}
             disabled={count <= min}
-            onPress={() => step(-1)}
+            onPress={() => changeCount(-1)}
           />
-          <Text variant="section" align="center" aria-live="polite" style={styles.count}>
+          <Text variant="section" align="center" style={styles.count}>
             {count.toLocaleString()}
           </Text>
           <IconButton
@@ -44,7 +49,7 @@ export default function Stepper({
             tone="accent"
             label={`Increase ${name}`}
             disabled={count >= max}
-            onPress={() => step(1)}
+            onPress={() => changeCount(1)}
           />
         </View>
       </Inline>

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
-import { themedStyles, type, useTheme } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles, type } from '../../theme';
 import Text from '../Text';
+import TextInput from '../TextInput';
 import Field from './Field';
 import Underline from './Underline';
 
@@ -30,7 +31,6 @@ export default function TextField({
   ...inputProps
 }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const [isActive, setIsActive] = useState(false);
   const text = value ?? '';
   const { length } = [...text];
@@ -52,9 +52,6 @@ export default function TextField({
             value={text}
             onChangeText={onChange}
             multiline={multiline}
-            placeholderTextColor={colors.secondary}
-            cursorColor={colors.accent}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
             onFocus={(event) => {
               setIsActive(true);
               onFocus?.(event);

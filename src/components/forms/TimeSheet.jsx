@@ -1,4 +1,5 @@
 import { formatTime } from '@lapel/functions/shared/format';
+import { announceMessage } from '../announce';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import Inline from '../Inline';
@@ -18,6 +19,12 @@ export default function TimeSheet({ value, onChange, onClose, ...sheet }) {
   const time = value || SUGGESTED;
   const [hour, minute] = time.split(':');
 
+  function shiftTime(minuteCount) {
+    const nextTime = addMinutes(time, minuteCount);
+    onChange(nextTime);
+    announceMessage(formatTime(nextTime));
+  }
+
   function finish() {
     if (!value) onChange(time);
     onClose();
@@ -26,19 +33,11 @@ export default function TimeSheet({ value, onChange, onClose, ...sheet }) {
   return (
     <Sheet {...sheet} onClose={onClose} footer={<Button title="Done" onPress={finish} />}>
       <Inline justify="space-evenly">
-        <IconButton
-          icon="remove"
-          label="One minute earlier"
-          onPress={() => onChange(addMinutes(time, -1))}
-        />
-        <Text variant="hero" tone="accent" aria-live="polite">
+        <IconButton icon="remove" label="One minute earlier" onPress={() => shiftTime(-1)} />
+        <Text variant="hero" tone="accent">
           {formatTime(time)}
         </Text>
-        <IconButton
-          icon="add"
-          label="One minute later"
-          onPress={() => onChange(addMinutes(time, 1))}
-        />
+        <IconButton icon="add" label="One minute later" onPress={() => shiftTime(1)} />
       </Inline>
       <Choices
         label="Hour"

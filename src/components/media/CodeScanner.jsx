@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
 import { StyleSheet, View } from 'react-native';
 import { space, themedStyles } from '../../theme';
+import KeepAwake from '../KeepAwake';
 import CameraExplanation from './CameraExplanation';
 import { useCameraAccess } from './useCameraAccess';
 import { useCodeReader } from './useCodeReader';
@@ -37,6 +38,7 @@ export default function CodeScanner({
   }
   return (
     <View style={styles.scanner}>
+      <KeepAwake />
       {isFocused && (
         <CameraView
           facing="back"

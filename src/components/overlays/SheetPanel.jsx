@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { radius, space, themedStyles } from '../../theme';
 import Gutter from '../Gutter';
 import IconButton from '../IconButton';
 import Text from '../Text';
+import SheetScrollView from './SheetScrollView';
 
 const CLOSING_DRAG = 80;
 const CLOSING_SPEED = 800;
@@ -52,9 +53,9 @@ export default function SheetPanel({ title, onClose, footer, scroll = true, tall
           </View>
         </GestureDetector>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} tabIndex={0}>
+          <SheetScrollView>
             <Gutter style={styles.content}>{children}</Gutter>
-          </ScrollView>
+          </SheetScrollView>
         ) : (
           <Gutter style={styles.fixedContent}>{children}</Gutter>
         )}

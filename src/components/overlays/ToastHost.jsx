@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -19,12 +20,14 @@ const CARDS = { info: renderCard, error: renderCard };
 export default function ToastHost({ position }) {
   const insets = useSafeAreaInsets();
   const reducesMotion = useReducedMotion();
+  // The library avoids the keyboard only on iOS, and there it covers the composer.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   useEffect(resumeToast, []);
   return (
     <Toast
       type="info"
       config={CARDS}
-      position={position}
+      position={isKeyboardVisible ? 'top' : position}
       topOffset={Math.max(insets.top, space.xxl) + space.md}
       bottomOffset={insets.bottom + ABOVE_FOOTER}
       animationConfig={reducesMotion ? APPEAR : SLIDE}

@@ -11,8 +11,9 @@ import { Platform } from 'react-native';
 import { FADE_MS } from '../../theme';
 import { LayersContext } from './context';
 
-// A modal that iOS declined to present may never report its dismissal, and would block the rest.
-const DISMISSAL_LIMIT_MS = 500;
+// iOS reports a dismissal, except of a modal that it declined to present. Android reports none, and
+// ignores a request for the keyboard until the app's window has regained focus.
+const DISMISSAL_TIMEOUT_MS = Platform.select({ ios: 500, android: 100, default: 0 });
 
 /** Takes a modal through waiting its turn, showing, fading out and being dismissed. */
 export function useLayer({ visible, isDialog, onClosed }) {
@@ -28,8 +29,7 @@ export function useLayer({ visible, isDialog, onClosed }) {
   }
 
   const onFaded = useEffectEvent(() => {
-    // Only iOS takes time to dismiss a modal, and only iOS reports when it has.
-    if (Platform.OS === 'ios') setFadedLayer(layer);
+    if (DISMISSAL_TIMEOUT_MS > 0) setFadedLayer(layer);
     else onDismiss();
   });
 
@@ -49,7 +49,7 @@ export function useLayer({ visible, isDialog, onClosed }) {
     if (!layer?.isLeaving) return undefined;
     const timer =
       layer === fadedLayer
-        ? setTimeout(() => onOverdue(), DISMISSAL_LIMIT_MS)
+        ? setTimeout(() => onOverdue(), DISMISSAL_TIMEOUT_MS)
         : setTimeout(() => onFaded(), FADE_MS);
     return () => clearTimeout(timer);
   }, [layer, fadedLayer]);

@@ -9,6 +9,8 @@ import { toast } from '../../../src/components/toast';
 import { useDialogs } from '../../../src/components/useDialogs';
 import { FADE_MS } from '../../../src/theme';
 
+const ANDROID_DISMISSAL_MS = 100;
+
 function Notes({ onAnswer, onUndo }) {
   const [open, setOpen] = useState('note');
   const { confirm } = useDialogs();
@@ -43,6 +45,7 @@ const modals = () => screen.UNSAFE_queryAllByType(Modal);
 async function finishClosing() {
   await pass(FADE_MS);
   if (Platform.OS === 'ios') await act(async () => modals().at(-1).props.onDismiss());
+  else await pass(ANDROID_DISMISSAL_MS);
 }
 
 beforeEach(() => jest.useFakeTimers());

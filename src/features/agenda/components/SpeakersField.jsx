@@ -1,6 +1,6 @@
 import { joinLabels } from '@lapel/functions/shared/events/labels';
+import { compareText } from '@lapel/functions/shared/text';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { Avatar, Button, Field, IconButton, Inline, PickerSheet, Row } from '../../../components';
 import { newId } from '../../../data';
 
@@ -24,12 +24,7 @@ export default function SpeakersField({ label, value, onChange, error, speakers,
   const selectedIds = selected.map(({ id }) => id);
   const available = speakers
     .filter(({ id }) => !selectedIds.includes(id))
-    .sort((a, b) => a.name.localeCompare(b.name));
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setPickerOpen(true);
-  }
+    .sort((a, b) => compareText(a.name, b.name));
 
   // The id is selected up front. If the speaker is never saved, the server drops it.
   function createSpeaker() {
@@ -62,7 +57,7 @@ export default function SpeakersField({ label, value, onChange, error, speakers,
             size="small"
             icon="people-outline"
             title="Choose a speaker"
-            onPress={openPicker}
+            onPress={() => setPickerOpen(true)}
           />
         )}
         <Button kind="tinted" size="small" icon="add" title="New speaker" onPress={createSpeaker} />

@@ -1,13 +1,14 @@
 import { CODE_LENGTH } from '@lapel/functions/shared/signIn';
 import { View } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
-import { Text } from '../../../components';
+import { Text, useAnnouncement } from '../../../components';
 import { radius, themedStyles, type, useTheme } from '../../../theme';
 
 /** Six cells for an emailed code. It needs a ref object, which gets `clear()` and `focus()`. */
 export default function CodeField({ ref, onFilled, error }) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <OtpInput
@@ -33,7 +34,7 @@ export default function CodeField({ ref, onFilled, error }) {
         }}
       />
       {error && (
-        <Text variant="secondary" tone="danger" role="alert" aria-live="polite">
+        <Text variant="secondary" tone="danger" role="alert">
           {error}
         </Text>
       )}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { EmptyState, QrCode, Stack, Text } from '../../../components';
+import { EmptyState, KeepAwake, QrCode, Stack, Text } from '../../../components';
 
 export default function CardCode({ code }) {
   if (!code.text) {
@@ -13,6 +13,7 @@ export default function CardCode({ code }) {
   }
   return (
     <Stack gap="sm">
+      <KeepAwake />
       <QrCode value={code.text} size={252} label={code.label} />
       <Text variant="secondary" align="center" style={styles.hint}>
         {code.hint}

@@ -2,8 +2,7 @@ import { getContactLink } from '@lapel/functions/shared/contacts/connection';
 import { MINUTE } from '@lapel/functions/shared/dates';
 import { buildRecentHoldersQuery } from '@lapel/functions/shared/queries/cards';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Avatar, Button, IconButton, Inline, Row } from '../../../components';
+import { Avatar, Button, IconButton, Inline, Row, useAnnouncement } from '../../../components';
 import { useCollection, useNow, useUid } from '../../../data';
 import { QuickNoteSheet, useContact } from '../../contacts';
 import { useQuietLink } from '../../notifications';
@@ -27,6 +26,7 @@ export default function RecentScanRow() {
   const [dismissedSharedAt, setDismissedSharedAt] = useState(null);
   const [note, setNote] = useState({ contactId: null, isOpen: false });
   useQuietLink(holder && getContactLink(holder.id));
+  useAnnouncement(holder && `${holder.name} just got your card`);
 
   const actions = (
     <Inline gap={0}>
@@ -49,17 +49,15 @@ export default function RecentScanRow() {
   return (
     <>
       {holder && holder.sharedAt !== dismissedSharedAt && (
-        <View aria-live="polite">
-          <Row
-            leading={
-              <Avatar id={holder.id} name={holder.name} photoUrl={contact?.photoUrl} size={40} />
-            }
-            title={holder.name}
-            subtitle="Just got your card"
-            subtitleTone="accent"
-            trailing={actions}
-          />
-        </View>
+        <Row
+          leading={
+            <Avatar id={holder.id} name={holder.name} photoUrl={contact?.photoUrl} size={40} />
+          }
+          title={holder.name}
+          subtitle="Just got your card"
+          subtitleTone="accent"
+          trailing={actions}
+        />
       )}
       <QuickNoteSheet
         contactId={note.contactId}

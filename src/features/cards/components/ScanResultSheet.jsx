@@ -1,6 +1,6 @@
 import { PLAIN_CARD_STYLE } from '@lapel/functions/shared/cards/designs';
 import { useEffect } from 'react';
-import { Notice, Stack, toast } from '../../../components';
+import { Notice, toast } from '../../../components';
 import { useOnline } from '../../../data';
 import { QuickNoteSheet, useContact, useContactActions } from '../../contacts';
 import { describeScan, displayedContactIds } from '../services/exchangeStatus';
@@ -36,13 +36,12 @@ export default function ScanResultSheet({ scan, onClose, onViewContact }) {
   return (
     <QuickNoteSheet key={scan.id} contactId={contactId} visible={isOpen} onClose={onClose}>
       <FittedCardFace card={contact.card ?? { ...contact, ...PLAIN_CARD_STYLE }} />
-      <Stack aria-live="polite">
-        <Notice
-          message={contact.metAt && `Met at ${contact.metAt}`}
-          action={action}
-          {...describeScan(scan, { isOnline })}
-        />
-      </Stack>
+      <Notice
+        isAnnounced
+        message={contact.metAt && `Met at ${contact.metAt}`}
+        action={action}
+        {...describeScan(scan, { isOnline })}
+      />
     </QuickNoteSheet>
   );
 }

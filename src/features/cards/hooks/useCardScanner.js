@@ -2,8 +2,7 @@ import { writeCompactVCard } from '@lapel/functions/shared/cards/vCard';
 import { refuse } from '@lapel/functions/shared/refusal';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { toast } from '../../../components';
+import { announceMessage, toast } from '../../../components';
 import { useDevice, useServices, useUid } from '../../../data';
 import { useOpenLink } from '../../../store';
 import { parseScannedCode, REJECTION_MESSAGES } from '../services/scannedCode';
@@ -31,7 +30,7 @@ export function useCardScanner() {
 
   function showNotice({ message, action }) {
     device.haptics.error();
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
     setNotice({ message, action });
   }
 

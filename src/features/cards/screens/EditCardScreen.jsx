@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   FormError,
@@ -38,11 +38,6 @@ function CardEditor(editorOptions) {
   const { form, saveCard, discardChanges } = useCardEditor(editorOptions);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
 
-  function openPreview() {
-    Keyboard.dismiss();
-    setIsPreviewOpen(true);
-  }
-
   return (
     <Screen
       scroll
@@ -52,7 +47,11 @@ function CardEditor(editorOptions) {
           {form.formState.isDirty && (
             <Button kind="plain" size="small" title="Discard" onPress={discardChanges} />
           )}
-          <IconButton icon="eye-outline" label="See it as others do" onPress={openPreview} />
+          <IconButton
+            icon="eye-outline"
+            label="See it as others do"
+            onPress={() => setIsPreviewOpen(true)}
+          />
         </Inline>
       }
       top={

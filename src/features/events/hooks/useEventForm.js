@@ -4,7 +4,6 @@ import { hasTimeOrVenueChanged } from '@lapel/functions/shared/events/status';
 import { refuse } from '@lapel/functions/shared/refusal';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { toast, useDialogs, useSchemaForm } from '../../../components';
 import { newId, useCommand } from '../../../data';
 import { useActiveOrg } from '../../organizations';
@@ -74,7 +73,6 @@ export function useEventForm({ stored, defaultValues }) {
   }
 
   function openPreview(values) {
-    Keyboard.dismiss();
     setPreview(buildPreviewRecords({ values, ...ids, currency, stored }));
   }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Screen, SearchBar, Segments } from '../../../components';
+import { Screen, SearchBar, Segments, useHardwareBack } from '../../../components';
 import { useActiveOrg } from '../../organizations';
 import EventSearchResults from '../components/EventSearchResults';
 import EventSegment from '../components/EventSegment';
@@ -26,6 +26,8 @@ export default function EventsScreen({ navigation, route }) {
     setSearchOpen(!isSearchOpen);
     setSearchText('');
   }
+
+  useHardwareBack(isSearchOpen && toggleSearch);
 
   function getEmptyAction() {
     if (segment === 'registered')

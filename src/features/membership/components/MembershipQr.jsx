@@ -1,6 +1,6 @@
 import { formatMembershipCode } from '@lapel/functions/shared/membershipCard';
 import { useState } from 'react';
-import { QrCode, Sheet, Stack, Text, Touchable } from '../../../components';
+import { KeepAwake, QrCode, Sheet, Stack, Text, Touchable } from '../../../components';
 
 /** The card's QR code, which a tap enlarges for scanning. */
 export default function MembershipQr({ membership }) {
@@ -12,6 +12,7 @@ export default function MembershipQr({ membership }) {
         <QrCode value={code} size={118} label="Membership QR code" />
       </Touchable>
       <Sheet visible={isEnlarged} title="Show this to staff" onClose={() => setEnlarged(false)}>
+        <KeepAwake />
         <QrCode value={code} size={280} label="Large membership QR code" />
         <Stack gap={2}>
           <Text variant="headline" align="center">

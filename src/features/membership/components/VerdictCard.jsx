@@ -1,5 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Icon, IconButton, Inline, Stack, Text } from '../../../components';
+import {
+  Avatar,
+  Icon,
+  IconButton,
+  Inline,
+  Stack,
+  Text,
+  useAnnouncement,
+} from '../../../components';
 import { radius, space, useTheme } from '../../../theme';
 
 const TONES = {
@@ -11,12 +19,9 @@ const TONES = {
 export default function VerdictCard({ verdict: { tone, title, detail, member }, onDismiss }) {
   const { colors } = useTheme();
   const { background, foreground, icon } = TONES[tone];
+  useAnnouncement([title, member?.name, detail].filter(Boolean).join('. '));
   return (
-    <View
-      role="alert"
-      aria-live="assertive"
-      style={[styles.card, { backgroundColor: colors[background] }]}
-    >
+    <View role="alert" style={[styles.card, { backgroundColor: colors[background] }]}>
       <Inline>
         <Icon name={icon} size={26} tone={foreground} />
         <Text variant="headline" tone={foreground} style={styles.title}>

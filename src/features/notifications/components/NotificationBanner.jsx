@@ -1,8 +1,8 @@
-import { useEffect, useMemo } from 'react';
-import { AccessibilityInfo, PanResponder } from 'react-native';
+import { useMemo } from 'react';
+import { PanResponder } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, IconTile, Stack, Text, Touchable } from '../../../components';
+import { IconButton, IconTile, Stack, Text, Touchable, useAnnouncement } from '../../../components';
 import { FADE_MS, radius, space, themedStyles } from '../../../theme';
 import { iconFor } from '../services/kinds';
 
@@ -21,9 +21,7 @@ export default function NotificationBanner({ notification, onOpen, onDismiss }) 
     [onDismiss],
   );
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
-  }, [title, body]);
+  useAnnouncement(`${title}. ${body}`);
 
   return (
     <Animated.View

@@ -1,5 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { ActionTiles, Button, QrCode, QueryView, Screen, Stack, Text } from '../../../components';
+import {
+  ActionTiles,
+  Button,
+  KeepAwake,
+  QrCode,
+  QueryView,
+  Screen,
+  Stack,
+  Text,
+} from '../../../components';
 import OrgCard from '../components/OrgCard';
 import { useInvite } from '../hooks/useInvite';
 
@@ -17,6 +26,7 @@ export default function InviteScreen() {
         {({ inviteCode }) => (
           <>
             <OrgCard org={org} coverHeight={72}>
+              <KeepAwake />
               <QrCode value={url} size={216} label="Invitation QR code" />
               <Stack accessible gap={2} align="center">
                 <Text variant="label">Invite code</Text>

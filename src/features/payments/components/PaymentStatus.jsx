@@ -15,7 +15,9 @@ function ConfirmingNotice() {
   const message = isSlow
     ? "This is taking longer than usual. You can leave: we'll email your receipt when it's through."
     : 'This usually takes a few seconds.';
-  return <Notice icon="time-outline" title="Confirming your payment" message={message} />;
+  return (
+    <Notice isAnnounced icon="time-outline" title="Confirming your payment" message={message} />
+  );
 }
 
 /** Shows the state of a `usePayment` result, or nothing when there is nothing to report. */
@@ -26,7 +28,12 @@ export default function PaymentStatus({ payment: { isAvailable, phase, error, re
   if (phase === 'failed') return <Notice tone="danger" message={PAYMENT_FAILED_MESSAGE} />;
   if (phase === 'refunded') {
     return (
-      <Notice tone="warning" title="We're refunding this payment" message={record.refundReason} />
+      <Notice
+        isAnnounced
+        tone="warning"
+        title="We're refunding this payment"
+        message={record.refundReason}
+      />
     );
   }
   return null;

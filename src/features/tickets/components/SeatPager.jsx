@@ -2,7 +2,7 @@ import { formatTicketCode } from '@lapel/functions/shared/tickets/registration';
 import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { IconButton, Inline, QrCode } from '../../../components';
+import { IconButton, Inline, KeepAwake, QrCode } from '../../../components';
 import { radius, space, themedStyles } from '../../../theme';
 import { getSeatStatus } from '../services/labels';
 import TicketCard from './TicketCard';
@@ -48,6 +48,7 @@ export default function SeatPager({ registration }) {
 
   return (
     <View style={styles.pager}>
+      <KeepAwake />
       <ScrollView
         ref={scrollView}
         horizontal
