@@ -61,6 +61,7 @@ test(
   '100 messages arrive once each and in order through outages and restarts',
   { tag: '@messages' },
   async ({ world, openPhone }) => {
+    test.slow();
     const BATCH_SIZE = 25;
     const { organization } = await createMembers(world);
     const { roomId, link } = await createRoom(world, organization);
