@@ -26,3 +26,7 @@ match /reports/{reportId} {
   allow read: if isStaff(resource.data.orgId);
   allow create: if isNewReport(incoming());
 }
+
+match /{conversationPath=**}/mutedSenders/{uid} {
+  allow list: if isStaff(resource.data.orgId);
+}

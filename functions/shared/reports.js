@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { text } from './schemas.js';
 
 export const MAX_REPORT_DETAILS_LENGTH = 500;
+export const REPORTS_LINK = '/manage/reports';
 
 export const REPORT_REASON_LABELS = {
   spam: 'Spam or advertising',
@@ -15,3 +16,14 @@ export const reportSchema = z.object({
   reason: z.enum(Object.keys(REPORT_REASON_LABELS), 'Choose a reason.'),
   details: text(MAX_REPORT_DETAILS_LENGTH),
 });
+
+/** Returns one `{ id, reports }` for each reported message, keeping the order of `reports`. */
+export function groupReportsByMessage(reports) {
+  const groupsById = new Map();
+  for (const report of reports) {
+    const id = `${report.conversationId}/${report.messageId}`;
+    if (!groupsById.has(id)) groupsById.set(id, { id, reports: [] });
+    groupsById.get(id).reports.push(report);
+  }
+  return [...groupsById.values()];
+}

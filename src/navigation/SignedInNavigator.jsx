@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { QueryView, Screen } from '../components';
+import { useSignOutOnDeletion } from '../features/auth';
 import { CardHost } from '../features/cards';
 import { CheckInHost } from '../features/checkin';
 import { NotificationHost } from '../features/notifications';
@@ -36,6 +37,8 @@ function MainNavigator() {
 
 export default function SignedInNavigator() {
   const profile = useProfile();
+  const isAccountDeleted = useSignOutOnDeletion();
+  if (isAccountDeleted) return <Screen />;
   if (profile.data?.name) return <MainNavigator />;
   if (!profile.isLoading) return <RouteStack routes={setupRoutes} />;
   return (

@@ -1,4 +1,5 @@
-export const accountPath = (uid) => `accounts/${uid}`;
+export const ACCOUNTS = 'accounts';
+export const accountPath = (uid) => `${ACCOUNTS}/${uid}`;
 export const userPath = (uid) => `users/${uid}`;
 export const preferencesPath = (uid) => `${userPath(uid)}/settings/preferences`;
 export const blocksPath = (uid) => `${userPath(uid)}/blocks`;

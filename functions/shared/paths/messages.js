@@ -9,9 +9,10 @@ export const getMessagesPath = (conversationId) =>
 export const getMessagePath = (conversationId, messageId) =>
   `${getMessagesPath(conversationId)}/${messageId}`;
 
+export const MUTED_SENDERS = 'mutedSenders';
 /** While this server-written document exists, `uid` cannot post in the event room. */
 export const getMutedSenderPath = (conversationId, uid) =>
-  `${getConversationPath(conversationId)}/mutedSenders/${uid}`;
+  `${getConversationPath(conversationId)}/${MUTED_SENDERS}/${uid}`;
 
 export const getConversationStatesPath = (uid) => `${userPath(uid)}/conversationStates`;
 export const getConversationStatePath = (uid, conversationId) =>

@@ -53,3 +53,10 @@ export const buildRepliesQuery = ({ ownerId }) => ({
   orderBy: [['createdAt', 'desc']],
   limit: MAX_WAITING_REPLIES,
 });
+
+/** The waiting replies, on any card, that were sent with the lower-case address `email`. */
+export const buildRepliesByEmailQuery = ({ email, limit }) => ({
+  group: CARD_REPLIES,
+  where: [['emailKey', '==', email]],
+  limit,
+});

@@ -1,4 +1,10 @@
-import { CONNECTIONS, getConnectionsPath, getNotesPath, NOTES } from '../paths/contacts.js';
+import {
+  CONNECTIONS,
+  getConnectionsPath,
+  getHeldCardsPath,
+  getNotesPath,
+  NOTES,
+} from '../paths/contacts.js';
 
 export const storage = {
   [CONNECTIONS]: { unindexed: ['emails', 'phones', 'urls', 'tags'] },
@@ -38,3 +44,6 @@ export const buildConnectionsPageQuery = ({ uid, afterId, limit }) =>
 
 export const buildNotesPageQuery = ({ uid, afterId, limit }) =>
   buildPageQuery(getNotesPath(uid), { afterId, limit });
+
+export const buildHeldCardsPageQuery = ({ uid, afterId, limit }) =>
+  buildPageQuery(getHeldCardsPath(uid), { afterId, limit });

@@ -1,12 +1,17 @@
+import { MUTED_SENDERS } from '../paths/messages.js';
 import { REPORTS } from '../paths/moderation.js';
+
+const OPEN_PAGE_SIZE = 100;
+const PAGE_SIZE = 30;
 
 export const storage = { [REPORTS]: { unindexed: ['details', 'message.text', 'message.card'] } };
 
-export const buildMessageReportsQuery = ({ conversationId, messageId }) => ({
+export const buildMessageReportsQuery = ({ conversationId, messageId, status }) => ({
   path: REPORTS,
   where: [
     ['conversationId', '==', conversationId],
     ['messageId', '==', messageId],
+    ...(status ? [['status', '==', status]] : []),
   ],
   limit: 100,
 });
@@ -20,5 +25,44 @@ export const buildReportsByUserQuery = ({ uid, limit }) => ({
 export const buildReportsAboutUserQuery = ({ uid, limit }) => ({
   path: REPORTS,
   where: [['message.senderId', '==', uid]],
+  limit,
+});
+
+export const buildReportsResolvedByUserQuery = ({ uid, limit }) => ({
+  path: REPORTS,
+  where: [['resolverId', '==', uid]],
+  limit,
+});
+
+export const buildOpenReportsQuery = ({ orgId }) => ({
+  path: REPORTS,
+  where: [
+    ['orgId', '==', orgId],
+    ['status', '==', 'open'],
+  ],
+  orderBy: [['createdAt', 'desc']],
+  limit: OPEN_PAGE_SIZE,
+});
+
+export const buildResolvedReportsQuery = ({ orgId }) => ({
+  path: REPORTS,
+  where: [
+    ['orgId', '==', orgId],
+    ['status', '==', 'resolved'],
+  ],
+  orderBy: [['resolvedAt', 'desc']],
+  limit: PAGE_SIZE,
+});
+
+export const buildOrgMutesQuery = ({ orgId }) => ({
+  group: MUTED_SENDERS,
+  where: [['orgId', '==', orgId]],
+  orderBy: [['mutedAt', 'desc']],
+  limit: PAGE_SIZE,
+});
+
+export const buildUserMutesQuery = ({ uid, limit }) => ({
+  group: MUTED_SENDERS,
+  where: [['userId', '==', uid]],
   limit,
 });

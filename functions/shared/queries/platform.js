@@ -17,3 +17,9 @@ export const liveRateHits = ({ keyHash, now, limit }) => ({
   where: [['expiresAt', '>', now]],
   limit,
 });
+
+export const buildSubjectJobsQuery = ({ subjectKey, limit }) => ({
+  path: JOBS,
+  where: [['subjectKeys', 'array-contains', subjectKey]],
+  limit,
+});

@@ -23,12 +23,15 @@ export async function createAccount({ store, auth, now }, { uid, email }) {
   return accountId;
 }
 
+/** Reads before it writes, so call it before the other writes of `tx`. */
+export async function removeAccountRecords(tx, { uid, email }) {
+  // `email` may already belong to a new account.
+  if ((await accountIdFor(tx, email)) === uid) tx.remove(addressPath(email));
+  tx.remove(accountPath(uid));
+}
+
 export async function removeAccount({ store, auth }, { uid, email }) {
-  await store.transaction(async (tx) => {
-    // The address may already lead to a new account.
-    if ((await accountIdFor(tx, email)) === uid) tx.remove(addressPath(email));
-    tx.remove(accountPath(uid));
-  });
+  await store.transaction((tx) => removeAccountRecords(tx, { uid, email }));
   await auth.deleteUser(uid).catch(unlessCode('auth/user-not-found'));
 }
 

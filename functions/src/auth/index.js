@@ -3,7 +3,7 @@ import { removeAccount } from './accounts.js';
 import { removeCodesFor } from './codes.js';
 import { requestSignInCode, verifySignInCode } from './signIn.js';
 
-export { accountIdFor, createAccount } from './accounts.js';
+export { accountIdFor, createAccount, removeAccountRecords } from './accounts.js';
 export { issueCode, redeemCode } from './codes.js';
 
 export const area = {

@@ -12,6 +12,8 @@ import { isLiveRecord } from './cardStore.js';
 export const HOURLY_REPLIES_PER_CARD = 30;
 const HOURLY_REPLIES_PER_CALLER = 600;
 
+export const getReplyCause = (replyId) => `card-reply/${replyId}`;
+
 async function applyRateLimits(ctx, ownerId) {
   const options = {
     per: HOUR,
@@ -44,10 +46,10 @@ export async function saveReply(ctx, { ownerId, reply }) {
     if ((await tx.count(buildRepliesQuery({ ownerId }))) >= MAX_WAITING_REPLIES) {
       refuse('inboxFull', "This card can't take any more details right now. Try again later.");
     }
-    tx.set(path, { ...reply, createdAt: ctx.now });
+    tx.set(path, { ...reply, emailKey: reply.email.toLowerCase(), createdAt: ctx.now });
     queueNotification(tx, ctx, {
       userIds: [ownerId],
-      cause: `card-reply/${replyId}`,
+      cause: getReplyCause(replyId),
       kind: 'card',
       title: `${reply.name} sent you their details`,
       body: "From your card's web page.",

@@ -13,7 +13,7 @@ const BATCH_SIZE = 100;
 const MAX_BATCHES_PER_SWEEP = 10;
 
 /** Parsed from users/{uid}/connections/{id}, because a partial record has no `ownerId`. */
-const getOwnerId = (connection) => pathOf(connection).split('/')[1];
+export const getOwnerId = (connection) => pathOf(connection).split('/')[1];
 
 async function readLastNoteAt(tx, uid, connection) {
   if (connection.followUpAt || !connection.keepInTouchDays) return null;

@@ -1,10 +1,18 @@
-// Reports of messages. The reporter writes the report, and the server adds its copy of the message.
+// Reports of messages. The reporter writes one, the server adds its copy, and staff resolve it.
 import { personalData } from './personalData.js';
 import { completeReport, preserveDeletedMessage } from './reportedMessages.js';
+import { resolveReport, unmuteSender } from './staffCommands.js';
+import { notifyStaffOfReport } from './staffNotifications.js';
+
+async function handleReportChange(change, ctx) {
+  await completeReport(change, ctx);
+  await notifyStaffOfReport(change, ctx);
+}
 
 export const area = {
+  commands: { resolveReport, unmuteSender },
   triggers: {
-    'reports/{reportId}': completeReport,
+    'reports/{reportId}': handleReportChange,
     'conversations/{conversationId}/messages/{messageId}': preserveDeletedMessage,
   },
   personalData,

@@ -17,6 +17,7 @@ export function buildReceiptMail(payment) {
   const rows = buildReceiptRows(payment);
   return {
     id: `receipt-${payment.id}`,
+    userId: payment.userId,
     to: payment.payerEmail,
     subject: `Receipt ${payment.receiptNumber} from ${payment.orgName}`,
     text: formatReceiptText(payment),
@@ -36,6 +37,7 @@ export function buildRefundMail(payment) {
   const paragraphs = [payment.description, describeRefund(payment)];
   return {
     id: `refund-${payment.id}`,
+    userId: payment.userId,
     to: payment.payerEmail,
     subject: `${title} from ${payment.orgName}`,
     text: paragraphs.join('\n\n'),

@@ -1,6 +1,7 @@
 import { JOBS } from '../../shared/paths/platform.js';
 import { resumeDueJobs, startWrittenJob } from './jobRunner.js';
 import { sendMail } from './mail.js';
+import { personalData } from './personalData.js';
 import { androidAppLinks, appleAppLinks } from './web/appLinks.js';
 import { homePage } from './web/webPage.js';
 
@@ -14,4 +15,5 @@ export const area = {
     'GET /.well-known/apple-app-site-association': appleAppLinks,
     'GET /.well-known/assetlinks.json': androidAppLinks,
   },
+  personalData,
 };

@@ -35,8 +35,8 @@ function claim(path, { store, clock }) {
     if (!name) tx.remove(path);
     else if (stored.outcome) tx.set(path, ended(stored, stored.outcome, now));
     else if (stored.dueAt <= now && !(stored.leaseUntil > now)) {
-      const { cursor = null, failures = 0 } = stored;
-      const job = held({ name, input, cursor, failures, lease: randomToken(20) }, now);
+      const { cursor = null, failures = 0, subjectKeys } = stored;
+      const job = held({ name, input, cursor, failures, subjectKeys, lease: randomToken(20) }, now);
       tx.set(path, job);
       return job;
     }

@@ -1,5 +1,6 @@
 import { PermanentFailure } from './failures.js';
 import { startJob } from './jobs.js';
+import { hashOf } from './tokens.js';
 
 // The mail interface is `send({ id, to, subject, text, html, headers })`. Sending an id again is the
 // same mail. It rejects when the mail wasn't accepted, with `permanent` set if it never will be.
@@ -7,12 +8,13 @@ import { startJob } from './jobs.js';
 /** About three days of retries. */
 const MOST_FAILURES = 78;
 
-/** Sends a mail if, and only if, the writer's other changes are committed. */
-export const queueMail = (writer, ctx, mail) =>
+/** Sends a mail if, and only if, `writer` commits. `userId` is the account that it concerns. */
+export const queueMail = (writer, ctx, { userId, ...mail }) =>
   startJob(writer, ctx, {
     id: `mail-${mail.id}`,
     name: 'sendMail',
     input: { ...mail, html: mail.html && String(mail.html) },
+    subjectKeys: [hashOf(mail.to), userId].filter(Boolean),
   });
 
 export async function sendMail({ input, failures }, ctx) {

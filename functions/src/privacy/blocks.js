@@ -10,8 +10,16 @@ export async function isBlocked(reader, uid, otherUid) {
 /** Reads both blocks afresh, since triggers repeat and arrive out of order. */
 export const syncHiddenIds = ({ params: { uid, otherUid } }, { store }) =>
   store.transaction(async (tx) => {
-    const change = (await isBlocked(tx, uid, otherUid)) ? arrayUnion : arrayRemove;
+    const hasBlock = await isBlocked(tx, uid, otherUid);
     const accounts = await tx.getAll([accountPath(uid), accountPath(otherUid)]);
+    const isEitherDeleted = accounts.includes(null);
+    // A block queued offline must not restore the name of an account deleted since.
+    if (hasBlock && isEitherDeleted) {
+      tx.remove(blockPath(uid, otherUid));
+      tx.remove(blockPath(otherUid, uid));
+    }
+
+    const change = hasBlock && !isEitherDeleted ? arrayUnion : arrayRemove;
     for (const { id } of accounts.filter(Boolean)) {
       tx.update(accountPath(id), { hiddenIds: change(id === uid ? otherUid : uid) });
     }

@@ -21,6 +21,7 @@ function queueAttendeeMail(tx, ctx, ticket, { key, subject, paragraphs }) {
   const url = `${ctx.settings.publicUrl}${eventLink(ticket.orgId, ticket.eventId)}`;
   queueMail(tx, ctx, {
     id: `${key}-${ticket.id}`,
+    userId: ticket.userId,
     to: ticket.attendeeEmail,
     subject,
     text: [...lines, url].join('\n\n'),

@@ -1,1 +1,5 @@
-export default [];
+import ReportsScreen from './screens/ReportsScreen';
+
+export default [
+  { name: 'Reports', component: ReportsScreen, path: 'manage/reports', access: 'staff' },
+];

@@ -46,3 +46,9 @@ test('blocking someone who is gone does not bring back their account', async () 
   await block((await world.person()).uid, 'gone');
   assert.equal(await store.get(accountPath('gone')), null);
 });
+
+test('a block of a deleted account is removed, with its copy of the name', async () => {
+  const { uid } = await world.person();
+  await block(uid, 'gone');
+  assert.equal(await store.get(blockPath(uid, 'gone')), null);
+});

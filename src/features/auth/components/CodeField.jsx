@@ -5,7 +5,7 @@ import { Text, useAnnouncement } from '../../../components';
 import { radius, themedStyles, type, useTheme } from '../../../theme';
 
 /** Six cells for an emailed code. It needs a ref object, which gets `clear()` and `focus()`. */
-export default function CodeField({ ref, onFilled, error }) {
+export default function CodeField({ ref, onChange, onFilled, error }) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   useAnnouncement(error);
@@ -15,6 +15,7 @@ export default function CodeField({ ref, onFilled, error }) {
         ref={ref}
         type="numeric"
         numberOfDigits={CODE_LENGTH}
+        onTextChange={onChange}
         onFilled={onFilled}
         hideStick
         focusColor={error ? colors.danger : colors.accent}

@@ -3,11 +3,13 @@ import { ActionTiles, Card, MenuRow, Row, Screen, Section } from '../../../compo
 import OrgLogo from '../components/OrgLogo';
 import RosterStats from '../components/RosterStats';
 import { useActiveOrg } from '../hooks/useActiveOrg';
+import { useReportedMessageCount } from '../hooks/useReportedMessageCount';
 import { useRosterCounts } from '../hooks/useRosterCounts';
 
 export default function ManageOrganizationScreen({ navigation }) {
   const { org } = useActiveOrg();
   const counts = useRosterCounts();
+  const reportedMessageCount = useReportedMessageCount();
   const openRoute = (routeName) => () => navigation.navigate(routeName);
 
   return (
@@ -37,6 +39,17 @@ export default function ManageOrganizationScreen({ navigation }) {
             title="Roster"
             hint="Approve, renew and export members"
             onPress={openRoute('Roster')}
+          />
+          <MenuRow
+            icon="flag-outline"
+            title="Reports"
+            hint={
+              reportedMessageCount > 0
+                ? `${countOf(reportedMessageCount, 'message')} to review`
+                : 'No messages to review'
+            }
+            badge={reportedMessageCount}
+            onPress={openRoute('Reports')}
           />
           <MenuRow
             icon="mail-unread-outline"

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { Card, MenuRow, Screen, Text } from '../../../components';
+import { ActionTiles, Card, MenuRow, Screen, Section, Text } from '../../../components';
 import { useSignOut } from '../../auth';
 import { StaffToolsRow } from '../../organizations';
 import AppearanceRow from '../components/AppearanceRow';
@@ -8,55 +8,68 @@ import UnsentRow from '../components/UnsentRow';
 
 export default function MeScreen({ navigation }) {
   const signOut = useSignOut();
-  const open = (route) => () => navigation.navigate(route);
+  const openRoute = (routeName) => () => navigation.navigate(routeName);
   return (
     <Screen title="Me" scroll>
       <ProfileHeader />
+      <ActionTiles
+        actions={[
+          { icon: 'qr-code-outline', title: 'My card', onPress: openRoute('MyCard') },
+          { icon: 'ticket-outline', title: 'My tickets', onPress: openRoute('MyTickets') },
+          { icon: 'create-outline', title: 'Edit profile', onPress: openRoute('EditProfile') },
+        ]}
+      />
       <UnsentRow />
       <StaffToolsRow />
-      <Card divided>
-        <MenuRow
-          icon="qr-code-outline"
-          title="My card"
-          hint="Share or edit your business card"
-          onPress={open('MyCard')}
-        />
-        <MenuRow
-          icon="person-outline"
-          title="Edit profile"
-          hint="Photo, role, interests and links"
-          onPress={open('EditProfile')}
-        />
-        <MenuRow
-          icon="business-outline"
-          title="Organizations"
-          hint="Switch, join or create one"
-          onPress={open('Organizations')}
-        />
-      </Card>
-      <Card divided>
-        <MenuRow
-          icon="ticket-outline"
-          title="My tickets"
-          hint="Ready for the door, even offline"
-          onPress={open('MyTickets')}
-        />
-        <MenuRow
-          icon="receipt-outline"
-          title="Payments and receipts"
-          hint="Tickets, membership and refunds"
-          onPress={open('Receipts')}
-        />
-      </Card>
-      <Card divided>
-        <MenuRow
-          icon="notifications-outline"
-          title="Notifications"
-          hint="Choose what reaches you"
-          onPress={open('NotificationSettings')}
-        />
-        <AppearanceRow />
-      </Card>
+      <Section title="Account">
+        <Card divided>
+          <MenuRow
+            icon="business-outline"
+            title="Organizations"
+            hint="Switch, join or create one"
+            onPress={openRoute('Organizations')}
+          />
+          <MenuRow
+            icon="receipt-outline"
+            title="Payments and receipts"
+            hint="Tickets, membership and refunds"
+            onPress={openRoute('Receipts')}
+          />
+        </Card>
+      </Section>
+      <Section title="Preferences">
+        <Card divided>
+          <MenuRow
+            icon="notifications-outline"
+            title="Notifications"
+            hint="Choose what reaches you"
+            onPress={openRoute('NotificationSettings')}
+          />
+          <AppearanceRow />
+        </Card>
+      </Section>
+      <Section title="Privacy">
+        <Card divided>
+          <MenuRow
+            icon="ban-outline"
+            title="Blocked people"
+            hint="Review or unblock"
+            onPress={openRoute('BlockedPeople')}
+          />
+          <MenuRow
+            icon="download-outline"
+            title="Download my data"
+            hint="A copy of what Lapel holds about you"
+            onPress={openRoute('DownloadData')}
+          />
+          <MenuRow
+            icon="trash-outline"
+            title="Delete my account"
+            hint="Leave Lapel for good"
+            onPress={openRoute('DeleteAccount')}
+          />
+        </Card>
+      </Section>
       <Card divided>
         <MenuRow danger icon="log-out-outline" title="Sign out" onPress={signOut} />
       </Card>

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { DAY } from '../../shared/dates.js';
+import { command, limit, signedIn } from '../platform/index.js';
+
+export const MAX_EXPORTS_PER_DAY = 10;
+
+/** Returns the file as `text`, because a result's Dates would reach the phone as milliseconds. */
+export const exportPersonalData = command({
+  input: z.object({}),
+  allow: signedIn,
+  async run(_input, ctx) {
+    await limit(ctx, {
+      key: `exportPersonalData:${ctx.uid}`,
+      max: MAX_EXPORTS_PER_DAY,
+      per: DAY,
+      message: "You've downloaded your data many times today. Try again tomorrow.",
+    });
+    const areaEntries = await Promise.all(
+      Object.entries(ctx.personalData)
+        .filter(([, area]) => area.collect)
+        .map(async ([areaName, area]) => [areaName, await area.collect(ctx.uid, ctx)]),
+    );
+    const content = { exportedAt: ctx.now, ...Object.fromEntries(areaEntries) };
+    return { text: JSON.stringify(content, null, 2) };
+  },
+});

@@ -1,0 +1,11 @@
+import { buildOpenReportsQuery } from '@lapel/functions/shared/queries/moderation';
+import { groupReportsByMessage } from '@lapel/functions/shared/reports';
+import { useCollection } from '../../../data';
+import { useActiveOrg } from './useActiveOrg';
+
+/** The number of messages on the first page of open reports. Always 0 for non-staff. */
+export function useReportedMessageCount() {
+  const { orgId, isStaff } = useActiveOrg();
+  const { data: reports = [] } = useCollection(isStaff ? buildOpenReportsQuery({ orgId }) : null);
+  return groupReportsByMessage(reports).length;
+}
