@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
-import { isUnicodeEncoding } from '../../functions/shared/contactFiles/readText.js';
+import { isUnicodeEncoding } from '../../functions/shared/contact-files/readText.js';
 import { Refusal } from '../../functions/shared/refusal.js';
 import { runTask } from '../../functions/shared/tasks.js';
 

@@ -2,7 +2,7 @@
 import {
   NO_CONTACTS_FOUND,
   readContactFile,
-} from '../../functions/shared/contactFiles/readContactFile.js';
+} from '../../functions/shared/contact-files/readContactFile.js';
 import { runFileReaderCli } from './fileReaderCli.mjs';
 
 await runFileReaderCli({

@@ -2,7 +2,7 @@
 import {
   NO_MEMBERS_FOUND,
   readMemberFile,
-} from '../../functions/shared/memberImport/readMemberFile.js';
+} from '../../functions/shared/member-import/readMemberFile.js';
 import { runFileReaderCli } from './fileReaderCli.mjs';
 
 await runFileReaderCli({

@@ -1,6 +1,6 @@
 import { test } from 'node:test';
-import { getDuplicateSettingsPath } from '../../functions/shared/paths/contactFiles.js';
-import { getMemberOfferPath } from '../../functions/shared/paths/memberImport.js';
+import { getDuplicateSettingsPath } from '../../functions/shared/paths/contact-files.js';
+import { getMemberOfferPath } from '../../functions/shared/paths/member-import.js';
 import { createRules, NOBODY, ORG, read, write } from './support.mjs';
 
 const rules = await createRules();

@@ -1,4 +1,4 @@
-import { cleanLine, truncateText } from '../contactFiles/cleanText.js';
+import { cleanLine, truncateText } from '../contact-files/cleanText.js';
 import { detectCellType } from './cellTypes.js';
 import { MAX_COLUMNS, parseRows, parseWindow, removeSpacesBeforeQuotes } from './parseRows.js';
 

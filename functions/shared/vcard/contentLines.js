@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 import iconv from 'iconv-lite';
-import { detectEncoding, selectExcerpt } from '../contactFiles/decodeText.js';
+import { detectEncoding, selectExcerpt } from '../contact-files/decodeText.js';
 import { runTask } from '../tasks.js';
 
 const QUOTED_PRINTABLE_HEADER = /^[^:]*QUOTED-PRINTABLE/i;

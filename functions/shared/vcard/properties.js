@@ -1,5 +1,5 @@
-import { createDraft } from '../contactFiles/record.js';
-import { RELATIONSHIP_FIELDS } from '../contactFiles/relationshipFields.js';
+import { createDraft } from '../contact-files/record.js';
+import { RELATIONSHIP_FIELDS } from '../contact-files/relationshipFields.js';
 import { splitValue, unescapeValue } from './escaping.js';
 
 export const createCard = () => ({

@@ -1,4 +1,4 @@
-import { collectDraft, createDraft } from '../contactFiles/record.js';
+import { collectDraft, createDraft } from '../contact-files/record.js';
 import { splitValue, unescapeValue } from './escaping.js';
 
 const PREFIX = /^\s*MECARD:/i;

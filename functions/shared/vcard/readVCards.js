@@ -1,5 +1,5 @@
-import { truncateText } from '../contactFiles/cleanText.js';
-import { assertContactCount, collectDraft } from '../contactFiles/record.js';
+import { truncateText } from '../contact-files/cleanText.js';
+import { assertContactCount, collectDraft } from '../contact-files/record.js';
 import { runTask } from '../tasks.js';
 import { createLineReader, decodeValue, parseProperty } from './contentLines.js';
 import { unescapeValue } from './escaping.js';

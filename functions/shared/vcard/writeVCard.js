@@ -1,8 +1,8 @@
-import { formatNotes } from '../contactFiles/noteText.js';
+import { formatNotes } from '../contact-files/noteText.js';
 import {
   formatRelationshipField,
   RELATIONSHIP_FIELDS,
-} from '../contactFiles/relationshipFields.js';
+} from '../contact-files/relationshipFields.js';
 import { escapeValue } from './escaping.js';
 
 export const VCARD_MIME_TYPE = 'text/vcard';

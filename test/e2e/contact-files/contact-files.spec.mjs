@@ -1,6 +1,6 @@
 import { createConnection } from '../../../functions/shared/contacts/connection.js';
 import { createNote } from '../../../functions/shared/contacts/note.js';
-import { getDuplicateSettingsPath } from '../../../functions/shared/paths/contactFiles.js';
+import { getDuplicateSettingsPath } from '../../../functions/shared/paths/contact-files.js';
 import {
   getConnectionPath,
   getConnectionsPath,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getBrowserLink } from '../../../functions/shared/cards/links.js';
 import { HOUR } from '../../../functions/shared/dates.js';
 import { getRoomId } from '../../../functions/shared/messages/index.js';
-import { getDuplicateSettingsPath } from '../../../functions/shared/paths/contactFiles.js';
+import { getDuplicateSettingsPath } from '../../../functions/shared/paths/contact-files.js';
 import { getConnectionPath, getNotesPath } from '../../../functions/shared/paths/contacts.js';
 import { blockPath, preferencesPath, userPath } from '../../../functions/shared/paths/core.js';
 import { getStarPath } from '../../../functions/shared/paths/events.js';

@@ -1,4 +1,4 @@
-import { isUnicodeEncoding } from '@lapel/functions/shared/contactFiles/readText';
+import { isUnicodeEncoding } from '@lapel/functions/shared/contact-files/readText';
 import { countOf } from '@lapel/functions/shared/text';
 import { useState } from 'react';
 import { Button, Card, MenuRow } from '../../../components';

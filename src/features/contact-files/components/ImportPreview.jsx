@@ -1,6 +1,6 @@
-import { CONTACT_FIELDS } from '@lapel/functions/shared/contactFiles/contactColumns';
-import { countPlanEntries } from '@lapel/functions/shared/contactFiles/planImport';
-import { NO_CONTACTS_FOUND } from '@lapel/functions/shared/contactFiles/readContactFile';
+import { CONTACT_FIELDS } from '@lapel/functions/shared/contact-files/contactColumns';
+import { countPlanEntries } from '@lapel/functions/shared/contact-files/planImport';
+import { NO_CONTACTS_FOUND } from '@lapel/functions/shared/contact-files/readContactFile';
 import { countOf } from '@lapel/functions/shared/text';
 import { useMemo } from 'react';
 import { Avatar, Button, Pill, QueryList, Row, Screen } from '../../../components';

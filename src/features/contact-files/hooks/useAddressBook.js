@@ -1,4 +1,4 @@
-import { readAddressBook } from '@lapel/functions/shared/contactFiles/readAddressBook';
+import { readAddressBook } from '@lapel/functions/shared/contact-files/readAddressBook';
 import { runTaskInSlices } from '@lapel/functions/shared/tasks';
 import { useMutation } from '@tanstack/react-query';
 import { useDevice } from '../../../data';

@@ -1,4 +1,4 @@
-import { writeContactFile } from '@lapel/functions/shared/contactFiles/writeContactFile';
+import { writeContactFile } from '@lapel/functions/shared/contact-files/writeContactFile';
 import { dateIn } from '@lapel/functions/shared/dates';
 import { runTaskInSlices } from '@lapel/functions/shared/tasks';
 import { fold } from '@lapel/functions/shared/text';

@@ -1,6 +1,6 @@
-import { findDuplicates } from '@lapel/functions/shared/contactFiles/findDuplicates';
-import { planMerge } from '@lapel/functions/shared/contactFiles/planMerge';
-import { getDuplicateSettingsPath } from '@lapel/functions/shared/paths/contactFiles';
+import { findDuplicates } from '@lapel/functions/shared/contact-files/findDuplicates';
+import { planMerge } from '@lapel/functions/shared/contact-files/planMerge';
+import { getDuplicateSettingsPath } from '@lapel/functions/shared/paths/contact-files';
 import { useMemo } from 'react';
 import { toast } from '../../../components';
 import { addToList, mergeChange, removeFromList, useData, useDocument } from '../../../data';

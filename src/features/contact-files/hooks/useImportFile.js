@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from '@lapel/functions/shared/contactFiles/readText';
+import { MAX_FILE_BYTES } from '@lapel/functions/shared/contact-files/readText';
 import { useMemo, useState } from 'react';
 import { toast } from '../../../components';
 import { isRefusal, useDevice } from '../../../data';

@@ -1,4 +1,4 @@
-import { planImport } from '@lapel/functions/shared/contactFiles/planImport';
+import { planImport } from '@lapel/functions/shared/contact-files/planImport';
 import { useMemo } from 'react';
 import { useContacts } from '../../contacts';
 import { useRegion } from './useRegion';

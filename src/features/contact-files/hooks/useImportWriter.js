@@ -1,4 +1,4 @@
-import { countPlanEntries } from '@lapel/functions/shared/contactFiles/planImport';
+import { countPlanEntries } from '@lapel/functions/shared/contact-files/planImport';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { toast, useDialogs } from '../../../components';

@@ -1,4 +1,4 @@
-import { planMerge } from '@lapel/functions/shared/contactFiles/planMerge';
+import { planMerge } from '@lapel/functions/shared/contact-files/planMerge';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useContactsById } from './useContactsById';

@@ -1,6 +1,6 @@
-import { readContactFile } from '@lapel/functions/shared/contactFiles/readContactFile';
-import { MAX_FILE_MEGABYTES } from '@lapel/functions/shared/contactFiles/readText';
-import { MAX_IMPORTED_CONTACTS } from '@lapel/functions/shared/contactFiles/record';
+import { readContactFile } from '@lapel/functions/shared/contact-files/readContactFile';
+import { MAX_FILE_MEGABYTES } from '@lapel/functions/shared/contact-files/readText';
+import { MAX_IMPORTED_CONTACTS } from '@lapel/functions/shared/contact-files/record';
 import { countOf } from '@lapel/functions/shared/text';
 import { Button, Notice, Screen } from '../../../components';
 import FileIntro from '../components/FileIntro';

@@ -1,5 +1,5 @@
-import { MEMBER_FIELDS } from '@lapel/functions/shared/memberImport/memberColumns';
-import { NO_MEMBERS_FOUND } from '@lapel/functions/shared/memberImport/readMemberFile';
+import { MEMBER_FIELDS } from '@lapel/functions/shared/member-import/memberColumns';
+import { NO_MEMBERS_FOUND } from '@lapel/functions/shared/member-import/readMemberFile';
 import { countOf } from '@lapel/functions/shared/text';
 import { Button, QueryList, Screen } from '../../../components';
 import { FileSettings, ProblemsNotice } from '../../contact-files';

@@ -1,4 +1,4 @@
-import { formatOfferTerm } from '@lapel/functions/shared/memberImport/labels';
+import { formatOfferTerm } from '@lapel/functions/shared/member-import/labels';
 import { Avatar, Row, Text } from '../../../components';
 
 export default function OfferRow({ offer, trailing }) {

@@ -1,4 +1,4 @@
-import { MAX_FILE_TIERS } from '@lapel/functions/shared/memberImport/assignTiers';
+import { MAX_FILE_TIERS } from '@lapel/functions/shared/member-import/assignTiers';
 import { countOf } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';

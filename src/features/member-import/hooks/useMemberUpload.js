@@ -1,4 +1,4 @@
-import { buildMemberBatches } from '@lapel/functions/shared/memberImport/batches';
+import { buildMemberBatches } from '@lapel/functions/shared/member-import/batches';
 import { countOf } from '@lapel/functions/shared/text';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';

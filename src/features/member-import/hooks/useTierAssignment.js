@@ -1,4 +1,4 @@
-import { assignTiers } from '@lapel/functions/shared/memberImport/assignTiers';
+import { assignTiers } from '@lapel/functions/shared/member-import/assignTiers';
 import { useMemo, useState } from 'react';
 import { useDialogs } from '../../../components';
 import { buildTierOptions, useActiveOrg, useTiers } from '../../organizations';

@@ -1,5 +1,5 @@
-import { readMemberFile } from '@lapel/functions/shared/memberImport/readMemberFile';
-import { MAX_IMPORTED_MEMBERS } from '@lapel/functions/shared/memberImport/schema';
+import { readMemberFile } from '@lapel/functions/shared/member-import/readMemberFile';
+import { MAX_IMPORTED_MEMBERS } from '@lapel/functions/shared/member-import/schema';
 import { countOf } from '@lapel/functions/shared/text';
 import { Button, Notice, Screen } from '../../../components';
 import { FileIntro, TaskProgress, useImportFile } from '../../contact-files';

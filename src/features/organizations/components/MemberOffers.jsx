@@ -1,4 +1,4 @@
-import { formatOfferTerm } from '@lapel/functions/shared/memberImport/labels';
+import { formatOfferTerm } from '@lapel/functions/shared/member-import/labels';
 import { StyleSheet } from 'react-native';
 import { Button, Inline, Pill, Text } from '../../../components';
 import { useMemberOffers, useOfferResponses } from '../hooks/useMemberOffers';

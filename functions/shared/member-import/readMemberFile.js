@@ -1,7 +1,7 @@
-import { cleanLine, truncateText } from '../contactFiles/cleanText.js';
-import { buildPersonName, getFirstText, groupCellsByField } from '../contactFiles/headers.js';
-import { splitEmails } from '../contactFiles/readContactRows.js';
-import { readText } from '../contactFiles/readText.js';
+import { cleanLine, truncateText } from '../contact-files/cleanText.js';
+import { buildPersonName, getFirstText, groupCellsByField } from '../contact-files/headers.js';
+import { splitEmails } from '../contact-files/readContactRows.js';
+import { readText } from '../contact-files/readText.js';
 import { parseDateCandidates } from '../csv/dateColumn.js';
 import { describeRow, parseDateColumn, readTable } from '../csv/index.js';
 import { refuse } from '../refusal.js';

@@ -5,7 +5,7 @@ import {
   normalizeHeader,
   PERSON_HEADERS,
   suggestMapping,
-} from '../contactFiles/headers.js';
+} from '../contact-files/headers.js';
 
 /** The fields that a column can be mapped to, as `{ value, label }` options. */
 export const MEMBER_FIELDS = [

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { personalData } from '../../../functions/src/memberImport/personalData.js';
+import { personalData } from '../../../functions/src/member-import/personalData.js';
 import { loadMailSubscriptions } from '../../../functions/src/news/subscriptions.js';
 import { cancellationFields } from '../../../functions/src/organizations/index.js';
 import { MAIL_SUBSCRIPTIONS } from '../../../functions/shared/paths/news.js';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { addMonths, dateIn } from '../../shared/dates.js';
 import { membershipStatus } from '../../shared/membership.js';
 import { membershipPath, orgPath, tierPath, userPath } from '../../shared/paths/core.js';
-import { buildOffersByEmailQuery } from '../../shared/queries/memberImport.js';
+import { buildOffersByEmailQuery } from '../../shared/queries/member-import.js';
 import { refuse } from '../../shared/refusal.js';
 import { id } from '../../shared/schemas.js';
 import {

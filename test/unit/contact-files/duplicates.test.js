@@ -1,5 +1,5 @@
-import { findDuplicates } from '../../../functions/shared/contactFiles/findDuplicates';
-import { planMerge } from '../../../functions/shared/contactFiles/planMerge';
+import { findDuplicates } from '../../../functions/shared/contact-files/findDuplicates';
+import { planMerge } from '../../../functions/shared/contact-files/planMerge';
 import { runTask } from '../../../functions/shared/tasks';
 import { createContact } from './support';
 

@@ -1,5 +1,5 @@
 import { accountPath } from '../../shared/paths/core.js';
-import { buildOffersByEmailQuery } from '../../shared/queries/memberImport.js';
+import { buildOffersByEmailQuery } from '../../shared/queries/member-import.js';
 import { removeOffer } from './offerStore.js';
 
 export const personalData = {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { writeCsv } from '../../../functions/shared/csv';
-import { assignTiers } from '../../../functions/shared/memberImport/assignTiers';
-import { readMemberFile } from '../../../functions/shared/memberImport/readMemberFile';
+import { assignTiers } from '../../../functions/shared/member-import/assignTiers';
+import { readMemberFile } from '../../../functions/shared/member-import/readMemberFile';
 import { runTask } from '../../../functions/shared/tasks';
 import { anyDate, forAll } from '../shared/property';
 

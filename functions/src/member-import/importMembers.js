@@ -1,12 +1,12 @@
 import { DAY } from '../../shared/dates.js';
-import { memberBatchSchema } from '../../shared/memberImport/schema.js';
+import { memberBatchSchema } from '../../shared/member-import/schema.js';
 import { addressPath } from '../../shared/paths/auth.js';
 import { tierPath } from '../../shared/paths/core.js';
-import { getNumberReservationPath } from '../../shared/paths/memberImport.js';
+import { getNumberReservationPath } from '../../shared/paths/member-import.js';
 import {
   buildNumberHoldersQuery,
   buildNumberRangeQuery,
-} from '../../shared/queries/memberImport.js';
+} from '../../shared/queries/member-import.js';
 import { fold } from '../../shared/text.js';
 import { queueNotification } from '../notifications/index.js';
 import { openNumbering } from '../organizations/index.js';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { planImport } from '../../../functions/shared/contactFiles/planImport';
+import { planImport } from '../../../functions/shared/contact-files/planImport';
 import { runTask } from '../../../functions/shared/tasks';
 import { forAll } from '../shared/property';
 import { createContact, listNoteTexts } from './support';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { getMemberOfferPath, getMemberOffersPath } from '../../shared/paths/memberImport.js';
-import { buildOrgOffersQuery, OFFER_PAGE_SIZE } from '../../shared/queries/memberImport.js';
+import { getMemberOfferPath, getMemberOffersPath } from '../../shared/paths/member-import.js';
+import { buildOrgOffersQuery, OFFER_PAGE_SIZE } from '../../shared/queries/member-import.js';
 import { refuse } from '../../shared/refusal.js';
 import { id, text } from '../../shared/schemas.js';
 import { command, searchByWords, staff } from '../platform/index.js';

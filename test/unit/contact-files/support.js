@@ -1,4 +1,4 @@
-import { readContactFile } from '../../../functions/shared/contactFiles/readContactFile';
+import { readContactFile } from '../../../functions/shared/contact-files/readContactFile';
 import { BLANK_CONNECTION } from '../../../functions/shared/contacts/connection';
 import { runTask } from '../../../functions/shared/tasks';
 

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import { cleanLine, cleanMultilineText } from '../../../functions/shared/contactFiles/cleanText';
-import { writeContactFile } from '../../../functions/shared/contactFiles/writeContactFile';
+import { cleanLine, cleanMultilineText } from '../../../functions/shared/contact-files/cleanText';
+import { writeContactFile } from '../../../functions/shared/contact-files/writeContactFile';
 import {
   BLANK_CONNECTION,
   connectionSchema,
   STAGES,
 } from '../../../functions/shared/contacts/connection';
 import { NOTE_KINDS, noteSchema } from '../../../functions/shared/contacts/note';
-import { readMemberFile } from '../../../functions/shared/memberImport/readMemberFile';
+import { readMemberFile } from '../../../functions/shared/member-import/readMemberFile';
 import { Refusal } from '../../../functions/shared/refusal';
 import { runTask } from '../../../functions/shared/tasks';
 import { anyDate, anyInstant, forAll } from '../shared/property';

@@ -1,7 +1,7 @@
 import iconv from 'iconv-lite';
-import { readContactFile } from '../../../functions/shared/contactFiles/readContactFile';
-import { MAX_FILE_BYTES } from '../../../functions/shared/contactFiles/readText';
-import { MAX_IMPORTED_CONTACTS } from '../../../functions/shared/contactFiles/record';
+import { readContactFile } from '../../../functions/shared/contact-files/readContactFile';
+import { MAX_FILE_BYTES } from '../../../functions/shared/contact-files/readText';
+import { MAX_IMPORTED_CONTACTS } from '../../../functions/shared/contact-files/record';
 import { buildVCard, listNames, readFile, readFirstContact } from './support';
 
 const NAME = 'Søren Müller';

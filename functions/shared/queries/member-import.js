@@ -1,5 +1,5 @@
 import { MEMBERSHIPS } from '../paths/core.js';
-import { getMemberOffersPath, MEMBER_OFFERS } from '../paths/memberImport.js';
+import { getMemberOffersPath, MEMBER_OFFERS } from '../paths/member-import.js';
 
 export const OFFER_PAGE_SIZE = 30;
 

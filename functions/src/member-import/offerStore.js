@@ -1,4 +1,4 @@
-import { getMemberOfferPath, getNumberReservationPath } from '../../shared/paths/memberImport.js';
+import { getMemberOfferPath, getNumberReservationPath } from '../../shared/paths/member-import.js';
 import { hashOf } from '../platform/index.js';
 
 /** An organization has at most one offer for an address. */

@@ -1,4 +1,4 @@
-import { getDuplicateSettingsPath } from '../../shared/paths/contactFiles.js';
+import { getDuplicateSettingsPath } from '../../shared/paths/contact-files.js';
 
 export const area = {
   personalData: {
