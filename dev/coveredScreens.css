@@ -4,3 +4,9 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* On a phone an unfocused tab is detached. In a browser it only moves behind the focused tab, where
+   its controls would still take keyboard focus. */
+#root div[style*='z-index: -1']:has(> [aria-hidden='true']) {
+  visibility: hidden;
+}

@@ -1,79 +1,95 @@
-// npm run screenshots [-- area…] [--only NAME] [--width 360] [--scale 2]
+// npm run screenshots [-- area…] [--only NAME]… [--width 360] [--dark-width 430] [--scale 2]
 import '../dev/stack/emulatorEnvironment.mjs';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { fromRoot } from '../dev/stack/addresses.mjs';
 import { isEnding, Problem, runProgram } from '../dev/stack/lifetime.mjs';
+import { PHONE_SCREEN } from './e2e/support/browser.mjs';
+import { createCatalogNavigator, groupByPerson, readCatalog } from './e2e/support/catalog.mjs';
 import { openLiveWorld } from './e2e/support/liveWorld.mjs';
-import { groupByPerson, readCatalog, showEntry } from './e2e/support/catalog.mjs';
 import { createPhone } from './e2e/support/phone.mjs';
 import { launchBrowser, prepareStage } from './e2e/support/stage.mjs';
 
-const STILL_FOR_MS = 250;
-const MOST_TRIES = 12;
-const text = { type: 'string' };
+const POLL_INTERVAL_MS = 250;
+const MAX_ATTEMPTS = 12;
+const OPTIONS = {
+  only: { type: 'string', multiple: true, default: [''] },
+  width: { type: 'string' },
+  'dark-width': { type: 'string' },
+  scale: { type: 'string' },
+};
 
-function positive(name, value) {
-  if (value === undefined) return undefined;
-  if (!(Number(value) > 0)) throw new Problem(`--${name} takes a positive number.`);
-  return Number(value);
+function parsePositiveOption(values, name) {
+  if (values[name] === undefined) return undefined;
+  if (!(Number(values[name]) > 0)) throw new Problem(`--${name} takes a positive number.`);
+  return Number(values[name]);
 }
 
-/** Waits out loading and transitions: the picture is done when it stops changing. */
-async function stillPicture(page) {
-  let picture = await page.screenshot();
-  for (let tries = 0; tries < MOST_TRIES; tries += 1) {
-    await pause(STILL_FOR_MS);
-    const previous = picture;
-    picture = await page.screenshot();
-    if (picture.equals(previous)) break;
+/** Returns the first screenshot that equals the previous one, so loading and transitions are over. */
+async function takeStableScreenshot(page) {
+  let screenshot = await page.screenshot();
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
+    await sleep(POLL_INTERVAL_MS);
+    const previous = screenshot;
+    screenshot = await page.screenshot();
+    if (screenshot.equals(previous)) break;
   }
-  return picture;
+  return screenshot;
 }
 
-async function savePictures({ page }, stem) {
-  mkdirSync(dirname(fromRoot(stem)), { recursive: true });
-  for (const colorScheme of ['light', 'dark']) {
-    await page.emulateMedia({ colorScheme });
-    writeFileSync(fromRoot(`${stem}-${colorScheme}.png`), await stillPicture(page));
-  }
-  await page.emulateMedia({ colorScheme: 'light' });
+async function setAppearance(page, colorScheme, width) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ ...PHONE_SCREEN, width });
 }
 
-/** A screen that fails is still pictured, since the picture usually shows why. */
-async function pictureEntry(phone, entry, folder) {
-  const stem = `${folder}/${entry.area}/${entry.name.toLowerCase().replace(/[^a-z0-9]+/g, '-')}`;
-  const faults = [];
-  await showEntry(phone, entry).catch((error) => faults.push(error.message));
-  await savePictures(phone, stem);
-  faults.push(...phone.errors.splice(0));
-  console.log([`${faults.length > 0 ? '✘' : '✓'} ${stem}-{light,dark}.png`, ...faults].join('\n'));
-  return faults.length === 0;
+async function saveScreenshots(page, pathPrefix, widths) {
+  mkdirSync(dirname(fromRoot(pathPrefix)), { recursive: true });
+  writeFileSync(fromRoot(`${pathPrefix}-light.png`), await takeStableScreenshot(page));
+  await setAppearance(page, 'dark', widths.dark);
+  writeFileSync(fromRoot(`${pathPrefix}-dark.png`), await takeStableScreenshot(page));
+  await setAppearance(page, 'light', widths.light);
+}
+
+/** Returns whether `entry` succeeded. A failed entry is captured too, which usually shows why. */
+async function captureEntry(entry, { phone, showEntry, outputDirectory, widths }) {
+  const fileName = entry.name.toLowerCase().replace(/[^a-z0-9]+/g, '-');
+  const pathPrefix = `${outputDirectory}/${entry.area}/${fileName}`;
+  const errors = [];
+  await showEntry(entry).catch((error) => errors.push(error.message));
+  await saveScreenshots(phone.page, pathPrefix, widths);
+  errors.push(...phone.errors.splice(0));
+
+  const hasSucceeded = errors.length === 0;
+  console.log([`${hasSucceeded ? '✓' : '✘'} ${pathPrefix}-{light,dark}.png`, ...errors].join('\n'));
+  return hasSucceeded;
 }
 
 async function main() {
-  const options = { only: text, width: text, scale: text };
-  const { values, positionals } = parseArgs({ options, allowPositionals: true });
-  const [width, pixelRatio] = [positive('width', values.width), positive('scale', values.scale)];
-  const folder = width ? `reports/screens/${width}` : 'reports/screens';
-  const isWanted = ({ name }) => name.toLowerCase().includes((values.only ?? '').toLowerCase());
-  const entries = (await readCatalog(positionals)).filter(isWanted);
+  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  const width = parsePositiveOption(values, 'width') ?? PHONE_SCREEN.width;
+  const widths = { light: width, dark: parsePositiveOption(values, 'dark-width') ?? width };
+  const pixelRatio = parsePositiveOption(values, 'scale');
+  const outputDirectory = values.width ? `reports/screens/${width}` : 'reports/screens';
+  const isSelected = ({ name }) =>
+    values.only.some((text) => name.toLowerCase().includes(text.toLowerCase()));
+  const entries = (await readCatalog(positionals)).filter(isSelected);
   if (entries.length === 0) throw new Problem('No screen in test/catalog matches.');
 
   await prepareStage({ withSample: true });
-  const stage = { browser: await launchBrowser(), world: await openLiveWorld() };
-  const outcomes = [];
-  for (const [person, theirs] of groupByPerson(entries)) {
-    const phone = await createPhone(stage, { width, pixelRatio });
-    if (person) await phone.open(person);
-    for (const entry of theirs) {
-      if (!isEnding()) outcomes.push(await pictureEntry(phone, entry, folder));
+  const environment = { browser: await launchBrowser(), world: await openLiveWorld() };
+  const results = [];
+  for (const [person, personEntries] of groupByPerson(entries)) {
+    const phone = await createPhone(environment, { width, pixelRatio });
+    const showEntry = createCatalogNavigator(phone, person);
+    for (const entry of personEntries) {
+      if (isEnding()) break;
+      results.push(await captureEntry(entry, { phone, showEntry, outputDirectory, widths }));
     }
     await phone.close();
   }
-  return outcomes.every(Boolean);
+  return results.every(Boolean);
 }
 
 runProgram(main);

@@ -1,3 +1,8 @@
+async function openModal(page, buttonName) {
+  await page.getByRole('button', { name: buttonName }).click();
+  await page.getByRole('dialog').waitFor();
+}
+
 export default [
   { name: 'Me', route: 'Me', as: 'ada', link: '/me', shows: 'ada@lapel.example' },
   { name: 'Me, long name', route: 'Me', as: 'maria', link: '/me', shows: 'maria@lapel.example' },
@@ -8,7 +13,17 @@ export default [
     as: 'ada',
     link: '/me',
     shows: 'Appearance',
-    act: (page) => page.getByRole('button', { name: 'Appearance' }).click(),
+    audit: true,
+    act: (page) => openModal(page, 'Appearance'),
+  },
+  {
+    name: 'Sign out',
+    route: 'Me',
+    as: 'ada',
+    link: '/me',
+    shows: 'Sign out',
+    audit: true,
+    act: (page) => openModal(page, 'Sign out'),
   },
   {
     name: 'Unsent changes',
