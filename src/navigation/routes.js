@@ -5,7 +5,6 @@ import checkin from '../features/checkin/routes';
 import community from '../features/community/routes';
 import contactFiles from '../features/contact-files/routes';
 import contacts from '../features/contacts/routes';
-import directory from '../features/directory/routes';
 import events from '../features/events/routes';
 import home from '../features/home/routes';
 import memberImport from '../features/member-import/routes';
@@ -30,7 +29,6 @@ export const routes = [
   community,
   contactFiles,
   contacts,
-  directory,
   events,
   home,
   memberImport,

@@ -12,6 +12,7 @@ export { default as PickerField } from './PickerField';
 export { default as PickerSheet } from './PickerSheet';
 export { default as SelectField } from './SelectField';
 export { default as Stepper } from './Stepper';
+export { default as SubmitButton } from './SubmitButton';
 export { default as TagField } from './TagField';
 export { default as TextField } from './TextField';
 export { default as TimeField } from './TimeField';

@@ -6,14 +6,13 @@ import { getScheduleFields } from '@lapel/functions/shared/events/schema';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
-  Button,
   DateField,
-  FormError,
   FormField,
   Inline,
   QueryView,
   Screen,
   Stack,
+  SubmitButton,
   TimeField,
 } from '../../../components';
 import { DiscardButton } from '../../events';
@@ -50,12 +49,7 @@ function SessionForm({ event, sessions, speakers, session }) {
           onPress: deleteSession,
         },
       ]}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Save session" busy={form.isSubmitting} onPress={saveSession} />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Save session" onPress={saveSession} />}
     >
       <Stack gap="xl">
         <FormField

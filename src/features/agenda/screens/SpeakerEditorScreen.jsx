@@ -1,13 +1,5 @@
 import { MAX_BIO_LENGTH } from '@lapel/functions/shared/events/agenda';
-import {
-  Button,
-  FormError,
-  FormField,
-  PhotoField,
-  QueryView,
-  Screen,
-  Stack,
-} from '../../../components';
+import { FormField, PhotoField, QueryView, Screen, Stack, SubmitButton } from '../../../components';
 import { DiscardButton, useSpeakers } from '../../events';
 import { useSpeakerForm } from '../hooks/useSpeakerForm';
 
@@ -30,12 +22,7 @@ function SpeakerForm({ orgId, eventId, speakerId, speaker }) {
           onPress: deleteSpeaker,
         },
       ]}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Save speaker" busy={form.isSubmitting} onPress={saveSpeaker} />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Save speaker" onPress={saveSpeaker} />}
     >
       <Stack gap="xl">
         <FormField

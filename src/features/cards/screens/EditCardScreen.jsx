@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
-  FormError,
   IconButton,
   Inline,
   QueryView,
   Screen,
+  SubmitButton,
   toast,
 } from '../../../components';
 import { space } from '../../../theme';
@@ -61,12 +61,7 @@ function CardEditor(editorOptions) {
           onCloseSheet={() => setIsPreviewOpen(false)}
         />
       }
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Save card" busy={form.isSubmitting} onPress={saveCard} />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Save card" onPress={saveCard} />}
     >
       <CardFields form={form} />
     </Screen>

@@ -1,10 +1,9 @@
-import { Icon, Row } from '../../../components';
+import { Row, SelectionMark } from '../../../components';
 import { useDevice } from '../../../data';
 
 /** A Row with a check mark. `role` is 'checkbox' or 'radio'. */
 export default function SelectableRow({ isSelected, onPress, ...props }) {
   const { haptics } = useDevice();
-  const icon = isSelected ? 'checkmark-circle' : 'ellipse-outline';
 
   function handlePress() {
     haptics.select();
@@ -14,7 +13,7 @@ export default function SelectableRow({ isSelected, onPress, ...props }) {
   return (
     <Row
       aria-checked={isSelected}
-      trailing={<Icon name={icon} size={24} tone={isSelected ? 'accent' : 'track'} />}
+      trailing={<SelectionMark isSelected={isSelected} />}
       onPress={handlePress}
       {...props}
     />

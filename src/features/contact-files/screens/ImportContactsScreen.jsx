@@ -2,11 +2,9 @@ import { readContactFile } from '@lapel/functions/shared/contact-files/readConta
 import { MAX_FILE_MEGABYTES } from '@lapel/functions/shared/contact-files/readText';
 import { MAX_IMPORTED_CONTACTS } from '@lapel/functions/shared/contact-files/record';
 import { countOf } from '@lapel/functions/shared/text';
-import { Button, Notice, Screen } from '../../../components';
-import FileIntro from '../components/FileIntro';
+import FilePicker from '../components/FilePicker';
 import ImportOutcome from '../components/ImportOutcome';
 import ImportPreview from '../components/ImportPreview';
-import TaskProgress from '../components/TaskProgress';
 import { useImportFile } from '../hooks/useImportFile';
 import { useImportWriter } from '../hooks/useImportWriter';
 
@@ -26,46 +24,24 @@ const SOURCES = [
     hint: 'Save it as CSV, with any columns.',
   },
 ];
+const LIMITS = `${countOf(MAX_IMPORTED_CONTACTS, 'contact')} and ${MAX_FILE_MEGABYTES}\u00a0MB`;
+const INTRO = {
+  icon: 'download-outline',
+  title: 'Bring your contacts along',
+  hint: `A vCard or CSV file, up to ${LIMITS}. You'll see a preview first.`,
+  tips: SOURCES,
+};
 
 export default function ImportContactsScreen() {
   const importFile = useImportFile(readContactFile);
   const writer = useImportWriter();
-  const { fileName, result, error } = importFile;
+  const { result } = importFile;
 
-  if (writer.isStarted)
+  if (writer.isStarted) {
     return <ImportOutcome title={TITLE} writer={writer} problems={result.problems} />;
-  if (result)
-    return <ImportPreview title={TITLE} importFile={importFile} onImport={writer.saveEntries} />;
-  if (importFile.isReading) {
-    return (
-      <Screen title={TITLE}>
-        <TaskProgress title="Reading your file" hint={fileName} value={importFile.progress} />
-      </Screen>
-    );
   }
-
-  const limits = `${countOf(MAX_IMPORTED_CONTACTS, 'contact')} and ${MAX_FILE_MEGABYTES}\u00a0MB`;
-  return (
-    <Screen
-      scroll
-      title={TITLE}
-      footer={
-        <Button
-          title="Choose a file"
-          icon="folder-open-outline"
-          busy={importFile.isPicking}
-          onPress={importFile.pickFile}
-        />
-      }
-    >
-      <FileIntro
-        icon="download-outline"
-        title="Bring your contacts along"
-        hint={`A vCard or CSV file, up to ${limits}. You'll see a preview first.`}
-        tips={SOURCES}
-      >
-        {error && <Notice tone="danger" title={fileName} message={error.message} />}
-      </FileIntro>
-    </Screen>
-  );
+  if (result) {
+    return <ImportPreview title={TITLE} importFile={importFile} onImport={writer.saveEntries} />;
+  }
+  return <FilePicker title={TITLE} importFile={importFile} intro={INTRO} />;
 }

@@ -1,11 +1,10 @@
 import { MAX_NOTE_LENGTH } from '@lapel/functions/shared/contacts/note';
 import {
-  Button,
   DateField,
-  FormError,
   FormField,
   Sheet,
   Stack,
+  SubmitButton,
   useSchemaForm,
 } from '../../../components';
 import { useContactActions } from '../hooks/useContactActions';
@@ -40,12 +39,7 @@ function QuickNote({ contact, onClose, children, ...sheetProps }) {
     onClose();
   });
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button title="Save" busy={form.isSubmitting} onPress={handleSave} />
-    </>
-  );
+  const footer = <SubmitButton form={form} title="Save" onPress={handleSave} />;
   return (
     <Sheet title={`Remember ${contact.name}`} footer={footer} onClose={onClose} {...sheetProps}>
       <Stack gap="lg">

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, FormError, FormField, Sheet, useSchemaForm } from '../../../components';
+import { FormField, Sheet, SubmitButton, useSchemaForm } from '../../../components';
 import { useUndoableActions } from '../hooks/useUndoableActions';
 import { describeContacts } from '../services/contactActions';
 import { tagsSchema } from '../services/formSchemas';
@@ -20,12 +20,7 @@ export default function TagsSheet({ contacts, onClosed }) {
     if (await updateContacts(contacts, getFields, `Saved tags for ${subject}`)) setStatus('saved');
   });
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button title="Save tags" busy={form.isSubmitting} onPress={handleSave} />
-    </>
-  );
+  const footer = <SubmitButton form={form} title="Save tags" onPress={handleSave} />;
   return (
     <Sheet
       visible={status === 'open'}

@@ -1,6 +1,6 @@
 import { MAX_DETAIL_LENGTH } from '@lapel/functions/shared/contacts/connection';
 import { MAX_NOTE_LENGTH } from '@lapel/functions/shared/contacts/note';
-import { Button, FormError, FormField, Notice, QueryView, Screen } from '../../../components';
+import { Button, FormField, Notice, QueryView, Screen, SubmitButton } from '../../../components';
 import DuplicateNotice from '../components/editor/DuplicateNotice';
 import MeetingFields from '../components/editor/MeetingFields';
 import TextListField from '../components/editor/TextListField';
@@ -36,8 +36,7 @@ function ContactForm({ contact }) {
   const footer = (
     <>
       {!contact && <DuplicateNotice form={form} />}
-      <FormError form={form} />
-      <Button title="Save contact" busy={form.isSubmitting} onPress={handleSave} />
+      <SubmitButton form={form} title="Save contact" onPress={handleSave} />
     </>
   );
   return (

@@ -7,10 +7,10 @@ import {
   Carousel,
   Chip,
   Gutter,
-  Icon,
   QueryList,
   Row,
   SearchBar,
+  SelectionMark,
   toast,
 } from '../../../components';
 import { useUid } from '../../../data';
@@ -85,13 +85,6 @@ function SelectedPeople({ people, onRemove }) {
 function PersonOption({ item: entry, selectedPeople, onPress }) {
   const { id, name, photoUrl } = entry;
   const isSelected = selectedPeople?.some((person) => person.id === id);
-  const checkMark = (
-    <Icon
-      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-      size={24}
-      tone={isSelected ? 'accent' : 'track'}
-    />
-  );
   return (
     <Row
       role={selectedPeople ? 'checkbox' : 'button'}
@@ -99,7 +92,7 @@ function PersonOption({ item: entry, selectedPeople, onPress }) {
       leading={<Avatar id={id} name={name} photoUrl={photoUrl} />}
       title={name}
       subtitle={roleLine(entry)}
-      trailing={selectedPeople && checkMark}
+      trailing={selectedPeople && <SelectionMark isSelected={isSelected} />}
       onPress={() => onPress({ id, name, photoUrl })}
     />
   );

@@ -5,9 +5,9 @@ import {
 import { countOf } from '@lapel/functions/shared/text';
 import {
   Button,
-  FormError,
   FormField,
   Sheet,
+  SubmitButton,
   Text,
   toast,
   useSchemaForm,
@@ -36,13 +36,7 @@ export default function CancelEventSheet({ event, visible, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <FormError form={form} />
-          <Button
-            kind="danger"
-            title="Cancel event"
-            busy={form.isSubmitting}
-            onPress={cancelEvent}
-          />
+          <SubmitButton form={form} kind="danger" title="Cancel event" onPress={cancelEvent} />
           <Button kind="plain" title="Keep event" onPress={onClose} />
         </>
       }

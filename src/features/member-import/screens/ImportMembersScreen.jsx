@@ -1,8 +1,7 @@
 import { readMemberFile } from '@lapel/functions/shared/member-import/readMemberFile';
 import { MAX_IMPORTED_MEMBERS } from '@lapel/functions/shared/member-import/schema';
 import { countOf } from '@lapel/functions/shared/text';
-import { Button, Notice, Screen } from '../../../components';
-import { FileIntro, TaskProgress, useImportFile } from '../../contact-files';
+import { FilePicker, useImportFile } from '../../contact-files';
 import { useActiveOrg } from '../../organizations';
 import MemberPreview from '../components/MemberPreview';
 import UploadOutcome from '../components/UploadOutcome';
@@ -26,45 +25,22 @@ const TIPS = [
     hint: 'Nobody is added twice, and nobody is emailed.',
   },
 ];
+const INTRO = {
+  icon: 'people-outline',
+  title: 'Move your members in',
+  hint: `A CSV file of up to ${countOf(MAX_IMPORTED_MEMBERS, 'member')}. You'll see a preview first.`,
+  tips: TIPS,
+};
 
 export default function ImportMembersScreen() {
   const { orgId } = useActiveOrg();
   const importFile = useImportFile(readMemberFile);
   const { upload, uploadMembers } = useMemberUpload(orgId);
-  const { fileName, result, error } = importFile;
+  const { result } = importFile;
 
   if (upload) return <UploadOutcome title={TITLE} upload={upload} fileProblems={result.problems} />;
-  if (result)
+  if (result) {
     return <MemberPreview title={TITLE} importFile={importFile} onImport={uploadMembers} />;
-  if (importFile.isReading) {
-    return (
-      <Screen title={TITLE}>
-        <TaskProgress title="Reading your file" hint={fileName} value={importFile.progress} />
-      </Screen>
-    );
   }
-
-  return (
-    <Screen
-      scroll
-      title={TITLE}
-      footer={
-        <Button
-          title="Choose a file"
-          icon="folder-open-outline"
-          busy={importFile.isPicking}
-          onPress={importFile.pickFile}
-        />
-      }
-    >
-      <FileIntro
-        icon="people-outline"
-        title="Move your members in"
-        hint={`A CSV file of up to ${countOf(MAX_IMPORTED_MEMBERS, 'member')}. You'll see a preview first.`}
-        tips={TIPS}
-      >
-        {error && <Notice tone="danger" title={fileName} message={error.message} />}
-      </FileIntro>
-    </Screen>
-  );
+  return <FilePicker title={TITLE} importFile={importFile} intro={INTRO} />;
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Card, Icon, Inline, Pill, Stack, Text } from '../../../components';
+import { Card, Icon, Inline, Pill, RadioMark, Stack, Text } from '../../../components';
 import { space, themedStyles } from '../../../theme';
 import { formatTierPrice } from '../../organizations';
 import { parseBenefits } from '../services/labels';
@@ -16,11 +16,7 @@ export default function TierOption({ tier, currency, isCurrent, isSelected, disa
       style={isSelected && styles.selected}
     >
       <Inline gap="md" align="flex-start">
-        <Icon
-          name={getIconName(tier, isSelected)}
-          size={22}
-          tone={isSelected ? 'accent' : 'track'}
-        />
+        {tier.earlyMessage ? <Icon name="time-outline" /> : <RadioMark isSelected={isSelected} />}
         <Stack fill gap="xs">
           <Inline wrap justify="space-between">
             <Inline style={styles.shrink}>
@@ -49,11 +45,6 @@ export default function TierOption({ tier, currency, isCurrent, isSelected, disa
       </Inline>
     </Card>
   );
-}
-
-function getIconName(tier, isSelected) {
-  if (tier.earlyMessage) return 'time-outline';
-  return isSelected ? 'radio-button-on' : 'radio-button-off';
 }
 
 const useStyles = themedStyles((colors) => ({

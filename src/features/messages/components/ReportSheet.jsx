@@ -6,12 +6,11 @@ import {
 } from '@lapel/functions/shared/reports';
 import { StyleSheet, View } from 'react-native';
 import {
-  Button,
   Field,
-  FormError,
   FormField,
-  Icon,
+  RadioMark,
   Sheet,
+  SubmitButton,
   Text,
   toast,
   Touchable,
@@ -41,12 +40,7 @@ export default function ReportSheet({ message, onClose }) {
       visible={Boolean(message)}
       title="Report message"
       onClose={onClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Send report" busy={form.isSubmitting} onPress={handleSubmit} />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Send report" onPress={handleSubmit} />}
     >
       {message && <Quote quote={buildExcerpt(message)} />}
       <Text variant="secondary">
@@ -79,10 +73,7 @@ function ReasonField({ label, value, onChange, error }) {
               onPress={() => onChange(reason)}
               style={styles.reason}
             >
-              <Icon
-                name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-                tone={isSelected ? 'accent' : 'icon'}
-              />
+              <RadioMark isSelected={isSelected} />
               <Text>{reasonLabel}</Text>
             </Touchable>
           );

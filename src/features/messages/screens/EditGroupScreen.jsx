@@ -1,5 +1,5 @@
 import { groupSchema } from '@lapel/functions/shared/messages';
-import { Button, FormError, Screen, useSchemaForm } from '../../../components';
+import { Screen, SubmitButton, useSchemaForm } from '../../../components';
 import GroupFields from '../components/GroupFields';
 import GroupLoader from '../components/GroupLoader';
 import { useGroupCommand } from '../hooks/useGroupCommand';
@@ -32,10 +32,12 @@ function GroupForm({ group, onSaved }) {
       title={TITLE}
       scroll
       footer={
-        <>
-          <FormError form={form} />
-          <Button title="Save group" busy={updateGroup.isBusy} onPress={handleSubmit} />
-        </>
+        <SubmitButton
+          form={form}
+          title="Save group"
+          busy={updateGroup.isBusy}
+          onPress={handleSubmit}
+        />
       }
     >
       <GroupFields form={form} orgId={group.orgId} />

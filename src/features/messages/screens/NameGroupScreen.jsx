@@ -2,15 +2,7 @@ import { groupSchema } from '@lapel/functions/shared/messages';
 import { countOf } from '@lapel/functions/shared/text';
 import { useState } from 'react';
 import { View } from 'react-native';
-import {
-  Avatar,
-  Button,
-  FormError,
-  GroupLabel,
-  Row,
-  Screen,
-  useSchemaForm,
-} from '../../../components';
+import { Avatar, GroupLabel, Row, Screen, SubmitButton, useSchemaForm } from '../../../components';
 import { newId, useDraft } from '../../../data';
 import { useActiveOrg } from '../../organizations';
 import { useProfile } from '../../profile';
@@ -43,10 +35,12 @@ export default function NameGroupScreen({ navigation }) {
       title="Name the group"
       scroll
       footer={
-        <>
-          <FormError form={form} />
-          <Button title="Create group" busy={createGroup.isBusy} onPress={handleSubmit} />
-        </>
+        <SubmitButton
+          form={form}
+          title="Create group"
+          busy={createGroup.isBusy}
+          onPress={handleSubmit}
+        />
       }
     >
       <GroupFields form={form} orgId={orgId} />

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Icon, IconTile, Inline, Row, Skeleton, Text } from '../../../components';
+import { IconTile, Inline, Row, SelectionMark, Skeleton, Text } from '../../../components';
 import { useMembershipStatus } from '../hooks/useMembershipStatus';
 import { useOrganization } from '../hooks/useOrganization';
 import { membershipLine } from '../services/wording';
@@ -37,13 +37,7 @@ export default function MembershipRow({ membership, isActive, onPress }) {
           <Text variant="secondary">{membershipLine(membership)}</Text>
         </Inline>
       }
-      trailing={
-        <Icon
-          name={isActive ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          tone={isActive ? 'accent' : 'track'}
-        />
-      }
+      trailing={<SelectionMark isSelected={isActive} />}
       onPress={onPress}
     />
   );

@@ -1,13 +1,4 @@
-import {
-  Button,
-  Card,
-  FormError,
-  FormField,
-  MenuRow,
-  Notice,
-  Screen,
-  Stack,
-} from '../../../components';
+import { Card, FormField, MenuRow, Notice, Screen, Stack, SubmitButton } from '../../../components';
 import { useCloseOrganization } from '../hooks/useCloseOrganization';
 
 export default function CloseOrganizationScreen({ navigation }) {
@@ -17,15 +8,12 @@ export default function CloseOrganizationScreen({ navigation }) {
       scroll
       title="Close organization"
       footer={
-        <>
-          <FormError form={form} />
-          <Button
-            kind="danger"
-            title="Close for good"
-            busy={form.isSubmitting}
-            onPress={closeOrganization}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          kind="danger"
+          title="Close for good"
+          onPress={closeOrganization}
+        />
       }
     >
       <Stack gap="xl">

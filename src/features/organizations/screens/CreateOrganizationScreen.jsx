@@ -1,11 +1,10 @@
 import {
-  Button,
   CurrencyField,
-  FormError,
   FormField,
   Notice,
   Screen,
   Stack,
+  SubmitButton,
   TimeZoneField,
 } from '../../../components';
 import { useCreateOrganization } from '../hooks/useCreateOrganization';
@@ -17,10 +16,7 @@ export default function CreateOrganizationScreen() {
       scroll
       title="New organization"
       footer={
-        <>
-          <FormError form={form} />
-          <Button title="Create organization" busy={isCreating} onPress={create} />
-        </>
+        <SubmitButton form={form} title="Create organization" busy={isCreating} onPress={create} />
       }
     >
       <Stack gap="xl">

@@ -4,14 +4,13 @@ import {
   MAX_TIER_NAME_LENGTH,
 } from '@lapel/functions/shared/organization';
 import {
-  Button,
-  FormError,
   FormField,
   MoneyField,
   QueryView,
   Screen,
   Stack,
   Stepper,
+  SubmitButton,
   SwitchRow,
 } from '../../../components';
 import { useTierForm } from '../hooks/useTierForm';
@@ -37,12 +36,7 @@ function TierEditor({ tier }) {
       scroll
       title={tier ? 'Edit tier' : 'New tier'}
       actions={[tier && { icon: 'trash-outline', label: 'Delete tier', onPress: deleteTier }]}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Save tier" busy={form.isSubmitting} onPress={saveTier} />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Save tier" onPress={saveTier} />}
     >
       <Stack gap="xl">
         <FormField

@@ -1,7 +1,5 @@
 import {
-  Button,
   Card,
-  FormError,
   FormField,
   MenuRow,
   Notice,
@@ -9,6 +7,7 @@ import {
   Screen,
   SelectField,
   Stack,
+  SubmitButton,
   SwitchRow,
 } from '../../../components';
 import { useJoinSettings } from '../hooks/useJoinSettings';
@@ -19,12 +18,7 @@ export default function JoinSettingsScreen({ navigation }) {
     <Screen
       scroll
       title="How people join"
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Save settings" busy={form.isSubmitting} onPress={saveSettings} />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Save settings" onPress={saveSettings} />}
     >
       <QueryView query={tiers}>
         {() => (

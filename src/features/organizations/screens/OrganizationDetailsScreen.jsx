@@ -1,13 +1,12 @@
 import {
-  Button,
   CurrencyField,
-  FormError,
   FormField,
   MoneyField,
   Notice,
   PhotoField,
   Screen,
   Stack,
+  SubmitButton,
   TimeZoneField,
 } from '../../../components';
 import { useOrganizationDetails } from '../hooks/useOrganizationDetails';
@@ -19,12 +18,7 @@ export default function OrganizationDetailsScreen() {
     <Screen
       scroll
       title="Organization details"
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Save details" busy={form.isSubmitting} onPress={saveDetails} />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Save details" onPress={saveDetails} />}
     >
       <Stack gap="xl">
         <FormField

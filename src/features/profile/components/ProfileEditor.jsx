@@ -1,4 +1,4 @@
-import { Button, FormError, QueryView, Screen } from '../../../components';
+import { Button, QueryView, Screen, SubmitButton } from '../../../components';
 import { useProfile } from '../hooks/useProfile';
 import { useProfileForm } from '../hooks/useProfileForm';
 import ProfileFields from './ProfileFields';
@@ -31,12 +31,7 @@ function ProfileForm({ title, actions, intro, ...options }) {
       scroll
       title={title}
       actions={actions ?? discardButton}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Save profile" busy={form.isSubmitting} onPress={save} />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Save profile" onPress={save} />}
     >
       {intro}
       <ProfileFields form={form} />

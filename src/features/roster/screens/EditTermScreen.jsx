@@ -1,13 +1,12 @@
 import { MAX_EXPIRY_DATE, MIN_EXPIRY_DATE } from '@lapel/functions/shared/roster';
 import {
-  Button,
   DateField,
-  FormError,
   FormField,
   Notice,
   Screen,
   SelectField,
   Stack,
+  SubmitButton,
 } from '../../../components';
 import { buildTierOptions } from '../../organizations';
 import MemberHeader from '../components/MemberHeader';
@@ -26,12 +25,7 @@ function TermEditor({ member, tiers }) {
     <Screen
       scroll
       title={TITLE}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Save changes" busy={form.isSubmitting} onPress={saveTerm} />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Save changes" onPress={saveTerm} />}
     >
       <MemberHeader member={member} />
       <Stack gap="xl">

@@ -1,8 +1,6 @@
 import { formatDate } from '@lapel/functions/shared/format';
 import { MAX_REFERENCE_LENGTH, PAYMENT_METHOD_LABELS } from '@lapel/functions/shared/roster';
 import {
-  Button,
-  FormError,
   FormField,
   MoneyField,
   Notice,
@@ -10,6 +8,7 @@ import {
   Segments,
   SelectField,
   Stack,
+  SubmitButton,
 } from '../../../components';
 import { buildTierOptions } from '../../organizations';
 import MemberHeader from '../components/MemberHeader';
@@ -35,12 +34,7 @@ function PaymentEditor({ member, tiers }) {
     <Screen
       scroll
       title={TITLE}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title="Record payment" busy={form.isSubmitting} onPress={recordPayment} />
-        </>
-      }
+      footer={<SubmitButton form={form} title="Record payment" onPress={recordPayment} />}
     >
       <MemberHeader member={member} />
       <Stack gap="xl">

@@ -1,7 +1,7 @@
 import { describeAvailability, formatTicketPrice } from '@lapel/functions/shared/events/labels';
 import { MAX_SEATS_PER_REGISTRATION } from '@lapel/functions/shared/tickets/limits';
 import { StyleSheet } from 'react-native';
-import { Card, FormField, Icon, Row, Stepper, Text } from '../../../components';
+import { Card, FormField, Icon, RadioMark, Row, Stepper, Text } from '../../../components';
 import { useNow } from '../../../data';
 
 /** The ticket type and quantity of a `useOrderForm` result. */
@@ -35,7 +35,6 @@ function TicketTypeField({ label, event, options, value, onChange }) {
     <Card divided role="radiogroup" aria-label={label}>
       {options.map(({ ticketType, error }) => {
         const isSelected = ticketType.id === value;
-        const radioIcon = isSelected ? 'radio-button-on' : 'radio-button-off';
         const textTone = error ? 'secondary' : 'text';
         const availability = describeAvailability(event, ticketType, now);
         return (
@@ -52,10 +51,7 @@ function TicketTypeField({ label, event, options, value, onChange }) {
             style={styles.option}
             titleTone={textTone}
             leading={
-              <Icon
-                name={error ? 'remove-circle-outline' : radioIcon}
-                tone={isSelected && !error ? 'accent' : 'icon'}
-              />
+              error ? <Icon name="remove-circle-outline" /> : <RadioMark isSelected={isSelected} />
             }
             title={ticketType.name}
             subtitle={error?.message ?? availability.label}

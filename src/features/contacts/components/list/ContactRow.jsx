@@ -3,12 +3,11 @@ import { getDueDate } from '@lapel/functions/shared/contacts/followUps';
 import { roleLine } from '@lapel/functions/shared/profile';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Icon, Inline, Pill, Row } from '../../../../components';
+import { Avatar, Icon, Inline, Pill, Row, SelectionMark } from '../../../../components';
 import { space } from '../../../../theme';
 import { hasUnseenCardUpdate } from '../../services/cardUpdates';
 import { getDueStatus, isFollowUpDue } from '../../services/followUps';
 import { ContactSubtitle, ContactTitle } from './ContactRowText';
-import SelectionMark from './SelectionMark';
 
 const MAX_PREVIEW_LENGTH = 120;
 const STAGE_TONES = { followUp: 'warning', engaged: 'accent', closed: 'neutral' };

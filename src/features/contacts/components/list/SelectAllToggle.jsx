@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Text, Touchable } from '../../../../components';
+import { SelectionMark, Text, Touchable } from '../../../../components';
 import { space } from '../../../../theme';
-import SelectionMark from './SelectionMark';
 
 /** Adds the listed `contacts` to the selection, or empties it when they are all selected. */
 export default function SelectAllToggle({ contacts, selection: { selectedIds, selectIds } }) {
