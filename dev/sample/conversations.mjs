@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '../../functions/shared/dates.js';
+import { sampleCardSettings } from './cards.mjs';
 
 // A message is `[senderId, ageMs, text, options]`, oldest first. `options.replyToIndex` is an index
 // into the same list. Ada has read all but the last `unreadCount` messages.
@@ -10,7 +11,7 @@ export const directChats = [
     messages: [
       ['ada', DAY + HOUR, 'Great to meet you at the mixer. Is the stop-level data public yet?'],
       ['mei', DAY, 'It went up this week: https://data.metrotransit.example/stops'],
-      ['mei', 32 * MINUTE, 'Are you going to the curb workshop?'],
+      ['mei', 32 * MINUTE, 'Coming to our night bus session?'],
       ['ada', 31 * MINUTE, "Yes, it's on my agenda", { replyToIndex: 2 }],
       ['mei', 29 * MINUTE, 'Wrong file, sorry', { isDeleted: true }],
       ['mei', 27 * MINUTE, 'Our new network map', { hasPhoto: true }],
@@ -87,7 +88,7 @@ export const rooms = [
     eventId: 'members-mixer',
     unreadCount: 0,
     messages: [
-      ['nora', 26 * DAY, 'Thanks for coming, all. A grey scarf is waiting at the office.'],
+      ['nora', 26 * DAY, 'Thanks for coming, all. A gray scarf is waiting at the office.'],
     ],
   },
 ];
@@ -95,13 +96,13 @@ export const rooms = [
 export const cardSnapshot = {
   name: 'Álvaro Núñez',
   photoUrl: null,
-  pronouns: '',
+  pronouns: 'he/him',
   jobTitle: 'Mobility Planner',
   company: 'Metro Transit',
   emails: ['alvaro@metrotransit.example'],
-  phones: ['+1 415 555 0134'],
+  phones: ['+1 202 555 0173'],
   website: 'https://alvaro.example',
   socialUrls: [],
-  design: 'orbit',
-  accent: '#1F6FD0',
+  design: sampleCardSettings.alvaro.design,
+  accent: sampleCardSettings.alvaro.accent,
 };

@@ -7,7 +7,7 @@ export const MIN_EXPIRY_DATE = '1900-01-01';
 export const MAX_EXPIRY_DATE = '2199-12-31';
 export const MAX_REFERENCE_LENGTH = 60;
 
-export const PAYMENT_METHOD_LABELS = { cheque: 'Cheque', cash: 'Cash', transfer: 'Bank transfer' };
+export const PAYMENT_METHOD_LABELS = { cheque: 'Check', cash: 'Cash', transfer: 'Bank transfer' };
 
 export const ROSTER_FILTERS = {
   all: { label: 'All', statuses: ['pending', 'active', 'grace', 'expired'] },
@@ -16,7 +16,7 @@ export const ROSTER_FILTERS = {
   expiring: { label: 'Expiring soon', statuses: ['active'], isExpiring: true },
   grace: { label: 'Grace period', statuses: ['grace'] },
   expired: { label: 'Expired', statuses: ['expired'] },
-  cancelled: { label: 'Cancelled', statuses: ['cancelled'] },
+  cancelled: { label: 'Canceled', statuses: ['cancelled'] },
   guest: { label: 'Guests', statuses: ['pending', 'cancelled'], isGuest: true },
 };
 

@@ -22,7 +22,7 @@ export default [
     name: 'Agenda, empty',
     as: 'nora',
     link: `${eventLink('northshore', 'walking-tour')}/agenda`,
-    shows: 'No sessions yet.',
+    shows: 'No sessions yet',
   },
   {
     name: 'Session',
@@ -46,7 +46,7 @@ export default [
     route: 'Presentation',
     as: 'ada',
     link: `${CONFERENCE}/agenda/lunch/presentation`,
-    shows: 'No presentation yet.',
+    shows: 'No presentation yet',
   },
   {
     name: 'Speakers',

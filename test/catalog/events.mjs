@@ -71,7 +71,7 @@ export default [
     ...STAFF_DETAIL,
     name: 'Event, draft',
     link: getLink('street-trees'),
-    shows: 'No ticket types yet.',
+    shows: 'No ticket types yet',
   },
   { ...STAFF_DETAIL, name: 'Manage event', act: (page) => clickButton(page, 'Manage event') },
   {

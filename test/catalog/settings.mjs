@@ -30,6 +30,6 @@ export default [
     route: 'UnsentChanges',
     as: 'ada',
     link: '/unsent',
-    shows: 'Everything is sent.',
+    shows: 'Everything is sent',
   },
 ];

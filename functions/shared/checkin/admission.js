@@ -10,7 +10,7 @@ const NO_BREAK_SPACE = '\u00a0';
 export function findWindowError(event, instant) {
   if (event.status === 'draft') return { reason: 'draft', message: "This event isn't published" };
   if (event.status === 'cancelled') {
-    return { reason: 'eventCancelled', message: 'This event was cancelled' };
+    return { reason: 'eventCancelled', message: 'This event was canceled' };
   }
   const opensAt = event.startAt - CHECK_IN_LEAD_MS;
   if (instant < opensAt) {
@@ -39,7 +39,7 @@ export const buildDuplicateError = (checkedInAt, { timezone, now }) => ({
 export function findCheckInError({ event, seat, scannedAt }) {
   const windowError = findWindowError(event, scannedAt);
   if (windowError) return windowError;
-  if (seat.status === 'cancelled') return { reason: 'cancelled', message: 'Ticket cancelled' };
+  if (seat.status === 'cancelled') return { reason: 'cancelled', message: 'Ticket canceled' };
   if (seat.status === 'refunded') return { reason: 'refunded', message: 'Ticket refunded' };
   if (!seat.checkedInAt) return null;
   return buildDuplicateError(seat.checkedInAt, { timezone: event.timezone, now: scannedAt });

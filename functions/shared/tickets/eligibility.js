@@ -15,7 +15,7 @@ const buildError = (reason, message) => ({ reason, message });
 export function findEventError(event, now) {
   if (!event) return buildError('notFound', 'That event no longer exists.');
   if (event.status === 'draft') return buildError('draft', "This event isn't published yet.");
-  if (event.status === 'cancelled') return buildError('cancelled', 'This event was cancelled.');
+  if (event.status === 'cancelled') return buildError('cancelled', 'This event was canceled.');
   if (hasEnded(event, now)) return buildError('ended', 'This event has ended.');
   return null;
 }

@@ -34,7 +34,7 @@ const STYLES = `
 `;
 
 function getStatusText(event, now) {
-  if (event.status === 'cancelled') return `This event was cancelled. ${event.cancelReason}`.trim();
+  if (event.status === 'cancelled') return `This event was canceled. ${event.cancelReason}`.trim();
   if (hasEnded(event, now)) return 'This event has ended.';
   if (!event.movedFrom) return null;
   return `Moved from ${formatDateTime(event.movedFrom, { timezone: event.timezone })}.`;
@@ -116,7 +116,7 @@ export async function renderEventPage({ params }, { store, settings, now }) {
   const { org, event } = view;
   const imagePath = event.coverUrl ?? org.logoUrl;
   return webPage({
-    title: event.status === 'cancelled' ? `Cancelled: ${event.title}` : event.title,
+    title: event.status === 'cancelled' ? `Canceled: ${event.title}` : event.title,
     description: joinLabels(
       formatVenueTime(event, now),
       event.venueName,

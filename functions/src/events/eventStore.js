@@ -30,7 +30,7 @@ export async function requireEvent(reader, { orgId, eventId }) {
 }
 
 export function assertNotCancelled(event) {
-  if (event.status === 'cancelled') refuse('cancelled', "A cancelled event can't be changed.");
+  if (event.status === 'cancelled') refuse('cancelled', "A canceled event can't be changed.");
 }
 
 export async function readChildRecords(reader, ids) {

@@ -47,7 +47,7 @@ export const publishEvent = command({
   run: (ids, { store, now }) =>
     store.transaction(async (tx) => {
       const event = await requireEvent(tx, ids);
-      if (event.status === 'cancelled') refuse('cancelled', 'This event was cancelled.');
+      if (event.status === 'cancelled') refuse('cancelled', 'This event was canceled.');
       if (event.status !== 'draft') return;
       assertPublishable(event, now);
       writeEvent(tx, { ...event, status: 'published', publishedAt: now }, now);

@@ -30,7 +30,7 @@ export async function loadPostEvents(store, post, isVisible) {
 }
 
 export function formatEventSummary({ status, startAt, timezone, venueName, movedFrom }) {
-  if (status === 'cancelled') return 'Cancelled';
+  if (status === 'cancelled') return 'Canceled';
   const startTime = formatDateTime(startAt, { timezone, withZone: true });
   return [movedFrom ? `Moved to ${startTime}` : startTime, venueName].filter(Boolean).join(' · ');
 }

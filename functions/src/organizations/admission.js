@@ -16,7 +16,7 @@ export const isBarred = (membership) =>
 
 export function refuseIfBarred(membership, org) {
   if (!isBarred(membership)) return;
-  const message = `Your membership of ${org.name} was cancelled. Only its staff can restore it.`;
+  const message = `Your membership of ${org.name} was canceled. Only its staff can restore it.`;
   refuse('cancelled', message, { field: 'code' });
 }
 

@@ -12,7 +12,7 @@ import {
 import { defineRosterCommand } from './rosterCommand.js';
 
 function assertNotCancelled(member) {
-  if (!isAffiliated(member)) refuse('cancelled', 'This membership has been cancelled.');
+  if (!isAffiliated(member)) refuse('cancelled', 'This membership has been canceled.');
 }
 
 export function assertApproved(member) {
@@ -71,7 +71,7 @@ export const cancelMember = defineRosterCommand({
       notification: {
         title: isApplicant
           ? `${org.name} declined your request to join`
-          : `${org.name} cancelled your membership`,
+          : `${org.name} canceled your membership`,
         body: 'Your contacts, tickets and receipts stay with you.',
         link: '/organizations',
         orgId: undefined,

@@ -73,7 +73,7 @@ export const cancelEventRegistrations = createRegistrationsJob(
   async (tx, ctx, event, registrations) => {
     await voidAndRefundTickets(tx, ctx, registrations.filter(isLiveRegistration), {
       endReason: 'eventCancelled',
-      refundReason: `${event.title} was cancelled.`,
+      refundReason: `${event.title} was canceled.`,
     });
     endHolds(tx, registrations.filter(isHold), 'eventCancelled', ctx.now);
     queueEventCancelledNotices(tx, ctx, event, registrations.filter(occupiesSeats));

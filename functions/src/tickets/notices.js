@@ -83,10 +83,10 @@ export function queueConfirmationNotice(tx, ctx, ticket) {
 
 export function queueRevocationNotice(tx, ctx, ticket) {
   const key = 'ticket-revoked';
-  const title = `Your ticket for ${ticket.eventTitle} was cancelled`;
+  const title = `Your ticket for ${ticket.eventTitle} was canceled`;
   const body = ticket.paymentId
-    ? 'The organizers cancelled it, and your payment will be refunded.'
-    : 'The organizers cancelled it.';
+    ? 'The organizers canceled it, and your payment will be refunded.'
+    : 'The organizers canceled it.';
   queueTicketNotification(tx, ctx, ticket, { key, title, body });
   queueAttendeeMail(tx, ctx, ticket, { key, subject: title, paragraphs: [body] });
 }
@@ -107,8 +107,8 @@ export function queueEventMovedNotices(tx, ctx, event, tickets) {
 
 export function queueEventCancelledNotices(tx, ctx, event, registrations) {
   const key = 'event-cancelled';
-  const title = `${event.title} is cancelled`;
-  const body = event.cancelReason || 'The organizers have cancelled this event.';
+  const title = `${event.title} is canceled`;
+  const body = event.cancelReason || 'The organizers have canceled this event.';
 
   queueEventNotification(tx, ctx, registrations, { key, title, body });
   for (const registration of registrations) {

@@ -88,7 +88,7 @@ async function reinstateHold(tx, hold, now) {
 const REFUND_MESSAGES = {
   released: 'You gave up your seats before your payment arrived.',
   replaced: 'You had already paid for this ticket.',
-  eventCancelled: 'This event was cancelled.',
+  eventCancelled: 'This event was canceled.',
 };
 
 // A live hold already has its seats, so this path leaves the contended event document unread. If

@@ -10,7 +10,7 @@ import Text from '../Text';
 import { searchOptions } from './searchOptions';
 
 const NO_MATCHES = { icon: 'search-outline', title: 'No matches', hint: 'Try another word.' };
-const NO_OPTIONS = { title: 'Nothing to choose from yet.' };
+const NO_OPTIONS = { title: 'Nothing to choose from yet' };
 
 /** A list long enough to search starts with the current choice. */
 export default function OptionList({ options, value, searchable, onPick }) {

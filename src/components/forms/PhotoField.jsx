@@ -20,6 +20,7 @@ export default function PhotoField({
   use,
   orgId,
   shape = 'round',
+  icon = shape === 'round' ? 'person' : 'image-outline',
   style,
 }) {
   const styles = useStyles();
@@ -28,7 +29,7 @@ export default function PhotoField({
   const isWide = shape === 'wide';
   const action = `${value ? 'Change' : 'Add'} ${label.toLowerCase()}`;
 
-  async function change() {
+  async function changePhoto() {
     const onRemove = value ? () => onChange(null) : undefined;
     const photo = await pick({ title: label, square: !isWide, onRemove });
     if (photo) onChange(await data.uploadImage({ photo, use, orgId }));
@@ -39,16 +40,12 @@ export default function PhotoField({
       <Touchable
         label={action}
         disabled={isBusy}
-        onPress={() => change().catch(toast.error)}
-        style={[styles.target, !isWide && styles.centred]}
+        onPress={() => changePhoto().catch(toast.error)}
+        style={[styles.target, !isWide && styles.centered]}
       >
         <View>
           <View style={[styles.frame, styles[shape]]}>
-            {isBusy ? (
-              <Spinner />
-            ) : (
-              <Icon name={shape === 'round' ? 'person' : 'image-outline'} size={40} tone="accent" />
-            )}
+            {isBusy ? <Spinner /> : <Icon name={icon} size={40} tone="accent" />}
             {value && !isBusy ? (
               <Picture path={value} thumbnail={!isWide} style={StyleSheet.absoluteFill} />
             ) : null}
@@ -67,7 +64,7 @@ export default function PhotoField({
 
 const useStyles = themedStyles((colors) => ({
   target: { gap: space.sm },
-  centred: { alignSelf: 'center', alignItems: 'center' },
+  centered: { alignSelf: 'center', alignItems: 'center' },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

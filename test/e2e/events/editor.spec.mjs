@@ -164,7 +164,7 @@ test(
       await getTextbox(page, 'Reason').fill('The hall is flooded.');
       await getButton(page, 'Cancel event').click();
       await expect(
-        page.getByRole('alert').filter({ hasText: 'This event was cancelled' }),
+        page.getByRole('alert').filter({ hasText: 'This event was canceled' }),
       ).toContainText('The hall is flooded.');
       await expect(getButton(page, 'Register')).toBeHidden();
     });

@@ -93,7 +93,7 @@ test('staff change and export the roster', { tag: '@membership' }, async ({ worl
       page.getByText(`New expiry date: ${formatScreenDate(expectedExpiryDate)}`),
     ).toBeVisible();
     await getButton(phone, 'Record payment').click();
-    await expect(page.getByText('$95 received (Cheque 1042)')).toBeVisible();
+    await expect(page.getByText('$95 received (Check 1042)')).toBeVisible();
   });
 
   await test.step('change the tier and role', async () => {

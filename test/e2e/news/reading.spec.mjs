@@ -138,7 +138,7 @@ test('a member reads a newsletter', { tag }, async ({ world, openPhone }) => {
     await forum.updateEvent({ startAt, endAt: startAt + 3 * HOUR });
     await expect(getButton(phone, /Spring Forum.*Moved from/)).toBeVisible();
     await forum.cancelEvent('Snow');
-    await expect(getVisibleText(phone, 'Cancelled')).toBeVisible();
+    await expect(getVisibleText(phone, 'Canceled')).toBeVisible();
   });
 
   await test.step('offline, saved posts and the 50th open without an earlier visit', async () => {

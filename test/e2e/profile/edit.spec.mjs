@@ -25,7 +25,7 @@ test(
     // Meanwhile, on her other phone.
     await world.store.update(userPath(ada.uid), { company: 'Harbor Studio' });
     await phone.setOffline(false);
-    await expect(page.getByText('Everything is sent.')).toBeVisible();
+    await expect(page.getByText('Everything is sent')).toBeVisible();
     await expectProfile(world, ada.uid, { headline, company: 'Harbor Studio' });
   },
 );

@@ -32,7 +32,7 @@ test(
 
     await world.store.set(accountPath(ada.uid), account);
     await pressFirst('Try again');
-    await expect(page.getByText('Everything is sent.')).toBeVisible();
+    await expect(page.getByText('Everything is sent')).toBeVisible();
     await expectProfile(world, ada.uid, { headline: 'Second thought' });
   },
 );

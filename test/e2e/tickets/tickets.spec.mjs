@@ -168,7 +168,7 @@ test(
       .getByRole('dialog', { name: 'Cancel this ticket?' })
       .getByRole('button', { name: 'Cancel ticket' })
       .click();
-    await expect(getText(phone, 'You cancelled this ticket.')).toBeVisible();
+    await expect(getText(phone, 'You canceled this ticket.')).toBeVisible();
     await expect(getQrCode(phone)).toBeHidden();
     expect(await event.readEvent()).toMatchObject({ sold: 0 });
   },

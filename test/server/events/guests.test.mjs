@@ -134,7 +134,7 @@ describe('the public page', () => {
     const event = await createEvent(world, organization, { openToGuests: true });
     await event.cancelEvent('Storm warning.');
     const { body } = await fetchPage(event);
-    assert.match(body, /This event was cancelled\. Storm warning\./);
+    assert.match(body, /This event was canceled\. Storm warning\./);
     assert.doesNotMatch(body, /Register/);
   });
 

@@ -93,7 +93,7 @@ test('the member is notified of a change', async () => {
   const { world, runRosterCommand, listPushTitles } = await createMembershipFixture();
   await runRosterCommand('cancelMember');
   await world.settle();
-  assert.deepEqual(listPushTitles(), ['Harbor Planners cancelled your membership']);
+  assert.deepEqual(listPushTitles(), ['Harbor Planners canceled your membership']);
 });
 
 test('restoreMember keeps the tier and expiry date', async () => {

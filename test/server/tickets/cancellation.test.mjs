@@ -74,7 +74,7 @@ test('revoking a paid ticket twice refunds it once', async () => {
   assert.deepEqual(listChargeStatuses(), ['refunded']);
   assert.deepEqual(listPushTitles(ada).sort(), [
     'Refund of $80.00',
-    'Your ticket for Spring Forum was cancelled',
+    'Your ticket for Spring Forum was canceled',
   ]);
 });
 

@@ -17,7 +17,7 @@ const START_AT = Date.parse('2027-02-08T18:00:00Z');
 const DAY_REMINDER = 'Spring Forum is tomorrow';
 const HOUR_REMINDER = 'Spring Forum starts within the hour';
 const MOVED_NOTICE = 'Spring Forum has moved';
-const CANCELLED_NOTICE = 'Spring Forum is cancelled';
+const CANCELLED_NOTICE = 'Spring Forum is canceled';
 
 async function createSaleWithTicket() {
   const sale = await createSale({ startAt: START_AT });

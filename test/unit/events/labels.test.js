@@ -74,7 +74,7 @@ test.each([
   ['Sales ended', { salesEndAt: NOW }, null],
   ['Going', { sold: 100 }, { status: 'confirmed' }],
   ['Payment due', {}, { status: 'pendingPayment' }],
-  ['Cancelled', { status: 'cancelled' }, { status: 'confirmed' }],
+  ['Canceled', { status: 'cancelled' }, { status: 'confirmed' }],
   ['Ended', { endAt: NOW }, { status: 'confirmed' }],
   ['Attended', { status: 'ended' }, { status: 'checkedIn' }],
 ])('getEventBadge gives %p for event %j and registration %j', (expected, fields, registration) => {

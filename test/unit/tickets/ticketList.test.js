@@ -22,7 +22,7 @@ test('usable tickets come first, soonest at the top, and each group is labelled 
     [
       ['inProgress', 'Upcoming'],
       ['later', undefined],
-      ['refunded', 'Past and cancelled'],
+      ['refunded', 'Past and canceled'],
       ['ended', undefined],
     ],
   );

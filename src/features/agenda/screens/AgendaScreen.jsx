@@ -17,7 +17,7 @@ export default function AgendaScreen({ route }) {
         query={{ ...agenda, data: agenda.data && agenda.data.sessions }}
         empty={{
           icon: 'list-outline',
-          title: 'No sessions yet.',
+          title: 'No sessions yet',
           hint: canEdit
             ? 'Tap + to add the first talk, workshop or break.'
             : "They'll appear here when the organizers add them.",

@@ -6,7 +6,7 @@ import { useAgendaSession } from '../hooks/useAgenda';
 
 const NO_PRESENTATION = {
   icon: 'easel-outline',
-  title: 'No presentation yet.',
+  title: 'No presentation yet',
   hint: "It will be here once it's shared with attendees.",
 };
 

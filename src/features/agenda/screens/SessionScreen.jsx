@@ -19,7 +19,11 @@ import { useAgendaSession } from '../hooks/useAgenda';
 import { useAgendaNavigation } from '../hooks/useAgendaNavigation';
 import { useStars } from '../hooks/useStars';
 
-const NOT_FOUND = { icon: 'list-outline', title: 'This session is no longer on the agenda.' };
+const NOT_FOUND = {
+  icon: 'list-outline',
+  tone: 'neutral',
+  title: 'This session is no longer on the agenda',
+};
 
 export default function SessionScreen({ route }) {
   const query = useAgendaSession(route.params);

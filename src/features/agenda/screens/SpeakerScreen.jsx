@@ -7,7 +7,11 @@ import { useAgendaNavigation } from '../hooks/useAgendaNavigation';
 import { useStars } from '../hooks/useStars';
 import { buildAgendaItems } from '../services/agendaItems';
 
-const NOT_FOUND = { icon: 'mic-outline', title: 'This speaker is no longer on the program.' };
+const NOT_FOUND = {
+  icon: 'mic-outline',
+  tone: 'neutral',
+  title: 'This speaker is no longer on the program',
+};
 
 export default function SpeakerScreen({ route }) {
   const query = useSpeaker(route.params);

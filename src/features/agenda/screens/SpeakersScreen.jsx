@@ -28,7 +28,7 @@ export default function SpeakersScreen({ route }) {
   const isSearchable = speakers.data?.length >= MIN_SEARCHABLE_COUNT || searchText !== '';
   const noSpeakers = {
     icon: 'mic-outline',
-    title: 'No speakers yet.',
+    title: 'No speakers yet',
     hint: canEdit
       ? 'Tap + to add one, with a photo and a biography.'
       : "They'll appear here when the organizers add them.",

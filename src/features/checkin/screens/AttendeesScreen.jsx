@@ -16,7 +16,7 @@ const STATUS_OPTIONS = [
   { value: 'checkedIn', label: 'Checked in' },
   { value: 'confirmed', label: 'Not checked in' },
   { value: 'refunded', label: 'Refunded' },
-  { value: 'cancelled', label: 'Cancelled' },
+  { value: 'cancelled', label: 'Canceled' },
 ];
 
 export default function AttendeesScreen({ route }) {
@@ -50,7 +50,7 @@ function AttendeeList({ event }) {
       title={TITLE}
       actions={[
         {
-          icon: 'download-outline',
+          icon: 'share-outline',
           label: 'Export this list',
           disabled: !matchingSeats?.length,
           onPress: () => exportSeats(matchingSeats),

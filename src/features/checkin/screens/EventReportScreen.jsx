@@ -61,7 +61,7 @@ function EventReport({ event }) {
                 onPress={() => navigation.navigate('Attendees', ids)}
               />
               <MenuRow
-                icon="download-outline"
+                icon="share-outline"
                 title="Export as CSV"
                 hint="Every ticket, with its price and check-in"
                 onPress={() => exportSeats(seats)}

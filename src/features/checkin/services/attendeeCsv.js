@@ -7,7 +7,7 @@ import { getDisplayStatus } from './seats';
 const STATUS_LABELS = {
   confirmed: 'Confirmed',
   checkedIn: 'Checked in',
-  cancelled: 'Cancelled',
+  cancelled: 'Canceled',
   refunded: 'Refunded',
 };
 

@@ -18,6 +18,7 @@ export const NO_TICKETS = {
 
 export const EVENT_MISSING = {
   icon: 'calendar-outline',
+  tone: 'neutral',
   title: "This event isn't available",
   hint: 'It may have been deleted.',
 };

@@ -42,7 +42,7 @@ export function useDuplicates() {
     const restoreGroup = () => writeDismissedIds(removeFromList([id])).catch(toast.error);
     try {
       await writeDismissedIds(addToList([id]));
-      toast.show('Kept separate', { action: { title: 'Undo', onPress: restoreGroup } });
+      toast.show('Kept separate.', { action: { title: 'Undo', onPress: restoreGroup } });
     } catch (writeError) {
       toast.error(writeError);
     }

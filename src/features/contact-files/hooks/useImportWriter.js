@@ -57,7 +57,7 @@ export function useImportWriter() {
     const buildChanges = (entry) => buildUndoImportChanges(uid, entry);
     const entries = [...savedEntries].reverse();
     if (!(await writeEntries(entries, 'Undoing the import', buildChanges))) return;
-    toast.show('Import undone');
+    toast.show('Import undone.');
     if (navigation.isFocused()) navigation.goBack();
   }
 

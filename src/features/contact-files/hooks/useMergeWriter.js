@@ -26,9 +26,12 @@ export function useMergeWriter() {
       return false;
     }
     haptics.success();
-    toast.show(`${countOf(contactCount, 'contact')} merged into ${plans.length.toLocaleString()}`, {
-      action: { title: 'Undo', onPress: undoMerges },
-    });
+    toast.show(
+      `${countOf(contactCount, 'contact')} merged into ${plans.length.toLocaleString()}.`,
+      {
+        action: { title: 'Undo', onPress: undoMerges },
+      },
+    );
     return true;
   };
 }

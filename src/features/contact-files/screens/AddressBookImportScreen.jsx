@@ -11,7 +11,7 @@ const TIPS = [
   {
     icon: 'checkmark-circle-outline',
     title: 'You choose who',
-    hint: 'Only the people you tick are added.',
+    hint: 'Only the people you select are added.',
   },
   {
     icon: 'lock-closed-outline',

@@ -74,7 +74,7 @@ export default function MergeContactsScreen({ route }) {
             ) : (
               <Notice
                 tone="neutral"
-                message="Tick at least two contacts that are the same person."
+                message="Select at least two contacts that are the same person."
               />
             )}
             {plan?.conflicts.map(({ key, label, options }) => (

@@ -38,6 +38,6 @@ export function usePersonActions(person) {
     composeText: () => openOneOf(phones, 'Text', getSmsUrl),
     composeEmail: () => openOneOf(emails, 'Email', getMailUrl),
     saveToAddressBook: () => addressBook.save(sharedFields).catch(showError),
-    copyText: (text) => clipboard.copy(text).then(() => toast.show('Copied'), showError),
+    copyText: (text) => clipboard.copy(text).then(() => toast.show('Copied.'), showError),
   };
 }

@@ -11,7 +11,7 @@ async function runWithUndo({ message, applyChange, revertChange }) {
     return false;
   }
   const handleUndo = () => revertChange().catch(toast.error);
-  toast.show(message, { action: { title: 'Undo', onPress: handleUndo } });
+  toast.show(`${message}.`, { action: { title: 'Undo', onPress: handleUndo } });
   return true;
 }
 

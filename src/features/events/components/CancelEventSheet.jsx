@@ -21,7 +21,7 @@ export default function CancelEventSheet({ event, visible, onClose }) {
   const cancelEvent = form.submit(async ({ reason }) => {
     await cancelCommand.run({ orgId: event.orgId, eventId: event.id, reason });
     onClose();
-    toast.show('Event cancelled.');
+    toast.show('Event canceled.');
   });
 
   const consequence =

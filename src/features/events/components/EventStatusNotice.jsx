@@ -10,7 +10,7 @@ export default function EventStatusNotice({ event, now }) {
     return <Notice tone="neutral" icon="eye-off-outline" message={message} />;
   }
   if (status === 'cancelled') {
-    return <Notice tone="danger" title="This event was cancelled" message={cancelReason} />;
+    return <Notice tone="danger" title="This event was canceled" message={cancelReason} />;
   }
   if (hasEnded(event, now)) {
     return <Notice tone="neutral" icon="time-outline" message="This event has ended." />;

@@ -8,7 +8,7 @@ import TicketTypeList from './TicketTypeList';
 
 const NO_TICKET_TYPES = {
   icon: 'ticket-outline',
-  title: 'No ticket types yet.',
+  title: 'No ticket types yet',
   hint: 'Edit the event to add one, free or paid.',
 };
 

@@ -87,7 +87,7 @@ function getAvailabilityBadge(event, now) {
 /** The props of the one `Pill` that summarizes `event`. `registration` may be null. */
 export function getEventBadge(event, registration, now) {
   if (event.status === 'draft') return { label: 'Draft', tone: 'neutral' };
-  if (event.status === 'cancelled') return { label: 'Cancelled', tone: 'danger' };
+  if (event.status === 'cancelled') return { label: 'Canceled', tone: 'danger' };
   if (hasEnded(event, now)) {
     return registration?.status === 'checkedIn'
       ? { label: 'Attended', tone: 'accent' }

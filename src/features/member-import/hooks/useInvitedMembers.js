@@ -22,7 +22,7 @@ export function useInvitedMembers() {
     if (!isConfirmed) return;
     try {
       await withdrawal.run({ orgId, offerId: offer.id });
-      toast.show(`${offer.name} removed`);
+      toast.show(`${offer.name} removed.`);
     } catch (error) {
       toast.error(error);
     }

@@ -11,6 +11,7 @@ export default function VerifyMemberScreen({ navigation }) {
   const [isTorchOn, setTorchOn] = useState(false);
   const isFocused = useIsFocused();
   const userId = verdict?.member?.userId;
+  const hint = isVerifying ? 'Checking…' : 'Point at the QR code on a membership card';
 
   return (
     <ThemeProvider choice="dark">
@@ -46,7 +47,7 @@ export default function VerifyMemberScreen({ navigation }) {
         <CodeScanner
           onCode={verifyCode}
           torch={isTorchOn}
-          hint={isVerifying ? 'Checking…' : 'Point at the QR code on a membership card'}
+          hint={verdict ? null : hint}
           reason="Lapel uses the camera to read the QR code on a membership card."
         />
         {verdict && <VerdictCard verdict={verdict} onDismiss={clearVerdict} />}

@@ -5,7 +5,7 @@ const VERDICTS = {
   grace: { tone: 'warning', title: 'Valid, in the grace period' },
   expired: { tone: 'danger', title: 'Membership expired' },
   pending: { tone: 'danger', title: "Membership hasn't started" },
-  cancelled: { tone: 'danger', title: 'Membership cancelled' },
+  cancelled: { tone: 'danger', title: 'Membership canceled' },
 };
 
 /** `member` is the result of the `verifyMembershipCard` command. */

@@ -59,7 +59,7 @@ function ComposerBanners({ composer, target }) {
   if (editedMessage) {
     return (
       <ComposerBanner
-        icon="pencil"
+        icon="create"
         title="Editing message"
         text={buildExcerpt(editedMessage).text}
         closeLabel="Cancel editing"

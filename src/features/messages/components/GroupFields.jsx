@@ -4,7 +4,14 @@ import { FormField, PhotoField } from '../../../components';
 export default function GroupFields({ form, orgId }) {
   return (
     <>
-      <FormField form={form} name="photoUrl" as={PhotoField} use="group" orgId={orgId} />
+      <FormField
+        form={form}
+        name="photoUrl"
+        as={PhotoField}
+        icon="people"
+        use="group"
+        orgId={orgId}
+      />
       <FormField
         form={form}
         name="name"

@@ -50,7 +50,7 @@ function GroupDetails({ group }) {
       onPress: () => navigation.navigate('AddGroupMembers', { conversationId }),
     },
     {
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       title: 'Edit',
       onPress: () => navigation.navigate('EditGroup', { conversationId }),
     },

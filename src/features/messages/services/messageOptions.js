@@ -1,6 +1,6 @@
 const REPLY = { value: 'reply', label: 'Reply', icon: 'arrow-undo-outline' };
 const COPY = { value: 'copy', label: 'Copy', icon: 'copy-outline' };
-const EDIT = { value: 'edit', label: 'Edit', icon: 'pencil-outline' };
+const EDIT = { value: 'edit', label: 'Edit', icon: 'create-outline' };
 const DELETE = { value: 'delete', label: 'Delete', icon: 'trash-outline', danger: true };
 const REPORT = { value: 'report', label: 'Report', icon: 'flag-outline', danger: true };
 const RESEND = { value: 'resend', label: 'Try again', icon: 'refresh-outline' };

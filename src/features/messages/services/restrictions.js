@@ -31,7 +31,7 @@ const READ_ONLY = {
   canRead: true,
   icon: 'lock-closed-outline',
   title: 'This room is read-only',
-  hint: `Rooms close ${ROOM_OPEN_DAYS} days after the event, or when it is cancelled.`,
+  hint: `Rooms close ${ROOM_OPEN_DAYS} days after the event, or when it is canceled.`,
 };
 const MUTED_BY_STAFF = {
   canRead: true,

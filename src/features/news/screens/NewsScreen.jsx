@@ -30,7 +30,11 @@ export default function NewsScreen({ navigation, route }) {
       title={isSavedFilter ? 'Saved posts' : 'News'}
       offlineNote="Recent and saved posts still open."
       actions={[
-        { icon: 'search', label: 'Search news', onPress: () => navigation.navigate('SearchPosts') },
+        {
+          icon: 'search-outline',
+          label: 'Search news',
+          onPress: () => navigation.navigate('SearchPosts'),
+        },
         {
           icon: isSavedFilter ? 'bookmark' : 'bookmark-outline',
           tone: isSavedFilter ? 'accent' : 'icon',

@@ -8,6 +8,7 @@ import { usePostReader } from '../hooks/usePostReader';
 
 const UNAVAILABLE = {
   icon: 'eye-off-outline',
+  tone: 'neutral',
   title: "This post isn't available",
   hint: 'It may have been withdrawn, or written for a different audience.',
 };

@@ -24,7 +24,7 @@ export default function NotificationsScreen({ navigation }) {
         row={NotificationRow}
         empty={{
           icon: 'notifications-outline',
-          title: 'No notifications yet.',
+          title: 'No notifications yet',
           hint: 'Messages, news, new contacts and event reminders will gather here.',
           action: { title: 'Choose what you get', onPress: openSettings },
         }}

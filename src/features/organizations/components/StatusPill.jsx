@@ -5,7 +5,7 @@ const PILLS = {
   grace: { label: 'Grace period', tone: 'warning' },
   expired: { label: 'Expired', tone: 'danger' },
   pending: { label: 'Pending', tone: 'warning' },
-  cancelled: { label: 'Cancelled', tone: 'neutral' },
+  cancelled: { label: 'Canceled', tone: 'neutral' },
   guest: { label: 'Guest', tone: 'neutral' },
 };
 

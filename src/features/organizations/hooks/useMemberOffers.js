@@ -25,7 +25,7 @@ export function useOfferResponses() {
     try {
       await acceptCommand.run({ orgId: org.id });
       haptics.success();
-      toast.show(`Welcome to ${org.name}`);
+      toast.show(`Welcome to ${org.name}.`);
       enter(org.id);
     } catch (error) {
       toast.error(error);

@@ -24,7 +24,7 @@ export default function CloseOrganizationScreen({ navigation }) {
         />
         <Card divided>
           <MenuRow
-            icon="download-outline"
+            icon="share-outline"
             title="Export the roster first"
             hint="You won't be able to open it afterwards"
             onPress={() => navigation.navigate('Roster')}

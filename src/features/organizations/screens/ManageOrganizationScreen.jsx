@@ -26,7 +26,7 @@ export default function ManageOrganizationScreen({ navigation }) {
           { icon: 'person-add-outline', title: 'Invite people', onPress: openRoute('Invite') },
           { icon: 'scan-outline', title: 'Verify a card', onPress: openRoute('VerifyMember') },
           {
-            icon: 'cloud-upload-outline',
+            icon: 'download-outline',
             title: 'Import members',
             onPress: openRoute('ImportMembers'),
           },

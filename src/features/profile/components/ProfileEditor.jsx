@@ -13,7 +13,7 @@ export default function ProfileEditor(props) {
         query={profile}
         empty={{
           icon: 'person-outline',
-          title: 'This account no longer exists.',
+          title: 'This account no longer exists',
           hint: 'Sign out, then sign in again to start a new one.',
         }}
       />

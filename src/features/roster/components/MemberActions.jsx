@@ -41,7 +41,7 @@ export default function MemberActions({ member }) {
       <MenuRow
         icon="cash-outline"
         title="Record a payment"
-        hint="Cheque, cash or bank transfer"
+        hint="Check, cash or bank transfer"
         onPress={() => navigation.navigate('RecordMemberPayment', { userId })}
       />
       <MenuRow

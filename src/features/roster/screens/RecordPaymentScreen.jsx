@@ -58,7 +58,7 @@ function PaymentEditor({ member, tiers }) {
           form={form}
           name="reference"
           label="Reference"
-          placeholder="Optional, such as a cheque number"
+          placeholder="Optional, such as a check number"
           maxLength={MAX_REFERENCE_LENGTH}
         />
         {nextExpiryDate && (

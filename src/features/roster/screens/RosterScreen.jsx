@@ -18,7 +18,7 @@ const NO_MEMBERS = {
 };
 const MENU_OPTIONS = [
   { value: 'Invite', icon: 'person-add-outline', label: 'Invite people' },
-  { value: 'ImportMembers', icon: 'cloud-upload-outline', label: 'Import members' },
+  { value: 'ImportMembers', icon: 'download-outline', label: 'Import members' },
   {
     value: 'InvitedMembers',
     icon: 'mail-unread-outline',
@@ -45,7 +45,7 @@ export default function RosterScreen({ navigation, route }) {
       title="Roster"
       actions={[
         !roster.isSearching && {
-          icon: 'download-outline',
+          icon: 'share-outline',
           label: 'Export CSV',
           disabled: isExporting,
           onPress: exportRoster,
@@ -60,7 +60,7 @@ export default function RosterScreen({ navigation, route }) {
             placeholder="Search by name, number or email"
           />
           {!roster.isSearching && <RosterFilters roster={roster} />}
-          {isExporting && <Notice icon="download-outline" message="Preparing the file…" />}
+          {isExporting && <Notice icon="share-outline" message="Preparing the file…" />}
         </>
       }
     >

@@ -12,7 +12,7 @@ const PENDING_LABELS = {
 /** The subtitle of a roster row. */
 export function describeMember(member) {
   if (member.status === 'cancelled') {
-    return member.cancelledBy === 'self' ? 'Left the organization' : 'Cancelled by staff';
+    return member.cancelledBy === 'self' ? 'Left the organization' : 'Canceled by staff';
   }
   if (member.guest) return 'Came through an open event';
   if (member.status === 'pending') return PENDING_LABELS[awaitedStep(member)];
@@ -47,7 +47,7 @@ export function describeLogEntry({ action, details }) {
     case 'decline':
       return { icon: 'close-outline', tone: 'danger', text: 'Request declined' };
     case 'cancel':
-      return { icon: 'close-outline', tone: 'danger', text: 'Membership cancelled' };
+      return { icon: 'close-outline', tone: 'danger', text: 'Membership canceled' };
     case 'restore':
       return { icon: 'refresh-outline', text: 'Membership restored' };
     case 'setRole':

@@ -19,7 +19,7 @@ export default function UnsentChangesScreen() {
         }
         empty={{
           icon: 'cloud-done-outline',
-          title: 'Everything is sent.',
+          title: 'Everything is sent',
           hint: "What you change while you're offline waits here until you're back.",
         }}
       />

@@ -44,7 +44,7 @@ export default function IssueTicketForm({ event, ticketTypes }) {
 
   async function issueTicket(values) {
     const { registrationId } = await run({ orgId, eventId, ...values });
-    toast.show('Ticket issued');
+    toast.show('Ticket issued.');
     navigation.replace('ManageRegistration', { orgId, registrationId });
   }
 

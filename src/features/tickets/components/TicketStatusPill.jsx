@@ -4,7 +4,7 @@ const PILL_PROPS = {
   pendingPayment: { label: 'Payment due', tone: 'warning' },
   confirmed: { label: 'Confirmed' },
   checkedIn: { label: 'Checked in', icon: 'checkmark' },
-  cancelled: { label: 'Cancelled', tone: 'danger' },
+  cancelled: { label: 'Canceled', tone: 'danger' },
   refunded: { label: 'Refunded', tone: 'neutral' },
 };
 

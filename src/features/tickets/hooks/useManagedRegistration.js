@@ -38,7 +38,7 @@ export function useManagedRegistration({ orgId, registrationId }) {
     if (!(await confirm({ ...dialog, cancel: 'Keep it', danger: true }))) return;
     try {
       await run(ids);
-      toast.show(registration.data.payment ? 'Ticket refunded' : 'Ticket cancelled');
+      toast.show(registration.data.payment ? 'Ticket refunded.' : 'Ticket canceled.');
     } catch (error) {
       toast.error(error);
     }

@@ -24,7 +24,7 @@ export function useTicketMenu(registration) {
     if (!isConfirmed) return;
     try {
       await run({ registrationId: id });
-      toast.show('Ticket cancelled');
+      toast.show('Ticket canceled.');
     } catch (error) {
       toast.error(error);
     }

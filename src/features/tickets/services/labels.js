@@ -4,9 +4,9 @@ const END_REASONS = {
   expired: "It wasn't paid for in time, so its seats were released.",
   released: 'You gave up these seats.',
   replaced: 'Your earlier payment went through, so these seats were released.',
-  attendee: 'You cancelled this ticket.',
-  staff: 'The organizers cancelled this ticket.',
-  eventCancelled: 'The event was cancelled.',
+  attendee: 'You canceled this ticket.',
+  staff: 'The organizers canceled this ticket.',
+  eventCancelled: 'The event was canceled.',
 };
 
 export const describeEndReason = ({ endReason }) => END_REASONS[endReason];

@@ -12,5 +12,5 @@ export function buildTicketList(registrations, now) {
   const isUsable = (ticket) => occupiesSeats(ticket) && now < ticket.endAt;
   const upcoming = tickets.filter(isUsable).sort((a, b) => a.startAt - b.startAt);
   const past = tickets.filter((ticket) => !isUsable(ticket)).sort((a, b) => b.startAt - a.startAt);
-  return [...addGroupLabel('Upcoming', upcoming), ...addGroupLabel('Past and cancelled', past)];
+  return [...addGroupLabel('Upcoming', upcoming), ...addGroupLabel('Past and canceled', past)];
 }

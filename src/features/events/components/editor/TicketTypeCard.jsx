@@ -89,7 +89,7 @@ export default function TicketTypeCard({ form, index, currency, soldCount, onRem
         name={`${path}.membersOnly`}
         as={SwitchRow}
         title="Members only"
-        hint="Needs a current membership."
+        hint="Needs an active membership."
       />
     </Card>
   );
