@@ -36,7 +36,7 @@ async function runSteps({ store, quietStore, auth, run, settle, ctx }) {
 }
 
 /** Replaces all data with the sample. Triggers run in this process, so it is whole on return. */
-export function loadSample() {
+function loadSample() {
   console.log('Loading the sample…');
   return withoutTriggers(async () => {
     await eraseAllData();

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 /** A `demo-` project never reaches Google: whatever isn't emulated fails instead. */
 export const PROJECT_ID = 'demo-lapel';
-export const REGION = 'us-central1';
+const REGION = 'us-central1';
 export const LOOPBACK = '127.0.0.1';
 
 export const PORTS = {

@@ -10,7 +10,7 @@ async function filesIn(folder, ending) {
   return names.sort().map((name) => `${folder}/${name}`);
 }
 
-export async function buildRules() {
+async function buildRules() {
   const fragments = await Promise.all(
     (await filesIn('rules', '.rules')).map(
       async (file) => `// ${file}\n${await readFile(new URL(file, ROOT), 'utf8')}`,

@@ -14,7 +14,7 @@ class Markup {
   }
 }
 
-export const escapeHtml = (text) => String(text).replace(/[&<>"']/g, (mark) => ENTITIES[mark]);
+const escapeHtml = (text) => String(text).replace(/[&<>"']/g, (mark) => ENTITIES[mark]);
 
 /** Marks text as markup already, such as a renderer's output. Never for what a person typed. */
 export const trusted = (source) => new Markup(String(source));

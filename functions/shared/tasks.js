@@ -3,6 +3,9 @@
 
 const SLICE_DURATION_MS = 16;
 
+/** Resolves after pending input and rendering have run. */
+export const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+
 /** Runs `task` without pausing and returns its result. */
 export function runTask(task) {
   let step = task.next();
@@ -13,7 +16,7 @@ export function runTask(task) {
 /** Resolves the result of `task`, or undefined if `signal` is aborted first. */
 export async function runTaskInSlices(task, { onProgress, signal } = {}) {
   for (;;) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     if (signal?.aborted) return undefined;
 
     const deadline = performance.now() + SLICE_DURATION_MS;

@@ -48,3 +48,9 @@ export const formatCount = (count) => countFormatter.format(count);
 
 export const countOf = (count, one, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
+
+/** Counts code points, as the security rules do. */
+export const countCharacters = (text) => [...text].length;
+
+/** Omits falsy `labels`. */
+export const joinLabels = (...labels) => labels.filter(Boolean).join(' · ');

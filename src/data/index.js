@@ -25,5 +25,6 @@ export { useOnRefusal, useOutbox } from './hooks/useOutbox';
 export { usePagedCollection } from './hooks/usePagedCollection';
 export { usePagedCommand } from './hooks/usePagedCommand';
 export { useSyncedCollection } from './hooks/useSyncedCollection';
+export { useToday } from './hooks/useToday';
 export { newId } from './newId';
 export { useOnline } from '../store';

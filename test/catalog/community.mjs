@@ -1,3 +1,4 @@
+const DIRECTORY = { route: 'Community', link: '/community?pane=directory' };
 const MY_CONTACTS = {
   route: 'Community',
   as: 'ada',
@@ -8,6 +9,19 @@ const MY_CONTACTS = {
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 export default [
+  { ...DIRECTORY, name: 'Directory', as: 'ada', shows: 'Bea Lindqvist' },
+  {
+    ...DIRECTORY,
+    name: 'Directory, hidden viewer',
+    as: 'gus',
+    shows: "You're hidden from the directory.",
+  },
+  {
+    ...DIRECTORY,
+    name: 'Directory, expired viewer',
+    as: 'marcus',
+    shows: 'The directory is for members',
+  },
   { ...MY_CONTACTS, name: 'My contacts' },
   { ...MY_CONTACTS, name: 'My contacts, none', as: 'victor', shows: 'No contacts yet' },
   { ...MY_CONTACTS, name: 'My contacts, tagged', link: '/community?pane=contacts&tag=transit' },

@@ -32,7 +32,7 @@ export const IN_STANDING = ['owner', 'member', 'staff', 'grace'];
 export const MEMBERS = [...IN_STANDING, 'pending', 'expired'];
 export const AFFILIATED = [...MEMBERS, 'guest'];
 export const SIGNED_IN = Object.keys(CAST);
-export const EVERYONE = [...SIGNED_IN, 'signedOut'];
+const EVERYONE = [...SIGNED_IN, 'signedOut'];
 
 // An action is `(db, uid) => promise`.
 export const read = (path) => (db) => firestore.getDoc(firestore.doc(db, path));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SIGNATURE_HEADER, signBody } from './signature.mjs';
 
-export function buildSignedWebhook(event) {
+function buildSignedWebhook(event) {
   const rawBody = JSON.stringify(event);
   return { rawBody, headers: { [SIGNATURE_HEADER]: signBody(rawBody) } };
 }

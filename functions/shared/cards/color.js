@@ -3,7 +3,7 @@ export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
 
 /** WCAG 2.2 AA, for body text. */
-export const MIN_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 
 const MIX_STEP_COUNT = 25;
 

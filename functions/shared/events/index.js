@@ -1,10 +1,9 @@
 // Seat counts, time status and visibility of an event record.
-export { countEventSeatsLeft, countSeatsLeft } from './seats.js';
+export { countSeatsLeft } from './seats.js';
 export {
   canViewEvent,
   hasEnded,
   hasTimeOrVenueChanged,
-  isInProgress,
   isLiveRegistration,
   isPublicEvent,
   isUpcoming,

@@ -1,15 +1,13 @@
 import { dateIn } from '../dates.js';
 import { formatTimeRange } from '../format.js';
 import { formatMoney } from '../money.js';
-import { formatCount } from '../text.js';
+import { formatCount, joinLabels } from '../text.js';
 import { countSeatsLeft } from './seats.js';
 import { isUpcoming } from './status.js';
 
 // Text shared by the app's screens and the event's public page.
 
 export const LOW_SEAT_COUNT = 20;
-
-export const joinLabels = (...labels) => labels.filter(Boolean).join(' · ');
 
 export const formatTicketPrice = ({ price, currency }) =>
   price === 0 ? 'Free' : formatMoney(price, currency);

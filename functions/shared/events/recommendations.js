@@ -1,6 +1,6 @@
 import { fold } from '../text.js';
 
-export const MAX_RECOMMENDATIONS = 5;
+const MAX_RECOMMENDATIONS = 5;
 
 /** The tags of `event` that are among `interests`, ignoring case and accents. */
 export function findMatchingTags(event, interests) {

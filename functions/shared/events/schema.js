@@ -34,7 +34,7 @@ export const eventIdsSchema = z.object({ orgId: id, eventId: id });
 
 export const cancellationSchema = z.object({ reason: text(MAX_CANCEL_REASON_LENGTH).default('') });
 
-export const ticketTypeSchema = z.object({
+const ticketTypeSchema = z.object({
   id,
   name: text(60).min(1, 'Name this ticket.'),
   price: amount,
@@ -46,7 +46,7 @@ export const ticketTypeSchema = z.object({
 });
 
 /** Wall-clock values in `timezone`, so the zone of the editor's phone never shifts them. */
-export const scheduleSchema = z.object({
+const scheduleSchema = z.object({
   startDate: calendarDate,
   startTime: clockTime,
   endDate: calendarDate,

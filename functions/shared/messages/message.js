@@ -29,9 +29,6 @@ export const buildMessage = ({ conversationId, sender, sentAt, content }) => ({
   deleted: false,
 });
 
-/** Counts code points, as the rules do. */
-export const countCharacters = (text) => [...text].length;
-
 function getMessageKind(message) {
   if (message.deleted) return 'deleted';
   if (message.card) return 'card';

@@ -13,7 +13,7 @@ const EVENT_CARD_LINE = /^\[(.*)\]\(\/e\/([A-Za-z0-9-]{1,128})\/([A-Za-z0-9-]{1,
 const ANY_TOP_LEVEL_DOMAIN = '[a-z]{3,24}';
 const WWW_LINK_TAIL = /^[a-z\d-]+(\.[a-z\d-]+)+(\/\S*[\w/])?/i;
 
-export const isAllowedLink = (url) =>
+const isAllowedLink = (url) =>
   ALLOWED_LINK_PREFIXES.some((prefix) => url.toLowerCase().startsWith(prefix));
 
 const collapseWhitespace = (text) => text.replace(/\s+/g, ' ').trim();

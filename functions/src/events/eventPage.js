@@ -9,7 +9,6 @@ import {
   formatPriceRange,
   formatTicketPrice,
   formatVenueTime,
-  joinLabels,
 } from '../../shared/events/labels.js';
 import { eventIdsSchema } from '../../shared/events/schema.js';
 import { hasSeatsOnSale } from '../../shared/events/seats.js';
@@ -17,6 +16,7 @@ import { hasEnded, isUpcoming } from '../../shared/events/status.js';
 import { formatDate, formatDateTime, formatTime } from '../../shared/format.js';
 import { html, trusted } from '../../shared/html.js';
 import { appUrl, eventLink } from '../../shared/links.js';
+import { joinLabels } from '../../shared/text.js';
 import { messagePage, webPage } from '../platform/index.js';
 import { readPublicView } from './guests.js';
 

@@ -1,8 +1,8 @@
-import { addMonths, dateIn } from '@lapel/functions/shared/dates';
+import { addMonths } from '@lapel/functions/shared/dates';
 import { formatDate } from '@lapel/functions/shared/format';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../data';
+import { useToday } from '../../data';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Text from '../Text';
@@ -20,7 +20,7 @@ const BY_YEAR = { name: 'year', months: 12, titleOf: (month) => month.slice(0, 4
 
 /** Pressing the title trades the days for the year's months, and the arrows then move by years. */
 export default function MonthCalendar({ value, range, timezone, onPick }) {
-  const today = dateIn(timezone, useNow());
+  const today = useToday(timezone);
   const [month, setMonth] = useState(monthOf(clampDate(value || today, range)));
   const [page, setPage] = useState(BY_MONTH);
   const title = page.titleOf(month);

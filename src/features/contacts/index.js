@@ -3,7 +3,7 @@ export { default as ContactsPane } from './components/list/ContactsPane';
 export { default as DueFollowUpsRow } from './components/DueFollowUpsRow';
 export { default as QuickNoteSheet } from './components/QuickNoteSheet';
 export { useContactActions } from './hooks/useContactActions';
-export { useContact, useContacts, useNotes } from './hooks/useContacts';
+export { useContact, useContacts } from './hooks/useContacts';
 export { useDueFollowUps } from './hooks/useDueFollowUps';
 export {
   buildAddContactChanges,

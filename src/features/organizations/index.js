@@ -12,4 +12,3 @@ export { useOrganization } from './hooks/useOrganization';
 export { useRosterCounts } from './hooks/useRosterCounts';
 export { useTiers } from './hooks/useTiers';
 export { buildTierOptions, formatTierPrice } from './services/tiers';
-export { tierTerms } from './services/wording';

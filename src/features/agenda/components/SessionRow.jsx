@@ -1,7 +1,7 @@
 import { formatSpeakerNames } from '@lapel/functions/shared/events/agendaView';
-import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { isInProgress } from '@lapel/functions/shared/events/status';
 import { formatDate, formatTime } from '@lapel/functions/shared/format';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { View, useWindowDimensions } from 'react-native';
 import { Button, GroupLabel, Pill, Text, Touchable, useFullBleed } from '../../../components';
 import { radius, space, themedStyles } from '../../../theme';

@@ -1,4 +1,4 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { Avatar, Icon, Row } from '../../../components';
 
 export default function SpeakerRow({ item: speaker, onOpen }) {

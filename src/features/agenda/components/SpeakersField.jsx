@@ -1,5 +1,4 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
-import { compareText } from '@lapel/functions/shared/text';
+import { compareText, joinLabels } from '@lapel/functions/shared/text';
 import { useState } from 'react';
 import { Avatar, Button, Field, IconButton, Inline, PickerSheet, Row } from '../../../components';
 import { newId } from '../../../data';

@@ -1,4 +1,4 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { Avatar, LinkedText, QueryView, Screen, Section, Stack, Text } from '../../../components';
 import { useNow } from '../../../data';
 import SessionRow from '../components/SessionRow';

@@ -1,5 +1,5 @@
 import { listContactMethods } from '@lapel/functions/shared/cards/card';
-import { Card, IconButton, MenuRow, Stack, Text, toast } from '../../../components';
+import { Card, IconButton, MenuRow, Stack, Text, toast, useCopyText } from '../../../components';
 import { useDevice } from '../../../data';
 import CardFace from './CardFace';
 
@@ -22,12 +22,8 @@ export default function CardDetails({ card }) {
 }
 
 function ContactMethodRow({ method: { icon, label, text, url } }) {
-  const { clipboard, links } = useDevice();
-
-  async function copyText() {
-    await clipboard.copy(text);
-    toast.show('Copied.');
-  }
+  const { links } = useDevice();
+  const copyText = useCopyText();
 
   return (
     <MenuRow
@@ -40,7 +36,7 @@ function ContactMethodRow({ method: { icon, label, text, url } }) {
           icon="copy-outline"
           size={19}
           label={`Copy ${text}`}
-          onPress={() => copyText().catch(toast.error)}
+          onPress={() => copyText(text)}
         />
       }
     />

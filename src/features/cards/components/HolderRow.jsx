@@ -1,5 +1,5 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { formatDay } from '@lapel/functions/shared/format';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { Avatar, Row } from '../../../components';
 import { useContact } from '../../contacts';

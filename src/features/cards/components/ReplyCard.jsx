@@ -1,5 +1,5 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { formatRelative } from '@lapel/functions/shared/format';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { View } from 'react-native';
 import { Avatar, Button, Card, Icon, Inline, Stack, Text } from '../../../components';
 import { radius, space, themedStyles } from '../../../theme';

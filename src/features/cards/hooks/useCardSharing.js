@@ -2,7 +2,7 @@ import { writeCardVCard } from '@lapel/functions/shared/cards/vCard';
 import { cardLink } from '@lapel/functions/shared/links';
 import { VCARD_MIME_TYPE } from '@lapel/functions/shared/vcard/index';
 import { useState } from 'react';
-import { toast } from '../../../components';
+import { toast, useCopyText } from '../../../components';
 import { useCommandQuery, useDevice, useOnline, useServices } from '../../../data';
 import { useProfile } from '../../profile';
 
@@ -27,6 +27,7 @@ function usePhotoLoader(photoUrl) {
 
 export function useCardSharing(card, token) {
   const device = useDevice();
+  const copyText = useCopyText();
   const { publicUrl } = useServices().settings;
   const loadPhoto = usePhotoLoader(card.photoUrl);
   const [isLoadingPhoto, setIsLoadingPhoto] = useState(false);
@@ -35,11 +36,6 @@ export function useCardSharing(card, token) {
   function shareLink() {
     const title = `${card.name}'s business card`;
     return device.share.text({ title, message: `${title}: ${url}` });
-  }
-
-  async function copyLink() {
-    await device.clipboard.copy(url);
-    toast.show('Link copied.');
   }
 
   async function shareVCard() {
@@ -56,7 +52,7 @@ export function useCardSharing(card, token) {
   return {
     isLoadingPhoto,
     shareLink: () => shareLink().catch(toast.error),
-    copyLink: () => copyLink().catch(toast.error),
+    copyLink: () => copyText(url, 'Link copied.'),
     shareVCard: () => shareVCard().catch(toast.error),
   };
 }

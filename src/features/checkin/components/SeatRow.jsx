@@ -1,4 +1,4 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { View } from 'react-native';
 import { Avatar, Row, Text } from '../../../components';
 import { formatSeatNumber } from '../services/seats';

@@ -1,5 +1,5 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { formatMoney } from '@lapel/functions/shared/money';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { StyleSheet } from 'react-native';
 import { Card, Inline, ProgressBar, Section, Stack, Text } from '../../../components';
 import { space } from '../../../theme';

@@ -1,5 +1,4 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
-import { words } from '@lapel/functions/shared/text';
+import { joinLabels, words } from '@lapel/functions/shared/text';
 
 // A seat record's `status` stays 'confirmed' when it is checked in.
 export const isLiveSeat = ({ status }) => status === 'confirmed';

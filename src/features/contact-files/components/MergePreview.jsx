@@ -1,5 +1,6 @@
 import { STAGE_LABELS } from '@lapel/functions/shared/contacts/connection';
 import { formatDate } from '@lapel/functions/shared/format';
+import { roleLine } from '@lapel/functions/shared/profile';
 import { countOf } from '@lapel/functions/shared/text';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Icon, Inline, Pill, Stack, Text } from '../../../components';
@@ -23,7 +24,7 @@ function listDetails({ primary, fields, movedNotes, overflowNotes }) {
 
 export default function MergePreview({ plan }) {
   const { primary, fields } = plan;
-  const position = [fields.jobTitle, fields.company].filter(Boolean).join(' · ');
+  const position = roleLine(fields);
   return (
     <Card role="group" aria-label="Merged contact">
       <Stack gap="md">

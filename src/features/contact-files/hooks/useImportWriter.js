@@ -1,4 +1,5 @@
 import { countPlanEntries } from '@lapel/functions/shared/contact-files/planImport';
+import { yieldToEventLoop } from '@lapel/functions/shared/tasks';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { toast, useDialogs } from '../../../components';
@@ -7,8 +8,6 @@ import { useContactActions } from '../../contacts';
 import { buildImportChanges, buildUndoImportChanges } from '../services/importChanges';
 
 const ENTRIES_PER_WRITE = 200;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Queues plan entries in the outbox. `progress` is null unless a write is under way. */
 export function useImportWriter() {

@@ -7,10 +7,10 @@ import {
   SubmitButton,
   useSchemaForm,
 } from '../../../components';
+import { useToday } from '../../../data';
 import { useContactActions } from '../hooks/useContactActions';
 import { useContact } from '../hooks/useContacts';
 import { useNoteDraft } from '../hooks/useNoteDraft';
-import { useToday } from '../hooks/useToday';
 import { getFollowUpPresets } from '../services/followUps';
 import { quickNoteSchema } from '../services/formSchemas';
 import ContactTagField from './ContactTagField';

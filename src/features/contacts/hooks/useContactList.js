@@ -1,12 +1,11 @@
 import { useDeferredValue, useMemo } from 'react';
-import { useDraft } from '../../../data';
+import { useDraft, useToday } from '../../../data';
 import { createCollation } from '../services/collation';
 import { filterContacts } from '../services/contactFilters';
 import { buildSections, flattenSections } from '../services/contactSections';
 import { createUserScopedHook } from './createUserScopedHook';
 import { useContactFilters } from './useContactFilters';
 import { useContacts } from './useContacts';
-import { useToday } from './useToday';
 
 const useCollation = createUserScopedHook(createCollation);
 

@@ -11,7 +11,7 @@ import { createUserScopedHook } from './createUserScopedHook';
 const NO_RECORDS = [];
 const useContactJoin = createUserScopedHook(createContactJoin);
 
-export const useNotes = () => useSyncedCollection(getNotesPath(useUid()));
+const useNotes = () => useSyncedCollection(getNotesPath(useUid()));
 
 function useJoinedContacts(selectData) {
   const uid = useUid();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
+import { useToday } from '../../../data';
 import { getDueContacts } from '../services/followUps';
 import { useContacts } from './useContacts';
-import { useToday } from './useToday';
 
 /** The contacts to follow up today or earlier, the longest overdue first. */
 export function useDueFollowUps() {

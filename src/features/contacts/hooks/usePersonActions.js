@@ -8,7 +8,7 @@ import { getCallUrl, getMailUrl, getSmsUrl } from '../services/contactUrls';
 export function usePersonActions(person) {
   const navigation = useNavigation();
   const { choose } = useDialogs();
-  const { addressBook, clipboard, links, share } = useDevice();
+  const { addressBook, links, share } = useDevice();
   const { id, name, photoUrl, jobTitle, company, emails, phones, urls } = person;
   const sharedFields = { name, jobTitle, company, emails, phones, urls };
 
@@ -38,6 +38,5 @@ export function usePersonActions(person) {
     composeText: () => openOneOf(phones, 'Text', getSmsUrl),
     composeEmail: () => openOneOf(emails, 'Email', getMailUrl),
     saveToAddressBook: () => addressBook.save(sharedFields).catch(showError),
-    copyText: (text) => clipboard.copy(text).then(() => toast.show('Copied.'), showError),
   };
 }

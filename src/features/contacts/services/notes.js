@@ -9,7 +9,7 @@ export const NOTE_KIND_OPTIONS = [
 export const getNoteKind = (note) => NOTE_KIND_OPTIONS.find(({ value }) => value === note.kind);
 
 /** Each edit is a new document, and all revisions of a note share this id. */
-export const getOriginId = (note) => note.originId ?? note.id;
+const getOriginId = (note) => note.originId ?? note.id;
 
 export const getEditDraftKey = (note) => `edit-note:${getOriginId(note)}`;
 

@@ -10,11 +10,15 @@ export function buildPerson({ contactId, contact, heldCard, profile }) {
   const person = contact ?? mergeContactDetails({ id: contactId }, heldCard);
   if (!profile) return person;
 
-  const about = { contactUserId: contactId, bio: profile.bio, interests: profile.interests };
-  if (heldCard) return { ...person, ...about };
+  const profileFields = {
+    contactUserId: contactId,
+    bio: profile.bio,
+    interests: profile.interests,
+  };
+  if (heldCard) return { ...person, ...profileFields };
   return {
     ...person,
-    ...about,
+    ...profileFields,
     name: person.name || profile.name,
     jobTitle: person.jobTitle || profile.jobTitle,
     company: person.company || profile.company,

@@ -1,7 +1,8 @@
-import { formatPriceRange, joinLabels } from '@lapel/functions/shared/events/labels';
+import { formatPriceRange } from '@lapel/functions/shared/events/labels';
 import { hasSeatsOnSale } from '@lapel/functions/shared/events/seats';
 import { isUpcoming } from '@lapel/functions/shared/events/status';
 import { formatDateTime } from '@lapel/functions/shared/format';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { Card, DateTile, IconTile, Pill, Row, Text } from '../../../components';
 import { isRefusal, useNow } from '../../../data';
 import { useEvent } from '../hooks/useEvent';

@@ -1,9 +1,9 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { formatDateTime } from '@lapel/functions/shared/format';
 import {
   buildPastEventsQuery,
   buildUpcomingEventsQuery,
 } from '@lapel/functions/shared/queries/events';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { DateTile, PickerSheet } from '../../../components';
 import { useCollection } from '../../../data';
 import { useActiveOrg } from '../../organizations';

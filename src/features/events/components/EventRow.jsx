@@ -1,5 +1,5 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { isLiveRegistration, isUpcoming } from '@lapel/functions/shared/events/status';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { DateTile, GroupLabel, Pill, Row } from '../../../components';
 import { useOpenEvent } from '../hooks/useOpenEvent';
 import { useEventRegistration } from '../hooks/useRegistrations';

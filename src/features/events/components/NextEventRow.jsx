@@ -1,6 +1,6 @@
 import { DAY } from '@lapel/functions/shared/dates';
-import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { isInProgress } from '@lapel/functions/shared/events/status';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { DateTile, Row } from '../../../components';
 import { useNow } from '../../../data';

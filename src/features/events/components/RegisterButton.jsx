@@ -1,7 +1,7 @@
 import { countEventSeatsLeft, hasSeatsOnSale } from '@lapel/functions/shared/events/seats';
+import { isHold } from '@lapel/functions/shared/tickets/registration';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components';
-import { isHold } from '../services/registrations';
 
 /** The main action of an upcoming event. `registration` is a live one, a hold or null. */
 export default function RegisterButton({ event, registration, now, isBusy, onRegister }) {

@@ -1,5 +1,6 @@
-import { formatVenueTime, joinLabels } from '@lapel/functions/shared/events/labels';
+import { formatVenueTime } from '@lapel/functions/shared/events/labels';
 import { eventLink } from '@lapel/functions/shared/links';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { toast } from '../../../components';
 import { useDevice, useServices } from '../../../data';
 

@@ -3,12 +3,12 @@ import {
   LOW_SEAT_COUNT,
   formatPriceRange,
   getDateStyle,
-  joinLabels,
 } from '@lapel/functions/shared/events/labels';
 import { countEventSeatsLeft } from '@lapel/functions/shared/events/seats';
 import { hasEnded, isInProgress } from '@lapel/functions/shared/events/status';
 import { formatDate, formatDay, formatTime, formatTimeRange } from '@lapel/functions/shared/format';
-import { isHold } from './registrations';
+import { joinLabels } from '@lapel/functions/shared/text';
+import { isHold } from '@lapel/functions/shared/tickets/registration';
 
 const MAX_NAMED_TAGS = 2;
 

@@ -1,13 +1,8 @@
 import { dateIn } from '@lapel/functions/shared/dates';
-import {
-  hasEnded,
-  isInProgress,
-  isLiveRegistration,
-  isUpcoming,
-} from '@lapel/functions/shared/events/status';
+import { hasEnded, isInProgress, isUpcoming } from '@lapel/functions/shared/events/status';
 import { formatDate } from '@lapel/functions/shared/format';
 import { fold, words } from '@lapel/functions/shared/text';
-import { isHold } from './registrations';
+import { occupiesSeats } from '@lapel/functions/shared/tickets/registration';
 
 /** Keeps the first event of each id. */
 export const removeDuplicateEvents = (events) =>
@@ -64,8 +59,7 @@ export function buildTagOptions(events, interests) {
 
 const isEventCancelled = (registration) => registration.endReason === 'eventCancelled';
 
-const isListed = (registration) =>
-  isLiveRegistration(registration) || isHold(registration) || isEventCancelled(registration);
+const isListed = (registration) => occupiesSeats(registration) || isEventCancelled(registration);
 
 /** One event summary per event, from the registrations' own copies. `knownEvents` supply the tags. */
 export function buildRegisteredEvents(registrations, knownEvents) {

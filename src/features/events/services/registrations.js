@@ -1,6 +1,5 @@
 import { isLiveRegistration } from '@lapel/functions/shared/events/status';
-
-export const isHold = (registration) => registration.status === 'pendingPayment';
+import { isHold } from '@lapel/functions/shared/tickets/registration';
 
 export const filterByEvent = (registrations, { orgId, eventId }) =>
   registrations.filter(

@@ -1,4 +1,5 @@
 import { formatOfferTerm } from '@lapel/functions/shared/member-import/labels';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { Avatar, Row, Text } from '../../../components';
 
 export default function OfferRow({ offer, trailing }) {
@@ -6,7 +7,7 @@ export default function OfferRow({ offer, trailing }) {
   const details = (
     <>
       <Text variant="secondary" numberOfLines={1}>
-        {[memberNumber && `No. ${memberNumber}`, email].filter(Boolean).join(' · ')}
+        {joinLabels(memberNumber && `No. ${memberNumber}`, email)}
       </Text>
       <Text variant="secondary" numberOfLines={1}>
         {formatOfferTerm(offer)}

@@ -1,4 +1,5 @@
 import { formatDate } from '@lapel/functions/shared/format';
+import { joinLabels } from '@lapel/functions/shared/text';
 
 const VERDICTS = {
   active: { tone: 'success', title: 'Active member' },
@@ -12,5 +13,5 @@ const VERDICTS = {
 export function buildVerdict(member) {
   const { status, tier, memberNumber, expiryDate } = member;
   const details = [tier, `No. ${memberNumber}`, expiryDate && `Expiry ${formatDate(expiryDate)}`];
-  return { ...VERDICTS[status], detail: details.filter(Boolean).join(' · '), member };
+  return { ...VERDICTS[status], detail: joinLabels(...details), member };
 }

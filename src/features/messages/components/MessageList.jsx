@@ -1,10 +1,9 @@
 import { formatDay } from '@lapel/functions/shared/format';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { IconButton, ImageViewer, Spinner } from '../../../components';
+import { IconButton, ImageViewer, Spinner, useStableCallback } from '../../../components';
 import { useNow, useUid } from '../../../data';
 import { space, themedStyles } from '../../../theme';
-import { useStableCallback } from '../hooks/useStableCallback';
 import MessageRow from './MessageRow';
 import SharedCardSheet from './SharedCardSheet';
 

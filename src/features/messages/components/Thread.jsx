@@ -9,7 +9,7 @@ import { usePresence } from '../hooks/usePresence';
 import { useReadMarker } from '../hooks/useReadMarker';
 import { useThreadMessages } from '../hooks/useThreadMessages';
 import { useThreadScroll } from '../hooks/useThreadScroll';
-import Composer from './Composer';
+import MessageComposer from './MessageComposer';
 import EmptyThread from './EmptyThread';
 import MessageList from './MessageList';
 import ReportSheet from './ReportSheet';
@@ -59,7 +59,7 @@ export default function Thread({ conversationId, peerProfile }) {
   function renderFooter() {
     if (conversation.canPost) {
       return (
-        <Composer
+        <MessageComposer
           inputRef={inputRef}
           conversation={conversation}
           target={target}

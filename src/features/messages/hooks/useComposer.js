@@ -1,4 +1,5 @@
-import { countCharacters, MAX_MESSAGE_LENGTH } from '@lapel/functions/shared/messages';
+import { MAX_MESSAGE_LENGTH } from '@lapel/functions/shared/messages';
+import { countCharacters } from '@lapel/functions/shared/text';
 import { useState } from 'react';
 import { toast, useDialogs, usePhotoPicker } from '../../../components';
 import { useData, useDraft } from '../../../data';

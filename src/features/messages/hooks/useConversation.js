@@ -32,7 +32,7 @@ export function useConversation(conversationId, peerProfile) {
 
   const query = useDocument(!isRoom || isRoomMember ? getConversationPath(conversationId) : null);
   const mutedSender = useDocument(isRoomMember ? getMutedSenderPath(conversationId, uid) : null);
-  const opening = useCommandQuery(
+  const openChatQuery = useCommandQuery(
     'openDirectChat',
     peerId && !isPeerHidden ? { userId: peerId } : null,
   );
@@ -45,7 +45,7 @@ export function useConversation(conversationId, peerProfile) {
       return getRoomRestriction({ conversation, isMutedByStaff: Boolean(mutedSender.data), now });
     }
     if (isPeerHidden || isRefusal(query.error)) return BLOCKED;
-    const refusal = isRefusal(opening.error) ? opening.error : null;
+    const refusal = isRefusal(openChatQuery.error) ? openChatQuery.error : null;
     return getDirectChatRestriction({ conversation, memberships, refusal, now });
   }
 

@@ -1,5 +1,5 @@
 import { buildExcerpt } from '@lapel/functions/shared/messages';
-import { toast, useDialogs } from '../../../components';
+import { toast, useCopyText, useDialogs } from '../../../components';
 import { useData, useDevice, useOutbox } from '../../../data';
 import { useBlockActions } from '../../privacy';
 import { formatSenderName } from '../services/conversationList';
@@ -11,15 +11,11 @@ import { useSendMessage } from './useSendMessage';
 export function useMessageMenu({ conversation, onReply, onEdit, onReport }) {
   const data = useData();
   const outbox = useOutbox();
-  const { clipboard, haptics } = useDevice();
+  const { haptics } = useDevice();
+  const copyText = useCopyText();
   const { choose, confirm } = useDialogs();
   const { blockPerson } = useBlockActions();
   const sendMessage = useSendMessage(conversation);
-
-  async function copyText(message) {
-    await clipboard.copy(message.text);
-    toast.show('Copied.');
-  }
 
   async function confirmDeletion(message) {
     const isConfirmed = await confirm({
@@ -49,7 +45,7 @@ export function useMessageMenu({ conversation, onReply, onEdit, onReport }) {
 
   const actions = {
     reply: onReply,
-    copy: copyText,
+    copy: (message) => copyText(message.text),
     edit: onEdit,
     delete: confirmDeletion,
     report: onReport,

@@ -1,7 +1,7 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { formatListTime, formatRelative } from '@lapel/functions/shared/format';
 import { DELETED_ACCOUNT_NAME } from '@lapel/functions/shared/messages';
 import { REPORT_REASON_LABELS } from '@lapel/functions/shared/reports';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Icon, Inline, Row, Stack, Text } from '../../../components';

@@ -1,5 +1,4 @@
-import { useEffect, useRef } from 'react';
-import { toast, usePhotoPicker } from '../../../components';
+import { toast, usePhotoPicker, useStableCallback } from '../../../components';
 import { useData } from '../../../data';
 
 /** Returns a function that picks a photo, queues its upload and passes its path to `onPicked`. */
@@ -8,16 +7,13 @@ export function usePostImagePicker({ orgId, onPicked }) {
   const { pick } = usePhotoPicker();
 
   // The user can type while the photo is resized, and a stale `onPicked` would drop that text.
-  const onPickedRef = useRef(onPicked);
-  useEffect(() => {
-    onPickedRef.current = onPicked;
-  });
+  const handlePicked = useStableCallback(onPicked);
 
   async function pickImage(pickerOptions) {
     const photo = await pick(pickerOptions);
     if (!photo) return;
     const path = await data.uploadImage({ photo, use: 'post', orgId });
-    onPickedRef.current(path);
+    handlePicked(path);
   }
 
   return (pickerOptions) => pickImage(pickerOptions).catch(toast.error);

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { QueryView, Screen } from '../../../components';
 import { newId, useDocument } from '../../../data';
 import { useActiveOrg } from '../../organizations';
-import Composer from '../components/composer/Composer';
+import PostComposer from '../components/composer/PostComposer';
 import ConflictSheet from '../components/composer/ConflictSheet';
 import { usePostEdit } from '../hooks/usePostEdit';
 
@@ -26,7 +26,7 @@ function EditSession({ orgId, postId, post, eventId }) {
   return (
     <>
       {/* Loading a colleague's revision starts a new session, which resets the body editor. */}
-      <Composer
+      <PostComposer
         key={postEdit.edit.editSessionId}
         postId={postId}
         post={post}

@@ -1,6 +1,6 @@
 import { joinLink } from '@lapel/functions/shared/links';
 import { invitePath } from '@lapel/functions/shared/paths/core';
-import { toast, useDialogs } from '../../../components';
+import { toast, useCopyText, useDialogs } from '../../../components';
 import { useCommand, useDevice, useDocument, useServices } from '../../../data';
 import { useActiveOrg } from './useActiveOrg';
 
@@ -8,6 +8,7 @@ export function useInvite() {
   const { orgId, org } = useActiveOrg();
   const { settings } = useServices();
   const device = useDevice();
+  const copyText = useCopyText();
   const { confirm } = useDialogs();
   const rotation = useCommand('rotateInviteCode');
   const invite = useDocument(orgId && invitePath(orgId), { keep: true });
@@ -19,11 +20,6 @@ export function useInvite() {
       title: `Join ${org.name}`,
       message: `Join ${org.name} on Lapel with the code ${code}, or open ${url}`,
     });
-
-  async function copy(text, confirmation) {
-    await device.clipboard.copy(text);
-    toast.show(confirmation);
-  }
 
   async function rotate() {
     const isSure = await confirm({
@@ -42,8 +38,8 @@ export function useInvite() {
     invite,
     url,
     share: () => share().catch(toast.error),
-    copyCode: () => copy(code, 'Code copied.').catch(toast.error),
-    copyLink: () => copy(url, 'Link copied.').catch(toast.error),
+    copyCode: () => copyText(code, 'Code copied.'),
+    copyLink: () => copyText(url, 'Link copied.'),
     rotate: () => rotate().catch(toast.error),
     isRotating: rotation.isBusy,
   };

@@ -1,5 +1,6 @@
 import { formatDate } from '@lapel/functions/shared/format';
 import { formatMoney } from '@lapel/functions/shared/money';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { QueryView, Row, Section, Text } from '../../../components';
 import { useCommandQuery } from '../../../data';
 import { PaymentStatusPill } from '../../payments';
@@ -21,7 +22,7 @@ function PaymentRow({ payment }) {
   return (
     <Row
       title={<Text>{description}</Text>}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinLabels(...details)}
       lines={2}
       trailing={<PaymentStatusPill payment={payment} />}
     />

@@ -1,14 +1,13 @@
-import { dateIn } from '@lapel/functions/shared/dates';
 import { buildRosterQuery } from '@lapel/functions/shared/queries/roster';
 import { getRosterCriteria, ROSTER_FILTERS } from '@lapel/functions/shared/roster';
 import { useEffect, useState } from 'react';
-import { useDebouncedValue, useNow, usePagedCollection, usePagedCommand } from '../../../data';
+import { useDebouncedValue, usePagedCollection, usePagedCommand, useToday } from '../../../data';
 import { useActiveOrg, useRosterCounts } from '../../organizations';
 
 /** A search covers every status and tier, so `filter` and `tierId` apply only to the plain list. */
 export function useRoster(initialFilter) {
   const { orgId, org } = useActiveOrg();
-  const today = dateIn(org.timezone, useNow());
+  const today = useToday(org.timezone);
   const [filter, setFilter] = useState(
     Object.hasOwn(ROSTER_FILTERS, initialFilter) ? initialFilter : 'all',
   );

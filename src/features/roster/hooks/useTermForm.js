@@ -1,16 +1,16 @@
-import { addMonths, dateIn } from '@lapel/functions/shared/dates';
+import { addMonths } from '@lapel/functions/shared/dates';
 import { membershipTermSchema } from '@lapel/functions/shared/roster';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { toast, useSchemaForm } from '../../../components';
-import { useNow } from '../../../data';
+import { useToday } from '../../../data';
 import { useActiveOrg } from '../../organizations';
 import { useRosterCommand } from './useRosterCommand';
 
 export function useTermForm(member) {
   const navigation = useNavigation();
   const { org } = useActiveOrg();
-  const today = dateIn(org.timezone, useNow());
+  const today = useToday(org.timezone);
   const [previousExpiryDate] = useState(member.expiryDate);
   const { run } = useRosterCommand('changeMemberTerm', member);
   const form = useSchemaForm({

@@ -1,15 +1,10 @@
-import { toast, useDialogs } from '../../../components';
-import { useDevice, useOutbox } from '../../../data';
+import { toast, useCopyText, useDialogs } from '../../../components';
+import { useOutbox } from '../../../data';
 
 export function useRefusedChange({ id, text }) {
-  const { clipboard } = useDevice();
+  const copyText = useCopyText();
   const dialogs = useDialogs();
   const outbox = useOutbox();
-
-  async function copy() {
-    await clipboard.copy(text);
-    toast.show('Copied.');
-  }
 
   async function discard() {
     const isSure = await dialogs.confirm({
@@ -21,5 +16,5 @@ export function useRefusedChange({ id, text }) {
     if (isSure) await outbox.discard(id);
   }
 
-  return { copy, discard, retry: () => outbox.retry(id).catch(toast.error) };
+  return { copy: () => copyText(text), discard, retry: () => outbox.retry(id).catch(toast.error) };
 }

@@ -1,5 +1,5 @@
-import { joinLabels } from '@lapel/functions/shared/events/labels';
 import { formatDateTime } from '@lapel/functions/shared/format';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Card, Cover, Inline, Stack, Text } from '../../../components';

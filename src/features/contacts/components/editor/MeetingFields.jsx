@@ -3,8 +3,8 @@ import { addDays } from '@lapel/functions/shared/dates';
 import { fold } from '@lapel/functions/shared/text';
 import { useWatch } from 'react-hook-form';
 import { Carousel, Chip, DateField, FormField, Stack } from '../../../../components';
+import { useToday } from '../../../../data';
 import { space } from '../../../../theme';
-import { useToday } from '../../hooks/useToday';
 
 const MAX_SUGGESTION_COUNT = 8;
 

@@ -13,8 +13,8 @@ import {
   Stack,
   useSchemaForm,
 } from '../../../../components';
+import { useToday } from '../../../../data';
 import { useContactActions } from '../../hooks/useContactActions';
-import { useToday } from '../../hooks/useToday';
 import { useUndoableActions } from '../../hooks/useUndoableActions';
 import { noteEditSchema } from '../../services/formSchemas';
 import { getEditDraftKey, NOTE_KIND_OPTIONS } from '../../services/notes';

@@ -1,4 +1,5 @@
 import { MAX_NOTE_LENGTH, noteSchema } from '@lapel/functions/shared/contacts/note';
+import { countCharacters } from '@lapel/functions/shared/text';
 import { useRef } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 import { ChipBar, IconButton, Inline, Text, toast } from '../../../../components';
@@ -17,7 +18,7 @@ export default function NoteComposer({ contact }) {
   const [draft, setDraft, clearDraft] = useNoteDraft(contact.id);
   const isSaving = useRef(false);
   const parsedNote = noteSchema.safeParse(draft);
-  const characterCount = [...draft.text.trim()].length;
+  const characterCount = countCharacters(draft.text.trim());
 
   async function handleSave() {
     if (isSaving.current) return;

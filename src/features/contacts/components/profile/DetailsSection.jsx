@@ -1,6 +1,15 @@
 import { LINK_KINDS, linkKindOf, shortUrl } from '@lapel/functions/shared/socialLinks';
 import { useNavigation } from '@react-navigation/native';
-import { Card, Icon, IconButton, MenuRow, Row, Section, Text } from '../../../../components';
+import {
+  Card,
+  Icon,
+  IconButton,
+  MenuRow,
+  Row,
+  Section,
+  Text,
+  useCopyText,
+} from '../../../../components';
 import { usePersonActions } from '../../hooks/usePersonActions';
 import { getCallUrl, getMailUrl, getWebUrl } from '../../services/contactUrls';
 
@@ -25,7 +34,8 @@ function describeLink(value) {
 
 export default function DetailsSection({ person, hasCard, isEditable }) {
   const navigation = useNavigation();
-  const { openUrl, copyText } = usePersonActions(person);
+  const { openUrl } = usePersonActions(person);
+  const copyText = useCopyText();
   const details = [
     ...person.phones.map(describePhone),
     ...person.emails.map(describeEmail),

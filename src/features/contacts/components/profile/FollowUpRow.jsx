@@ -2,9 +2,9 @@ import { getDueDate } from '@lapel/functions/shared/contacts/followUps';
 import { addDays } from '@lapel/functions/shared/dates';
 import { useState } from 'react';
 import { Button, DateSheet, IconTile, MenuRow, Row, toast } from '../../../../components';
+import { useToday } from '../../../../data';
 import { useAskForPush } from '../../../notifications';
 import { useContactActions } from '../../hooks/useContactActions';
-import { useToday } from '../../hooks/useToday';
 import { useUndoableActions } from '../../hooks/useUndoableActions';
 import {
   formatShortDate,

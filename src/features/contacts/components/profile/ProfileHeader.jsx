@@ -1,8 +1,8 @@
 import { roleLine } from '@lapel/functions/shared/profile';
 import { StyleSheet } from 'react-native';
 import { Avatar, Icon, Inline, Stack, Text } from '../../../../components';
+import { useToday } from '../../../../data';
 import { space } from '../../../../theme';
-import { useToday } from '../../hooks/useToday';
 import { formatShortDate } from '../../services/followUps';
 
 function formatMeeting({ metAt, metOn }, today) {

@@ -1,6 +1,7 @@
 import { formatRelative } from '@lapel/functions/shared/format';
 import { POST_TYPE_LABELS } from '@lapel/functions/shared/news/post';
 import { membershipPath } from '@lapel/functions/shared/paths/core';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { StyleSheet } from 'react-native';
 import { Button, Cover, Inline, Sheet, Text, toast, useDialogs } from '../../../../components';
 import { useDocument, useNow } from '../../../../data';
@@ -22,7 +23,7 @@ function StoredVersion({ post }) {
     <>
       <Text variant="secondary">
         {`Saved by ${colleague?.name ?? 'a colleague'} · ${formatRelative(post.updatedAt, now)}\n`}
-        {settings.filter(Boolean).join(' · ')}
+        {joinLabels(...settings)}
       </Text>
       {post.coverUrl ? <Cover id={post.id} path={post.coverUrl} style={styles.cover} /> : null}
       <Text variant="title">{post.title || 'Untitled'}</Text>

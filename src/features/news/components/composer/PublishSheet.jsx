@@ -1,4 +1,4 @@
-import { dateIn, instantAt, zoneAbbreviation } from '@lapel/functions/shared/dates';
+import { instantAt, zoneAbbreviation } from '@lapel/functions/shared/dates';
 import { EVERYONE_AUDIENCE } from '@lapel/functions/shared/news/audience';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -12,7 +12,7 @@ import {
   SwitchRow,
   TimeField,
 } from '../../../../components';
-import { useNow } from '../../../../data';
+import { useToday } from '../../../../data';
 import { useActiveOrg } from '../../../organizations';
 import { usePublishing } from '../../hooks/usePublishing';
 import { formatPeopleCount } from '../../services/labels';
@@ -25,7 +25,7 @@ const TIMING_OPTIONS = [
 
 function ScheduleFields({ org, schedule, error, onChange }) {
   const { timezone } = org;
-  const today = dateIn(timezone, useNow());
+  const today = useToday(timezone);
   const zoneName = zoneAbbreviation(timezone, instantAt({ ...schedule, timezone }));
   return (
     <Field error={error} hint={`In the organization's time zone (${zoneName}).`}>

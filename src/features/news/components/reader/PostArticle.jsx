@@ -1,6 +1,7 @@
 import { formatDate } from '@lapel/functions/shared/format';
 import { EVERYONE_AUDIENCE } from '@lapel/functions/shared/news/audience';
 import { formatPostLabel, getTrailingEventId } from '@lapel/functions/shared/news/post';
+import { joinLabels } from '@lapel/functions/shared/text';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar, Cover, Gutter, Inline, Pill, Stack, Text } from '../../../../components';
@@ -16,7 +17,7 @@ function AudiencePill({ post }) {
 function formatByline({ authorName, publishedAt, editedAt }) {
   const date = publishedAt && formatDate(publishedAt, { style: 'long' });
   const editMark = editedAt && `Edited ${formatDate(editedAt, { style: 'short' })}`;
-  return [authorName, date, editMark].filter(Boolean).join(' · ');
+  return joinLabels(authorName, date, editMark);
 }
 
 /** Renders a post for the reader and for the composer's preview. `header` precedes the body. */

@@ -19,7 +19,7 @@ function getFieldErrors(schema, content) {
   return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
 }
 
-export default function Composer({ postId, post, postEdit, onCompare }) {
+export default function PostComposer({ postId, post, postEdit, onCompare }) {
   const { orgId } = useActiveOrg();
   const { content, updateContent, hasConflict } = postEdit;
   const editor = useBodyEditor({

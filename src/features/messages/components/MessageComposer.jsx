@@ -9,7 +9,7 @@ import ComposerBanner from './ComposerBanner';
 
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 200;
 
-export default function Composer({ inputRef, conversation, target, onSent }) {
+export default function MessageComposer({ inputRef, conversation, target, onSent }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const composer = useComposer({ conversation, target, onSent });
