@@ -1,4 +1,5 @@
-import { getButton, pickFile } from '../e2e/contact-files/steps.mjs';
+import { pickFile } from '../e2e/contact-files/steps.mjs';
+import { getButton } from '../e2e/support/locators.mjs';
 
 const CSV_ROWS = [
   'Name,Company,Email,Mobile,City,Notes',

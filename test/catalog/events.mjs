@@ -1,7 +1,7 @@
 import { eventLink } from '../../functions/shared/links.js';
+import { getButton } from '../e2e/support/locators.mjs';
 
 const getLink = (eventId) => eventLink('northshore', eventId);
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 const LIST = { route: 'Events', as: 'ada' };
 const DETAIL = { route: 'EventDetail', as: 'ada' };
@@ -40,7 +40,7 @@ export default [
     link: '/events',
     shows: 'Recommended',
     async act(page) {
-      await clickButton(page, 'Search events');
+      await getButton(page, 'Search events').click();
       await page.getByRole('searchbox').fill('library');
       await page.getByText('Curb data workshop').waitFor();
     },
@@ -73,13 +73,13 @@ export default [
     link: getLink('street-trees'),
     shows: 'No ticket types yet',
   },
-  { ...STAFF_DETAIL, name: 'Manage event', act: (page) => clickButton(page, 'Manage event') },
+  { ...STAFF_DETAIL, name: 'Manage event', act: (page) => getButton(page, 'Manage event').click() },
   {
     ...STAFF_DETAIL,
     name: 'Cancel event',
     async act(page) {
-      await clickButton(page, 'Manage event');
-      await clickButton(page, 'Cancel event');
+      await getButton(page, 'Manage event').click();
+      await getButton(page, 'Cancel event').click();
       await page.getByRole('textbox', { name: 'Reason' }).waitFor();
     },
   },
@@ -95,5 +95,5 @@ export default [
     name: 'Edit event, tickets',
     act: (page) => page.getByRole('button', { name: 'Add a ticket type' }).scrollIntoViewIfNeeded(),
   },
-  { ...EDITOR, name: 'Event preview', act: (page) => clickButton(page, 'Preview') },
+  { ...EDITOR, name: 'Event preview', act: (page) => getButton(page, 'Preview').click() },
 ];

@@ -1,9 +1,8 @@
 import { postLink } from '../../functions/shared/links.js';
+import { getButton } from '../e2e/support/locators.mjs';
 
 const NEWSLETTER_LINK = postLink('northshore', 'housing-newsletter');
 const DRAFT_LINK = '/news/compose?postId=trees-issue';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 const feedEntry = { route: 'News', as: 'ada' };
 const postEntry = { route: 'Post', as: 'ada', link: NEWSLETTER_LINK };
@@ -78,7 +77,7 @@ export default [
     ...draftEntry,
     name: 'Publish',
     async act(page) {
-      await pressButton(page, 'Next');
+      await getButton(page, 'Next').click();
       await page.getByRole('tab', { name: 'Schedule' }).click();
       await page.getByRole('button', { name: /^Schedule for \d+ people/ }).waitFor();
     },

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { DAY, HOUR, addDays, dateIn } from '../../../functions/shared/dates.js';
 import { buildEventRecords } from '../../../functions/shared/events/records.js';
 import {
@@ -13,6 +12,7 @@ import {
   writeTicketTypes,
 } from '../../../functions/src/events/eventStore.js';
 import { coverImageIds, makersEvents, northshoreEvents } from '../events.mjs';
+import { readImageFiles } from '../images.mjs';
 import { makers, northshore } from '../organizations.mjs';
 
 function buildSchedule({ inDays, days = 1, hours }, timezone, now) {
@@ -45,12 +45,9 @@ function addEvent(writer, { id: orgId, timezone, currency }, [eventId, sample], 
   writeTicketTypes(writer, { orgId, eventId }, ticketTypes);
 }
 
-const readImage = (name) =>
-  readFileSync(new URL(`../images/${name}.jpg`, import.meta.url), 'base64');
-
 export default async function addEvents({ store, run, now }) {
   for (const [name, id] of Object.entries(coverImageIds)) {
-    const files = { full: readImage(name), thumbnail: readImage(`${name}-thumbnail`) };
+    const files = readImageFiles(name);
     await run('nora', 'uploadImage', { id, use: 'cover', orgId: northshore.id, ...files });
   }
   await store.batch((writer) => {

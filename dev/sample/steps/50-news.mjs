@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { addDays, dateIn, DAY, instantAt } from '../../../functions/shared/dates.js';
 import { BLANK_CONTENT, draftContentSchema } from '../../../functions/shared/news/post.js';
 import {
@@ -10,14 +9,12 @@ import {
 import { buildAudienceQuery } from '../../../functions/src/news/audience.js';
 import { applyEdit } from '../../../functions/src/news/edits.js';
 import { writePost } from '../../../functions/src/news/postStore.js';
+import { readImageFiles } from '../images.mjs';
 import { makers, northshore } from '../organizations.mjs';
 import { person } from '../people.mjs';
 import { makersPosts, northshorePosts, SAMPLE_IMAGE_ID } from '../posts.mjs';
 
 const REJECTED_RECIPIENT_ID = 'oscar';
-
-const readImage = (name) =>
-  readFileSync(new URL(`../images/${name}.jpg`, import.meta.url), 'base64');
 
 function getStatusFields({ daysAgo, inDays, pinned = false }, { timezone, now }) {
   if (daysAgo) {
@@ -70,8 +67,7 @@ export default async function addNews({ quietStore, run, now }) {
     id: SAMPLE_IMAGE_ID,
     use: 'post',
     orgId: northshore.id,
-    full: readImage('four-homes'),
-    thumbnail: readImage('four-homes-thumbnail'),
+    ...readImageFiles('four-homes'),
   });
   const posts = [
     ...Object.entries(northshorePosts).map((entry) => buildPost(northshore, entry, now)),

@@ -5,10 +5,9 @@ import { createEvent } from '../../server/event.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { registerAttendee } from '../../server/ticket.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { expectText, getVisibleText } from '../support/locators.mjs';
 import {
-  expectText,
   fillField,
-  findText,
   getExchangeCode,
   getExchangeUrl,
   openContactFromList,
@@ -117,13 +116,13 @@ test(
     await pressButton(adaPhone, 'Save card');
     await expectText(meiPhone, 'Director · Harbor Studio');
     await expectText(meiPhone, 'New job title');
-    await expect(findText(meiPhone, '+1 202 555 0142')).toHaveCount(0);
+    await expect(getVisibleText(meiPhone, '+1 202 555 0142')).toHaveCount(0);
 
     await pressButton(adaPhone, 'Who has my card');
     await pressButton(adaPhone, 'Stop sharing with Mei Tanaka');
     await expectText(adaPhone, 'codes you have printed will stop working');
     await pressSheetButton(adaPhone, 'Stop sharing');
-    await expect(findText(meiPhone, 'ada@harbor.example')).toHaveCount(0);
+    await expect(getVisibleText(meiPhone, 'ada@harbor.example')).toHaveCount(0);
 
     await meiPhone.openLink(getExchangeUrl(ada));
     await expectText(meiPhone, 'This card is no longer shared.');

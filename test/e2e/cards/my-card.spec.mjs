@@ -5,10 +5,9 @@ import { createCardOwner, createShownEntries, readToken } from '../../server/car
 import { upload } from '../../server/images/pictures.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { expect, readQr, test } from '../fixtures.mjs';
+import { expectText, getVisibleText } from '../support/locators.mjs';
 import {
-  expectText,
   fillField,
-  findText,
   getCardUrl,
   getExchangeCode,
   getExchangeUrl,
@@ -54,7 +53,7 @@ test(
     await page.getByRole('switch', { name: 'Show Company' }).click();
     await page.getByRole('switch', { name: 'Show Harbor Guild badge' }).click();
     await expectText(phone, 'she/her');
-    await expect(findText(phone, 'Harbor Studio')).toHaveCount(0);
+    await expect(getVisibleText(phone, 'Harbor Studio')).toHaveCount(0);
     await pressButton(phone, 'Save card');
     await expectText(phone, 'Card saved.');
 

@@ -1,14 +1,8 @@
 import { createCardOwners, readConnection, readHeldCard } from '../../server/card.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { expectText } from '../support/locators.mjs';
 import { pictureOf } from '../support/qr.mjs';
-import {
-  expectText,
-  getCardUrl,
-  getExchangeUrl,
-  pressButton,
-  pressSheetButton,
-  tag,
-} from './steps.mjs';
+import { getCardUrl, getExchangeUrl, pressButton, pressSheetButton, tag } from './steps.mjs';
 
 test('the camera tells each kind of code apart', { tag }, async ({ world, openPhone }) => {
   const { ada, mei } = await createCardOwners(world);

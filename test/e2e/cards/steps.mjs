@@ -2,6 +2,7 @@ import { visitorUrl } from '../../../dev/stack/addresses.mjs';
 import { buildExchangeUrl } from '../../../functions/shared/cards/links.js';
 import { cardLink } from '../../../functions/shared/links.js';
 import { expect } from '../fixtures.mjs';
+import { getTextbox } from '../support/locators.mjs';
 
 export const tag = '@cards';
 
@@ -14,13 +15,7 @@ export const getExchangeUrl = ({ token, uid, name }) =>
 
 export const pressButton = ({ page }, name) => page.getByRole('button', { name }).first().click();
 
-export const fillField = ({ page }, name, value) =>
-  page.getByRole('textbox', { name, exact: true }).fill(value);
-
-/** Ignores the screens lower in the stack, which stay mounted. */
-export const findText = ({ page }, text) => page.getByText(text).filter({ visible: true });
-
-export const expectText = (phone, text) => expect(findText(phone, text).first()).toBeVisible();
+export const fillField = (phone, name, value) => getTextbox(phone, name).fill(value);
 
 export const getExchangeCode = ({ page }) =>
   page.getByRole('img', { name: 'QR code to exchange cards' });

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createCardOwners } from '../../server/card.mjs';
 import { expect, test } from '../fixtures.mjs';
-import { expectText, fillField, getCardUrl, pressButton, tag } from './steps.mjs';
+import { expectText } from '../support/locators.mjs';
+import { fillField, getCardUrl, pressButton, tag } from './steps.mjs';
 
 test(
   'someone without the app saves a card and sends their details back',

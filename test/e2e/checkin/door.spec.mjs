@@ -2,14 +2,8 @@ import { formatTime } from '../../../functions/shared/format.js';
 import { getTicketLink } from '../../../functions/shared/tickets/registration.js';
 import { readSeat } from '../../server/checkIn.mjs';
 import { expect, test } from '../fixtures.mjs';
-import {
-  createDoor,
-  expectText,
-  expectVerdict,
-  getButton,
-  getTicketCode,
-  waitForStoredOperations,
-} from './steps.mjs';
+import { expectText, getButton } from '../support/locators.mjs';
+import { createDoor, expectVerdict, getTicketCode, waitForStoredOperations } from './steps.mjs';
 
 test(
   'the QR code of a ticket is green, and a second scan is "Already checked in"',

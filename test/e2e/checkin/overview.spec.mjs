@@ -1,7 +1,8 @@
 import { buildScan } from '../../server/checkIn.mjs';
 import { buildRegistrationInput, readRegistration } from '../../server/ticket.mjs';
 import { expect, test } from '../fixtures.mjs';
-import { createDoor, expectText, getButton } from './steps.mjs';
+import { expectText, getButton } from '../support/locators.mjs';
+import { createDoor } from './steps.mjs';
 
 async function sellAtDoor(world, { staff, event }, name, quantity) {
   const input = buildRegistrationInput({ name }, event, { quantity, source: 'door' });

@@ -11,11 +11,6 @@ const VERDICT_COLORS = {
   red: 'rgb(198, 40, 40)',
 };
 
-export const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
-
-export const expectText = ({ page }, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-
 export function expectVerdict({ page }, color, text) {
   const verdict = page.getByRole('alert').filter({ hasText: text });
   return expect(verdict).toHaveCSS('background-color', VERDICT_COLORS[color]);

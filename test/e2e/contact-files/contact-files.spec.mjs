@@ -10,7 +10,8 @@ import {
 import { serverTime } from '../../../functions/src/platform/index.js';
 import { foundOrganization } from '../../server/organization.mjs';
 import { expect, test } from '../fixtures.mjs';
-import { getButton, pickFile } from './steps.mjs';
+import { getButton } from '../support/locators.mjs';
+import { pickFile } from './steps.mjs';
 
 const CONTACTS_TAG = { tag: '@contacts' };
 

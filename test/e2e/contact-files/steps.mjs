@@ -1,4 +1,4 @@
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton } from '../support/locators.mjs';
 
 /** Presses `buttonName` and answers the file picker with a file of `content`, text or bytes. */
 export async function pickFile(page, { name, content, buttonName = 'Choose a file' }) {

@@ -1,9 +1,8 @@
 import { saveContacts } from '../../server/contact.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { getButton, getHeading } from '../support/locators.mjs';
 import {
   CONTACTS_TAG,
-  getButton,
-  getHeading,
   getRow,
   MY_CONTACTS_LINK,
   pressButtons,

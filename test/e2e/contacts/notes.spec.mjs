@@ -1,13 +1,12 @@
 import { getContactLink } from '../../../functions/shared/contacts/connection.js';
 import { saveContacts } from '../../server/contact.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { getButton, getTextbox } from '../support/locators.mjs';
 import {
   addNote,
   CONTACTS_TAG,
   editNote,
-  getButton,
   getRow,
-  getTextbox,
   MY_CONTACTS_LINK,
   pressButtons,
   saveTag,

@@ -3,12 +3,10 @@ import { getConnectionPath } from '../../../functions/shared/paths/contacts.js';
 import { createEvent } from '../../server/event.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { getButton, getHeading, getTextbox } from '../support/locators.mjs';
 import {
   CONTACTS_TAG,
-  getButton,
-  getHeading,
   getRow,
-  getTextbox,
   MY_CONTACTS_LINK,
   pressButtons,
   saveTag,

@@ -1,13 +1,8 @@
 import { expect } from '../fixtures.mjs';
+import { getButton, getTextbox } from '../support/locators.mjs';
 
 export const MY_CONTACTS_LINK = '/community?pane=contacts';
 export const CONTACTS_TAG = { tag: '@contacts' };
-
-export const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
-
-export const getTextbox = ({ page }, name) => page.getByRole('textbox', { name, exact: true });
-
-export const getHeading = ({ page }, name) => page.getByRole('heading', { name, exact: true });
 
 /** A contact, note or detail row whose accessible name contains `text`. */
 export const getRow = ({ page }, text) => page.getByRole('button', { name: text });

@@ -4,8 +4,8 @@ import { buildEventStarsQuery } from '../../../functions/shared/queries/agenda.j
 import { createEvent } from '../../server/event.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { getButton, getHeading, getTextbox, getVisibleText } from '../support/locators.mjs';
 import { SLIDES_HEADING, serveSlides } from './slides.mjs';
-import { getButton, getHeading, getTextbox, getVisibleText } from './steps.mjs';
 
 test(
   'staff build an agenda that can be starred and read offline',

@@ -4,7 +4,8 @@ import { writeEvent } from '../../../functions/src/events/eventStore.js';
 import { createEvent } from '../../server/event.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { expect, test } from '../fixtures.mjs';
-import { closeDialog, getButton, getHeading, getVisibleText } from './steps.mjs';
+import { getButton, getHeading, getVisibleText } from '../support/locators.mjs';
+import { closeDialog } from './steps.mjs';
 
 test(
   'a member filters, searches and reads events until they end',

@@ -4,14 +4,8 @@ import { createEvent } from '../../server/event.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { registerAttendee } from '../../server/ticket.mjs';
 import { expect, test } from '../fixtures.mjs';
-import {
-  closeDialog,
-  getButton,
-  getHeading,
-  getTextbox,
-  getVisibleText,
-  pickHour,
-} from './steps.mjs';
+import { getButton, getHeading, getTextbox, getVisibleText } from '../support/locators.mjs';
+import { closeDialog, pickHour } from './steps.mjs';
 
 test(
   'a draft published with a free ticket reaches Upcoming and Recommended',

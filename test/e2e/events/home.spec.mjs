@@ -5,7 +5,7 @@ import { foundOrganization } from '../../server/organization.mjs';
 import { createPost } from '../../server/post.mjs';
 import { registerAttendee } from '../../server/ticket.mjs';
 import { expect, signInByCode, test } from '../fixtures.mjs';
-import { getButton, getHeading, getTextbox } from './steps.mjs';
+import { getButton, getHeading, getTextbox } from '../support/locators.mjs';
 
 test(
   'a new user signs in, completes the profile, joins by code and sees an empty Home',

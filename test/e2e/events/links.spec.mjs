@@ -1,7 +1,7 @@
 import { createEvent } from '../../server/event.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { expect, test } from '../fixtures.mjs';
-import { getButton, getHeading } from './steps.mjs';
+import { getButton, getHeading } from '../support/locators.mjs';
 
 test(
   'a shared link opens the event for a member, on the web and for a guest',

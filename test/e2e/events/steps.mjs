@@ -1,9 +1,4 @@
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-export const getHeading = (scope, name) => scope.getByRole('heading', { name, exact: true });
-export const getTextbox = (scope, name) => scope.getByRole('textbox', { name, exact: true });
-
-/** Screens beneath the focused one stay in the DOM, so a text lookup must skip hidden matches. */
-export const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
+import { getButton } from '../support/locators.mjs';
 
 export const closeDialog = (page, name) =>
   getButton(page.getByRole('dialog', { name }), 'Close').last().click();

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { foundOrganization } from '../../server/organization.mjs';
-import { getButton, pickFile } from '../contact-files/steps.mjs';
+import { pickFile } from '../contact-files/steps.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { getButton } from '../support/locators.mjs';
 
 test(
   'staff import members, whose memberships wait for them to sign in',

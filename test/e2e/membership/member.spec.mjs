@@ -2,7 +2,8 @@ import { addMonths } from '../../../functions/shared/dates.js';
 import { userPath } from '../../../functions/shared/paths/core.js';
 import { foundOrganization } from '../../server/organization.mjs';
 import { expect, readQr, test } from '../fixtures.mjs';
-import { formatScreenDate, getButton, getMembershipCard } from './locators.mjs';
+import { getButton } from '../support/locators.mjs';
+import { formatScreenDate, getMembershipCard } from './steps.mjs';
 
 test(
   'the card renders offline, and staff verify it',

@@ -2,7 +2,8 @@ import { addMonths } from '../../../functions/shared/dates.js';
 import { orgPath } from '../../../functions/shared/paths/core.js';
 import { foundOrganization } from '../../server/organization.mjs';
 import { expect, test } from '../fixtures.mjs';
-import { formatScreenDate, getButton } from './locators.mjs';
+import { getButton, getTextbox } from '../support/locators.mjs';
+import { formatScreenDate } from './steps.mjs';
 
 test(
   'staff configure and close an organization',
@@ -11,7 +12,7 @@ test(
     const org = await foundOrganization(world);
     const phone = await openPhone(org.staff, { link: '/me' });
     const { page } = phone;
-    const fillField = (name, value) => page.getByRole('textbox', { name, exact: true }).fill(value);
+    const fillField = (name, value) => getTextbox(page, name).fill(value);
     await getButton(phone, /^Manage Harbor Planners/).click();
 
     await test.step('add a tier', async () => {

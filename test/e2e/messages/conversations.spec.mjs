@@ -3,11 +3,11 @@ import { getConversationStatePath } from '../../../functions/shared/paths/messag
 import { buildReportsByUserQuery } from '../../../functions/shared/queries/moderation.js';
 import { createGroup, openDirectChat, sendMessage } from '../../server/message.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { getButton } from '../support/locators.mjs';
 import {
   chooseFromLongPress,
   createMembers,
   getBubble,
-  getButton,
   getComposer,
   getMessagesTab,
   readPushBodies,

@@ -4,11 +4,11 @@ import { buildGroupsQuery } from '../../../functions/shared/queries/messages.js'
 import { sendMessage } from '../../server/message.mjs';
 import { registerAttendee } from '../../server/ticket.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { getButton } from '../support/locators.mjs';
 import {
   createMembers,
   createRoom,
   getBubble,
-  getButton,
   getComposer,
   readTexts,
   sendText,

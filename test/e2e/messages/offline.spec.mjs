@@ -2,11 +2,11 @@ import { getDirectChatId, getThreadLink } from '../../../functions/shared/messag
 import { getMessagesPath } from '../../../functions/shared/paths/messages.js';
 import { createGroup, sendMessage } from '../../server/message.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { getButton } from '../support/locators.mjs';
 import {
   createMembers,
   createRoom,
   getBubble,
-  getButton,
   getComposer,
   getThread,
   readTexts,

@@ -4,8 +4,8 @@ import { createEvent } from '../../server/event.mjs';
 import { readConversation } from '../../server/message.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { expect } from '../fixtures.mjs';
+import { getButton } from '../support/locators.mjs';
 
-export const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
 export const getComposer = ({ page }) =>
   page.getByRole('textbox', { name: 'Message', exact: true });
 export const getMessagesTab = ({ page }) => page.getByRole('tab', { name: 'Messages' });

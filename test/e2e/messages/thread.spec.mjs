@@ -4,11 +4,11 @@ import { getMessagePath } from '../../../functions/shared/paths/messages.js';
 import { withoutTriggers } from '../../../dev/stack/emulatorControls.mjs';
 import { openDirectChat, sendMessage } from '../../server/message.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { getButton } from '../support/locators.mjs';
 import {
   chooseFromLongPress,
   createMembers,
   getBubble,
-  getButton,
   getComposer,
   getThread,
   readTexts,

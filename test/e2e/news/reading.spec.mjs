@@ -6,14 +6,8 @@ import { upload } from '../../server/images/pictures.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { createPost, seedPosts } from '../../server/post.mjs';
 import { expect, test } from '../fixtures.mjs';
-import {
-  getButton,
-  getHeading,
-  getPostButton,
-  getVisibleText,
-  selectFilter,
-  waitForStoredKey,
-} from './steps.mjs';
+import { getButton, getHeading, getVisibleText } from '../support/locators.mjs';
+import { getPostButton, selectFilter, waitForStoredKey } from './steps.mjs';
 
 const tag = '@news';
 

@@ -5,7 +5,8 @@ import { foundOrganization } from '../../server/organization.mjs';
 import { createPost } from '../../server/post.mjs';
 import { registerAttendee } from '../../server/ticket.mjs';
 import { expect, test } from '../fixtures.mjs';
-import { fillPost, getButton, getHeading, getTextbox } from './steps.mjs';
+import { getButton, getHeading, getTextbox } from '../support/locators.mjs';
+import { fillPost } from './steps.mjs';
 
 const tag = '@news';
 

@@ -1,14 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { expect } from '../fixtures.mjs';
+import { getButton, getTextbox, getVisibleText } from '../support/locators.mjs';
 
 const PHOTO_PATH = fileURLToPath(new URL('../../server/images/photo.jpg', import.meta.url));
-
-export const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
-export const getTextbox = ({ page }, name) => page.getByRole('textbox', { name, exact: true });
-export const getHeading = ({ page }, name) => page.getByRole('heading', { name, exact: true });
-
-/** Excludes the screens beneath the current one, which stay mounted. */
-export const getVisibleText = ({ page }, text) => page.getByText(text).filter({ visible: true });
 
 /** A post's row or card, which is named "[Unread, ]title, …". */
 export const getPostButton = (phone, title) =>

@@ -4,15 +4,12 @@ import { createEvent } from '../../server/event.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { buildEdit, createPost } from '../../server/post.mjs';
 import { expect, test } from '../fixtures.mjs';
+import { getButton, getHeading, getTextbox, getVisibleText } from '../support/locators.mjs';
 import {
   choosePhoto,
   expectDraftSaved,
   fillPost,
-  getButton,
-  getHeading,
   getPostButton,
-  getTextbox,
-  getVisibleText,
   waitForStoredKey,
 } from './steps.mjs';
 

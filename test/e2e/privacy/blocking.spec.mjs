@@ -2,11 +2,10 @@ import { getThreadLink } from '../../../functions/shared/messages/index.js';
 import { createCardOwner, createShownEntries, scanCard } from '../../server/card.mjs';
 import { createGroup, openDirectChat, sendMessage } from '../../server/message.mjs';
 import { expect, test } from '../fixtures.mjs';
-import { createMembers, createRoom, getButton } from '../messages/steps.mjs';
+import { createMembers, createRoom } from '../messages/steps.mjs';
+import { getButton, getVisibleText } from '../support/locators.mjs';
 
 const CARD_EMAIL = 'ada@harbor.example';
-
-const getVisibleText = ({ page }, text) => page.getByText(text).filter({ visible: true });
 
 /** Returns Ada, Mei, and the screens on which Mei can see Ada. */
 async function createAcquaintances(world) {

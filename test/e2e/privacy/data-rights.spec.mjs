@@ -4,7 +4,8 @@ import { saveContacts } from '../../server/contact.mjs';
 import { openDirectChat, sendMessage } from '../../server/message.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { expect, test } from '../fixtures.mjs';
-import { createMembers, getBubble, getButton } from '../messages/steps.mjs';
+import { createMembers, getBubble } from '../messages/steps.mjs';
+import { getButton } from '../support/locators.mjs';
 
 async function listStorageKeys({ page }, { uid }) {
   const keys = await page.evaluate(() => window.lapelDev.device.storage.getAllKeys());

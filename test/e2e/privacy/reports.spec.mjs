@@ -1,12 +1,7 @@
 import { openDirectChat, reportMessage, sendMessage } from '../../server/message.mjs';
 import { expect, test } from '../fixtures.mjs';
-import {
-  createMembers,
-  createRoom,
-  getBubble,
-  getButton,
-  getComposer,
-} from '../messages/steps.mjs';
+import { createMembers, createRoom, getBubble, getComposer } from '../messages/steps.mjs';
+import { getButton } from '../support/locators.mjs';
 
 test(
   'staff remove a reported message, and mute and unmute its sender',

@@ -4,14 +4,10 @@ import { createCardOwners } from '../../server/card.mjs';
 import { createEvent } from '../../server/event.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { registerAttendee } from '../../server/ticket.mjs';
-import {
-  expectText,
-  getExchangeUrl,
-  openContactFromList,
-  pressSheetButton,
-} from '../cards/steps.mjs';
+import { getExchangeUrl, openContactFromList, pressSheetButton } from '../cards/steps.mjs';
 import { expect, test } from '../fixtures.mjs';
-import { fillPost, getButton, getPostButton } from '../news/steps.mjs';
+import { fillPost, getPostButton } from '../news/steps.mjs';
+import { expectText, getButton } from '../support/locators.mjs';
 
 test(
   "a registration reaches My events, Home, a contact's profile and the event's posts",

@@ -6,8 +6,8 @@ import { createEvent } from '../../server/event.mjs';
 import { foundOrganization } from '../../server/organization.mjs';
 import { registerAttendee, startCheckout } from '../../server/ticket.mjs';
 import { expect, readQr, test } from '../fixtures.mjs';
+import { getButton } from '../support/locators.mjs';
 
-const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
 const getText = ({ page }, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 const getQrCode = ({ page }, seatLabel = 'Ticket') =>
   page.getByRole('img', { name: `${seatLabel} QR code` });

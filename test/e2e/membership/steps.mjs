@@ -1,7 +1,5 @@
 import { formatDate } from '../../../functions/shared/format.js';
 
-export const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
-
 export const getMembershipCard = ({ page }) => page.getByRole('group', { name: 'Membership card' });
 
 export const formatScreenDate = (date) => formatDate(date, { locale: 'en-US' });
