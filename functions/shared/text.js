@@ -49,6 +49,8 @@ export const formatCount = (count) => countFormatter.format(count);
 export const countOf = (count, one, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
 
+export const formatPeopleCount = (count) => countOf(count, 'person', 'people');
+
 /** Counts code points, as the security rules do. */
 export const countCharacters = (text) => [...text].length;
 

@@ -8,6 +8,7 @@ import {
 } from '../contacts/connection.js';
 import { refuse } from '../refusal.js';
 import { MAX_TAG_LENGTH } from '../schemas.js';
+import { formatCount } from '../text.js';
 import { cleanLine, truncateText } from './cleanText.js';
 import { parseNotes } from './noteText.js';
 import { RELATIONSHIP_FIELDS } from './relationshipFields.js';
@@ -33,7 +34,7 @@ const STARRED_GROUP = /^(\* [Ss]tarred|starred|Starred in Android)$/;
 
 export function assertContactCount(contactCount) {
   if (contactCount <= MAX_IMPORTED_CONTACTS) return;
-  const limit = MAX_IMPORTED_CONTACTS.toLocaleString();
+  const limit = formatCount(MAX_IMPORTED_CONTACTS);
   refuse('tooMany', `That file has more than ${limit} contacts. Split it and import each part.`);
 }
 

@@ -10,6 +10,7 @@ import {
   text,
   timeZone,
 } from '../schemas.js';
+import { formatCount } from '../text.js';
 
 export const MAX_TICKET_TYPES = 20;
 export const MAX_EVENT_TAGS = 8;
@@ -23,7 +24,7 @@ export const NO_TICKET_TYPES_MESSAGE = 'Add a ticket type, so that people can re
 const seatCount = z
   .int('Enter a number of seats.')
   .min(1, 'Enter at least 1.')
-  .max(MAX_SEATS, `Enter at most ${MAX_SEATS.toLocaleString()}.`);
+  .max(MAX_SEATS, `Enter at most ${formatCount(MAX_SEATS)}.`);
 
 const buildCoordinateSchema = (limit) => {
   const error = `Enter a number from -${limit} to ${limit}.`;

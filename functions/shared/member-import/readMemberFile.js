@@ -8,6 +8,7 @@ import { refuse } from '../refusal.js';
 import { MAX_EXPIRY_DATE } from '../roster.js';
 import { email as emailSchema, personName } from '../schemas.js';
 import { scaleProgress } from '../tasks.js';
+import { formatCount } from '../text.js';
 import { matchMemberHeader, suggestMemberMapping } from './memberColumns.js';
 import { MAX_IMPORTED_MEMBERS, MAX_MEMBER_NUMBER_LENGTH } from './schema.js';
 
@@ -129,7 +130,7 @@ export function* readMemberFile(bytes, options = {}) {
   });
   const table = yield* scaleProgress(tableTask, 0.2, 0.5);
   if (table.rowCount > MAX_IMPORTED_MEMBERS) {
-    const limit = MAX_IMPORTED_MEMBERS.toLocaleString();
+    const limit = formatCount(MAX_IMPORTED_MEMBERS);
     refuse('tooMany', `That file has more than ${limit} members. Split it and import each part.`);
   }
 

@@ -1,3 +1,4 @@
+import { formatCount } from '@lapel/functions/shared/text';
 import { View } from 'react-native';
 import { radius, themedStyles } from '../../theme';
 import { announceMessage } from '../announce';
@@ -42,7 +43,7 @@ export default function Stepper({
             onPress={() => changeCount(-1)}
           />
           <Text variant="section" align="center" style={styles.count}>
-            {count.toLocaleString()}
+            {formatCount(count)}
           </Text>
           <IconButton
             icon="add"

@@ -1,3 +1,4 @@
+import { formatCount } from '@lapel/functions/shared/text';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { themedStyles, type } from '../../theme';
@@ -36,7 +37,7 @@ export default function TextField({
   const { length } = [...text];
   const counter = length >= maxLength * COUNT_FROM && (
     <Text variant="secondary" tone={length > maxLength ? 'danger' : 'secondary'}>
-      {`${length.toLocaleString()} / ${maxLength.toLocaleString()}`}
+      {`${formatCount(length)} / ${formatCount(maxLength)}`}
     </Text>
   );
 

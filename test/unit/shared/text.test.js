@@ -1,5 +1,6 @@
 import { countOf, fold, sameText, uniqueTexts, words } from '@lapel/functions/shared/text';
 import fc from 'fast-check';
+import { formatPeopleCount } from '../../../functions/shared/text';
 import { forAll } from './property';
 
 test.each([
@@ -40,5 +41,5 @@ test('the curly apostrophe that an iPhone types equals a straight one', () => {
 test('counts agree with their noun', () => {
   expect(countOf(1, 'seat')).toBe('1 seat');
   expect(countOf(0, 'seat')).toBe('0 seats');
-  expect(countOf(2, 'person', 'people')).toBe('2 people');
+  expect(formatPeopleCount(2)).toBe('2 people');
 });

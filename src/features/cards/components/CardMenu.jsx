@@ -1,4 +1,4 @@
-import { countOf } from '@lapel/functions/shared/text';
+import { formatPeopleCount } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Badge, Card, MenuRow } from '../../../components';
@@ -31,7 +31,7 @@ export default function CardMenu({ card, token }) {
           title="Details sent back"
           hint={
             replyCount > 0
-              ? `${countOf(replyCount, 'person', 'people')} waiting`
+              ? `${formatPeopleCount(replyCount)} waiting`
               : 'From people without the app'
           }
           trailing={replyCount > 0 ? <Badge count={replyCount} /> : undefined}

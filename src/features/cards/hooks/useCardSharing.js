@@ -1,6 +1,6 @@
 import { writeCardVCard } from '@lapel/functions/shared/cards/vCard';
 import { cardLink } from '@lapel/functions/shared/links';
-import { VCARD_MIME_TYPE } from '@lapel/functions/shared/vcard/index';
+import { VCARD_MIME_TYPE } from '@lapel/functions/shared/vcard';
 import { useState } from 'react';
 import { toast, useCopyText } from '../../../components';
 import { useCommandQuery, useDevice, useOnline, useServices } from '../../../data';

@@ -1,7 +1,7 @@
 import { dateIn } from '@lapel/functions/shared/dates';
 import { getCardSettingsPath, getReplyPath } from '@lapel/functions/shared/paths/cards';
 import { buildRepliesQuery } from '@lapel/functions/shared/queries/cards';
-import { countOf } from '@lapel/functions/shared/text';
+import { formatPeopleCount } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { toast, useDialogs } from '../../../components';
 import { mergeChange, removeChange, useCollection, useData, useUid } from '../../../data';
@@ -41,8 +41,7 @@ export function useReplyActions() {
   }
 
   async function dismissReplies(replies) {
-    const subject =
-      replies.length === 1 ? replies[0].name : countOf(replies.length, 'person', 'people');
+    const subject = replies.length === 1 ? replies[0].name : formatPeopleCount(replies.length);
     const isConfirmed = await confirm({
       title: `Dismiss ${subject}?`,
       message: "Their details are deleted, and they aren't told.",

@@ -1,7 +1,7 @@
 import { OWN_CARD_MESSAGE } from '@lapel/functions/shared/cards/card';
 import { parseCardLink } from '@lapel/functions/shared/cards/links';
 import { linkIn } from '@lapel/functions/shared/links';
-import { isVCardText, readMeCard, readVCards } from '@lapel/functions/shared/vcard/index';
+import { isVCardText, readMeCard, readVCards } from '@lapel/functions/shared/vcard';
 
 // Far above a QR code's 2,953 bytes; only pasted text can exceed it.
 const MAX_TEXT_LENGTH = 200_000;

@@ -1,4 +1,5 @@
 import { findWindowError } from '@lapel/functions/shared/checkin/admission';
+import { formatCount } from '@lapel/functions/shared/text';
 import { StyleSheet } from 'react-native';
 import { Inline, Notice, ProgressBar, Stack, Text } from '../../../components';
 import { useNow, useOnline } from '../../../data';
@@ -8,7 +9,7 @@ import { countAttendance } from '../services/seats';
 import RefusedScans from './RefusedScans';
 
 function describeSync({ guestList, queuedCount, isConnected }) {
-  if (queuedCount > 0) return `${queuedCount.toLocaleString()} to sync`;
+  if (queuedCount > 0) return `${formatCount(queuedCount)} to sync`;
   if (!isConnected) return 'saved list';
   return guestList.isFresh ? 'all synced' : 'updating…';
 }
@@ -21,7 +22,7 @@ export default function DoorStatus({ event, guestList }) {
   const { arrivedCount, soldCount } = countAttendance(guestList.data ?? []);
   const syncLabel = describeSync({ guestList, queuedCount: queuedOperations.length, isConnected });
   const summary = guestList.data
-    ? `${arrivedCount.toLocaleString()} of ${soldCount.toLocaleString()} in · ${syncLabel}`
+    ? `${formatCount(arrivedCount)} of ${formatCount(soldCount)} in · ${syncLabel}`
     : 'no guest list yet';
 
   return (

@@ -1,5 +1,5 @@
 import { formatMoney } from '@lapel/functions/shared/money';
-import { joinLabels } from '@lapel/functions/shared/text';
+import { formatCount, joinLabels } from '@lapel/functions/shared/text';
 import { StyleSheet } from 'react-native';
 import { Card, Inline, ProgressBar, Stack, Text } from '../../../components';
 import { summarizeSeats } from '../services/report';
@@ -33,23 +33,23 @@ function describeRevenue(
   return joinLabels(
     `${formatAmount(revenue - doorRevenue)} in the app`,
     doorRevenue > 0 && `${formatAmount(doorRevenue)} at the door`,
-    complimentaryCount > 0 && `${complimentaryCount.toLocaleString()} complimentary`,
+    complimentaryCount > 0 && `${formatCount(complimentaryCount)} complimentary`,
     refundedAmount > 0 && `after ${formatAmount(refundedAmount)} in refunds`,
   );
 }
 
 function CountTile({ label, count, total }) {
-  const totalLabel = `of ${total.toLocaleString()}`;
+  const totalLabel = `of ${formatCount(total)}`;
   return (
     <Card
       accessible
       role="group"
-      aria-label={`${label}: ${count.toLocaleString()} ${totalLabel}`}
+      aria-label={`${label}: ${formatCount(count)} ${totalLabel}`}
       style={styles.tile}
     >
       <Text variant="label">{label}</Text>
       <Inline wrap gap="xs" align="baseline">
-        <Text variant="hero">{count.toLocaleString()}</Text>
+        <Text variant="hero">{formatCount(count)}</Text>
         <Text variant="secondary">{totalLabel}</Text>
       </Inline>
       <ProgressBar value={count} max={total} label={label} />

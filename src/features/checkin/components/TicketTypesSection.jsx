@@ -1,5 +1,5 @@
 import { formatMoney } from '@lapel/functions/shared/money';
-import { joinLabels } from '@lapel/functions/shared/text';
+import { formatCount, joinLabels } from '@lapel/functions/shared/text';
 import { StyleSheet } from 'react-native';
 import { Card, Inline, ProgressBar, Section, Stack, Text } from '../../../components';
 import { space } from '../../../theme';
@@ -39,9 +39,9 @@ function TicketTypeTotals({ ticketType: { name, quantity, sold, currency }, seat
       <ProgressBar value={soldCount} max={quantity} label={`${name} tickets sold`} />
       <Text variant="secondary">
         {joinLabels(
-          `${soldCount.toLocaleString()} of ${quantity.toLocaleString()} sold`,
-          heldCount > 0 && `${heldCount.toLocaleString()} awaiting payment`,
-          arrivedCount > 0 && `${arrivedCount.toLocaleString()} checked in`,
+          `${formatCount(soldCount)} of ${formatCount(quantity)} sold`,
+          heldCount > 0 && `${formatCount(heldCount)} awaiting payment`,
+          arrivedCount > 0 && `${formatCount(arrivedCount)} checked in`,
         )}
       </Text>
     </Stack>

@@ -1,3 +1,4 @@
+import { formatCount } from '@lapel/functions/shared/text';
 import { View } from 'react-native';
 import { Text } from '../../../components';
 import { radius, space, themedStyles } from '../../../theme';
@@ -16,7 +17,7 @@ export default function CountTiles({ tiles }) {
           style={styles.tile}
         >
           <Text variant="title" tone={count > 0 ? 'text' : 'secondary'}>
-            {count.toLocaleString()}
+            {formatCount(count)}
           </Text>
           <Text variant="secondary" align="center">
             {label}

@@ -1,4 +1,4 @@
-import { countOf } from '@lapel/functions/shared/text';
+import { countOf, formatCount } from '@lapel/functions/shared/text';
 import { toast } from '../../../components';
 import { useDevice, useUid } from '../../../data';
 import { useContactActions } from '../../contacts';
@@ -26,12 +26,9 @@ export function useMergeWriter() {
       return false;
     }
     haptics.success();
-    toast.show(
-      `${countOf(contactCount, 'contact')} merged into ${plans.length.toLocaleString()}.`,
-      {
-        action: { title: 'Undo', onPress: undoMerges },
-      },
-    );
+    toast.show(`${countOf(contactCount, 'contact')} merged into ${formatCount(plans.length)}.`, {
+      action: { title: 'Undo', onPress: undoMerges },
+    });
     return true;
   };
 }

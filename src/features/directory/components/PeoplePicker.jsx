@@ -1,5 +1,5 @@
 import { roleLine } from '@lapel/functions/shared/profile';
-import { countOf } from '@lapel/functions/shared/text';
+import { formatPeopleCount } from '@lapel/functions/shared/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -42,7 +42,7 @@ export default function PeoplePicker({
     const otherPeople = value.filter(({ id }) => id !== person.id);
     if (otherPeople.length < value.length) onChange(otherPeople);
     else if (value.length < max) onChange([...value, person]);
-    else toast.show(`You can choose up to ${countOf(max, 'person', 'people')}.`);
+    else toast.show(`You can choose up to ${formatPeopleCount(max)}.`);
   }
 
   if (!inStanding) return <DirectoryLocked />;

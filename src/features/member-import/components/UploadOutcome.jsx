@@ -1,4 +1,4 @@
-import { countOf } from '@lapel/functions/shared/text';
+import { countOf, formatCount } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Card, MenuRow, Screen, toast } from '../../../components';
 import { useDevice, useOnline } from '../../../data';
@@ -39,7 +39,7 @@ export default function UploadOutcome({ title, upload, fileProblems }) {
           title={`Importing ${countOf(memberCount, 'member')}`}
           hint={
             isOnline
-              ? `${settledCount.toLocaleString()} done`
+              ? `${formatCount(settledCount)} done`
               : "This will continue when you're back online."
           }
           value={settledCount / memberCount}

@@ -1,4 +1,5 @@
 import { buildExcerpt, MAX_MESSAGE_LENGTH } from '@lapel/functions/shared/messages';
+import { formatCount } from '@lapel/functions/shared/text';
 import { TextInput, View } from 'react-native';
 import { IconButton, Spinner, Text } from '../../../components';
 import { useUid } from '../../../data';
@@ -120,7 +121,7 @@ function AttachButton({ composer }) {
 
 function LengthCounter({ count }) {
   const isTooLong = count > MAX_MESSAGE_LENGTH;
-  const ratio = `${count.toLocaleString()} / ${MAX_MESSAGE_LENGTH.toLocaleString()}`;
+  const ratio = `${formatCount(count)} / ${formatCount(MAX_MESSAGE_LENGTH)}`;
   return (
     <Text variant="caption" align="right" tone={isTooLong ? 'danger' : 'secondary'}>
       {isTooLong ? `Too long to send: ${ratio}` : ratio}

@@ -1,10 +1,12 @@
+import { compareText } from '@lapel/functions/shared/text';
+
 const HIDDEN_PROFILE = { name: 'Hidden member', photoUrl: null, jobTitle: '', company: '' };
 
 function compareMembers(first, second) {
   return (
     second.isViewer - first.isViewer ||
     second.isAdmin - first.isAdmin ||
-    first.name.localeCompare(second.name)
+    compareText(first.name, second.name)
   );
 }
 

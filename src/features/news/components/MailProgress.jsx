@@ -1,4 +1,5 @@
 import { buildMailRecipientsQuery } from '@lapel/functions/shared/queries/news';
+import { formatCount } from '@lapel/functions/shared/text';
 import {
   Avatar,
   Button,
@@ -25,7 +26,7 @@ function Statistic({ label, count, tone }) {
   return (
     <Stack accessible fill gap={0}>
       <Text variant="title" tone={tone}>
-        {count.toLocaleString()}
+        {formatCount(count)}
       </Text>
       <Text variant="secondary">{label}</Text>
     </Stack>
@@ -67,7 +68,7 @@ function FailureList({ orgId, postId, canRetry }) {
 function formatProgress({ mailStatus, mailCounts }) {
   if (!mailCounts) return 'Getting ready to send…';
   const { queued, sent, failed } = mailCounts;
-  const progress = `${sent.toLocaleString()} of ${(queued + sent + failed).toLocaleString()} sent`;
+  const progress = `${formatCount(sent)} of ${formatCount(queued + sent + failed)} sent`;
   return mailStatus === 'done' ? `Finished: ${progress}` : `Sending: ${progress}`;
 }
 

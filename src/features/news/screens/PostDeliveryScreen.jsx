@@ -1,4 +1,5 @@
 import { formatDateTime } from '@lapel/functions/shared/format';
+import { formatPeopleCount } from '@lapel/functions/shared/text';
 import {
   Card,
   Cover,
@@ -16,7 +17,6 @@ import MailProgress from '../components/MailProgress';
 import { useAudienceLabel } from '../hooks/useAudienceLabel';
 import { useDelivery } from '../hooks/useDelivery';
 import { usePost } from '../hooks/usePost';
-import { formatPeopleCount } from '../services/labels';
 
 const NOT_PUBLISHED = {
   icon: 'stats-chart-outline',

@@ -1,6 +1,6 @@
 import { formatRelative } from '@lapel/functions/shared/format';
 import { formatPostLabel, POST_TYPE_LABELS } from '@lapel/functions/shared/news/post';
-import { countOf } from '@lapel/functions/shared/text';
+import { formatCount } from '@lapel/functions/shared/text';
 
 export function formatRowSubtitle(post, now) {
   if (post.type === 'newsletter') return formatPostLabel(post);
@@ -18,13 +18,11 @@ export function formatAccessibilityLabel({ post, isUnread, now }) {
   return parts.filter(Boolean).join(', ');
 }
 
-export const formatPeopleCount = (count) => countOf(count, 'person', 'people');
-
 export function formatDeliverySummary({ isNotifying, notifiedCount, mailStatus, mailCounts }) {
   if (isNotifying) return 'Sending notifications…';
-  const parts = [`${notifiedCount.toLocaleString()} notified`];
-  if (mailStatus === 'done') parts.push(`${mailCounts.sent.toLocaleString()} emailed`);
+  const parts = [`${formatCount(notifiedCount)} notified`];
+  if (mailStatus === 'done') parts.push(`${formatCount(mailCounts.sent)} emailed`);
   else if (mailStatus) parts.push('email on its way');
-  if (mailCounts?.failed > 0) parts.push(`${mailCounts.failed.toLocaleString()} failed`);
+  if (mailCounts?.failed > 0) parts.push(`${formatCount(mailCounts.failed)} failed`);
   return parts.join(' · ');
 }

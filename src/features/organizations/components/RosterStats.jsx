@@ -1,4 +1,5 @@
 import { ROSTER_FILTERS } from '@lapel/functions/shared/roster';
+import { formatCount } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Card, Inline, Text } from '../../../components';
@@ -22,7 +23,7 @@ export default function RosterStats({ counts }) {
           onPress={() => navigation.navigate('Roster', { filter })}
         >
           <Text variant="title" tone={counts?.[filter] ? tone : 'secondary'}>
-            {counts?.[filter].toLocaleString() ?? '–'}
+            {counts ? formatCount(counts[filter]) : '–'}
           </Text>
           <Text variant="secondary">{ROSTER_FILTERS[filter].label}</Text>
         </Card>

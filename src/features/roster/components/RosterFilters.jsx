@@ -1,5 +1,5 @@
 import { ROSTER_FILTERS } from '@lapel/functions/shared/roster';
-import { countOf } from '@lapel/functions/shared/text';
+import { formatCount, formatPeopleCount } from '@lapel/functions/shared/text';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipBar, Inline, PickerSheet, Text } from '../../../components';
@@ -16,7 +16,7 @@ export default function RosterFilters({
   const [isPickingTier, setPickingTier] = useState(false);
   const statusOptions = Object.entries(ROSTER_FILTERS).map(([value, { label }]) => ({
     value,
-    label: counts ? `${label} ${counts[value].toLocaleString()}` : label,
+    label: counts ? `${label} ${formatCount(counts[value])}` : label,
   }));
   const order = filter === 'expiring' ? 'soonest expiry first' : 'A–Z';
 
@@ -25,7 +25,7 @@ export default function RosterFilters({
       <ChipBar label="Status" options={statusOptions} value={filter} onChange={setFilter} />
       <Inline wrap justify="space-between">
         <Text variant="label">
-          {counts && `${countOf(counts[filter], 'person', 'people')} · `}
+          {counts && `${formatPeopleCount(counts[filter])} · `}
           {order}
         </Text>
         <Chip

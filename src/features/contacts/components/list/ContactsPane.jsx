@@ -1,3 +1,4 @@
+import { formatCount } from '@lapel/functions/shared/text';
 import { Screen } from '../../../../components';
 import { useContactList } from '../../hooks/useContactList';
 import { useListMenus } from '../../hooks/useListMenus';
@@ -19,7 +20,7 @@ export default function ContactsPane({ switcher }) {
     if (selection.isSelecting) {
       const selectedContacts = list.allContacts.filter(({ id }) => selection.selectedIds.has(id));
       return {
-        title: `${selectedContacts.length.toLocaleString()} selected`,
+        title: `${formatCount(selectedContacts.length)} selected`,
         onBack: selection.endSelection,
         footer: <BulkActions contacts={selectedContacts} onDone={selection.endSelection} />,
       };

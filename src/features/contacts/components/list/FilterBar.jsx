@@ -1,5 +1,5 @@
 import { STAGE_LABELS } from '@lapel/functions/shared/contacts/connection';
-import { countOf, sameText } from '@lapel/functions/shared/text';
+import { countOf, formatCount, sameText } from '@lapel/functions/shared/text';
 import { memo, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Carousel, Chip, PickerSheet } from '../../../../components';
@@ -8,7 +8,7 @@ import { countFilterOptions, hasActiveFilters, NO_FILTERS } from '../../services
 
 const ANY_VALUE = '';
 
-const formatChipLabel = (label, count) => `${label} ${count.toLocaleString()}`;
+const formatChipLabel = (label, count) => `${label} ${formatCount(count)}`;
 
 /** `onChange` receives only the filters that changed. */
 function FilterBar({ contacts, filters, today, onChange }) {

@@ -1,3 +1,4 @@
+import { formatCount } from '@lapel/functions/shared/text';
 import { StyleSheet } from 'react-native';
 import { SelectionMark, Text, Touchable } from '../../../../components';
 import { space } from '../../../../theme';
@@ -15,7 +16,7 @@ export default function SelectAllToggle({ contacts, selection: { selectedIds, se
       style={styles.toggle}
     >
       <SelectionMark isSelected={isSelected} />
-      <Text weight="medium">{`Select all ${contactIds.length.toLocaleString()}`}</Text>
+      <Text weight="medium">{`Select all ${formatCount(contactIds.length)}`}</Text>
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { MAX_NOTE_LENGTH, noteSchema } from '@lapel/functions/shared/contacts/note';
-import { countCharacters } from '@lapel/functions/shared/text';
+import { countCharacters, formatCount } from '@lapel/functions/shared/text';
 import { useRef } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 import { ChipBar, IconButton, Inline, Text, toast } from '../../../../components';
@@ -71,7 +71,7 @@ export default function NoteComposer({ contact }) {
 
 function LengthCounter({ characterCount }) {
   const isTooLong = characterCount > MAX_NOTE_LENGTH;
-  const counter = `${characterCount.toLocaleString()} / ${MAX_NOTE_LENGTH.toLocaleString()}`;
+  const counter = `${formatCount(characterCount)} / ${formatCount(MAX_NOTE_LENGTH)}`;
   return (
     <Text
       variant="secondary"

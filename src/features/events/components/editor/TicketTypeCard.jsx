@@ -1,3 +1,4 @@
+import { formatCount } from '@lapel/functions/shared/text';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
@@ -56,7 +57,7 @@ export default function TicketTypeCard({ form, index, currency, soldCount, onRem
             name={`${path}.quantity`}
             as={NumberField}
             label="Quantity"
-            hint={soldCount > 0 ? `${soldCount.toLocaleString()} taken` : undefined}
+            hint={soldCount > 0 ? `${formatCount(soldCount)} taken` : undefined}
             selectTextOnFocus
             style={styles.field}
           />

@@ -5,12 +5,12 @@ import {
   MEMBERS_AUDIENCE,
   parseAudience,
 } from '@lapel/functions/shared/news/audience';
+import { formatPeopleCount } from '@lapel/functions/shared/text';
 import { useState } from 'react';
 import { MenuRow, useDialogs } from '../../../../components';
 import { EventPickerSheet } from '../../../events';
 import { useTiers } from '../../../organizations';
 import { useAudienceLabel } from '../../hooks/useAudienceLabel';
-import { formatPeopleCount } from '../../services/labels';
 
 const EVENT_CHOICE = 'event';
 

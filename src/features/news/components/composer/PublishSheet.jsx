@@ -1,5 +1,6 @@
 import { instantAt, zoneAbbreviation } from '@lapel/functions/shared/dates';
 import { EVERYONE_AUDIENCE } from '@lapel/functions/shared/news/audience';
+import { formatPeopleCount } from '@lapel/functions/shared/text';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -15,7 +16,6 @@ import {
 import { useToday } from '../../../../data';
 import { useActiveOrg } from '../../../organizations';
 import { usePublishing } from '../../hooks/usePublishing';
-import { formatPeopleCount } from '../../services/labels';
 import AudienceRow from './AudienceRow';
 
 const TIMING_OPTIONS = [

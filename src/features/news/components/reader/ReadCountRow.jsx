@@ -1,7 +1,8 @@
+import { formatPeopleCount } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { Card, MenuRow } from '../../../../components';
 import { useDelivery } from '../../hooks/useDelivery';
-import { formatDeliverySummary, formatPeopleCount } from '../../services/labels';
+import { formatDeliverySummary } from '../../services/labels';
 
 export default function ReadCountRow({ post }) {
   const navigation = useNavigation();
