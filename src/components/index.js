@@ -13,6 +13,7 @@ export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorBoundary } from './ErrorBoundary';
 export { default as Fab } from './Fab';
+export { default as FallbackScreen } from './FallbackScreen';
 export { default as GroupLabel } from './GroupLabel';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { QueryView, Screen, Text, toast } from '../../../components';
+import { FallbackScreen, Screen, Text, toast } from '../../../components';
 import { useDevice } from '../../../data';
 import PresentationPage from '../components/PresentationPage';
 import { useAgendaSession } from '../hooks/useAgenda';
@@ -20,9 +20,11 @@ export default function PresentationScreen({ route }) {
 
   if (!url) {
     return (
-      <Screen title="Presentation">
-        <QueryView query={query.data ? { data: null } : query} empty={NO_PRESENTATION} />
-      </Screen>
+      <FallbackScreen
+        title="Presentation"
+        query={query.data ? { data: null } : query}
+        empty={NO_PRESENTATION}
+      />
     );
   }
 

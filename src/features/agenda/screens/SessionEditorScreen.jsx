@@ -7,9 +7,9 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
   DateField,
+  FallbackScreen,
   FormField,
   Inline,
-  QueryView,
   Screen,
   Stack,
   SubmitButton,
@@ -123,11 +123,7 @@ function SessionForm({ event, sessions, speakers, session }) {
 export default function SessionEditorScreen({ route }) {
   const agenda = useAgenda(route.params);
   if (!agenda.data) {
-    return (
-      <Screen title="Session">
-        <QueryView query={agenda} />
-      </Screen>
-    );
+    return <FallbackScreen title="Session" query={agenda} />;
   }
   const session = agenda.data.sessions.find(({ id }) => id === route.params.sessionId);
   return <SessionForm {...agenda.data} session={session} />;

@@ -1,5 +1,12 @@
 import { MAX_BIO_LENGTH } from '@lapel/functions/shared/events/agenda';
-import { FormField, PhotoField, QueryView, Screen, Stack, SubmitButton } from '../../../components';
+import {
+  FallbackScreen,
+  FormField,
+  PhotoField,
+  Screen,
+  Stack,
+  SubmitButton,
+} from '../../../components';
 import { DiscardButton, useSpeakers } from '../../events';
 import { useSpeakerForm } from '../hooks/useSpeakerForm';
 
@@ -74,11 +81,7 @@ export default function SpeakerEditorScreen({ route }) {
   const { orgId, eventId, speakerId } = route.params;
   const speakers = useSpeakers({ orgId, eventId });
   if (!speakers.data) {
-    return (
-      <Screen title="Speaker">
-        <QueryView query={speakers} />
-      </Screen>
-    );
+    return <FallbackScreen title="Speaker" query={speakers} />;
   }
   const speaker = speakers.data.find(({ id }) => id === speakerId);
   return <SpeakerForm orgId={orgId} eventId={eventId} speakerId={speakerId} speaker={speaker} />;

@@ -1,8 +1,6 @@
-import { buildCard } from '@lapel/functions/shared/cards/card';
 import { getCardSettingsPath } from '@lapel/functions/shared/paths/cards';
 import { userPath } from '@lapel/functions/shared/paths/core';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useDialogs, useSchemaForm } from '../../../components';
 import { mergeChange, useData, useDevice } from '../../../data';
 import {
@@ -11,7 +9,6 @@ import {
   pickChangedFields,
   splitFormValues,
 } from '../services/cardForm';
-import { useBadgeRecords } from './useBadgeRecords';
 
 export function useCardEditor({ profile, settings, onSaved }) {
   const data = useData();
@@ -47,12 +44,4 @@ export function useCardEditor({ profile, settings, onSaved }) {
   }
 
   return { form, saveCard, discardChanges };
-}
-
-/** The card that the unsaved values of `form` would produce. */
-export function useDraftCard(form) {
-  const { user, settings } = splitFormValues(useWatch({ control: form.control }));
-  const badgeRecords = useBadgeRecords(settings.badgeOrgId);
-  const name = user.name.trim() || 'Your name';
-  return buildCard({ user: { ...user, name }, settings, ...badgeRecords });
 }

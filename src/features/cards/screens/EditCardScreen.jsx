@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
+  FallbackScreen,
   IconButton,
   Inline,
-  QueryView,
   Screen,
   SubmitButton,
   toast,
@@ -13,7 +13,8 @@ import { space } from '../../../theme';
 import CardFields from '../components/CardFields';
 import CardPreviewSheet from '../components/CardPreviewSheet';
 import FittedCardFace from '../components/FittedCardFace';
-import { useCardEditor, useDraftCard } from '../hooks/useCardEditor';
+import { useCardEditor } from '../hooks/useCardEditor';
+import { useDraftCard } from '../hooks/useDraftCard';
 import { useMyCard } from '../hooks/useMyCard';
 
 export default function EditCardScreen({ navigation }) {
@@ -25,11 +26,7 @@ export default function EditCardScreen({ navigation }) {
   }
 
   if (!myCard.data) {
-    return (
-      <Screen title="Edit card">
-        <QueryView query={myCard} />
-      </Screen>
-    );
+    return <FallbackScreen title="Edit card" query={myCard} />;
   }
   return <CardEditor profile={myCard.profile} settings={myCard.settings} onSaved={handleSaved} />;
 }

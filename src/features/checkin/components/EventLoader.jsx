@@ -1,4 +1,4 @@
-import { QueryView, Screen } from '../../../components';
+import { FallbackScreen } from '../../../components';
 import { useEvent } from '../../events';
 import { EVENT_MISSING } from '../services/emptyStates';
 
@@ -6,9 +6,5 @@ import { EVENT_MISSING } from '../services/emptyStates';
 export default function EventLoader({ title, ids, children }) {
   const query = useEvent(ids, { keep: true });
   if (query.data) return children(query.data);
-  return (
-    <Screen title={title}>
-      <QueryView query={query} empty={EVENT_MISSING} />
-    </Screen>
-  );
+  return <FallbackScreen title={title} query={query} empty={EVENT_MISSING} />;
 }

@@ -1,5 +1,5 @@
 import { getContactLink } from '@lapel/functions/shared/contacts/connection';
-import { QueryView, Screen } from '../../../components';
+import { FallbackScreen } from '../../../components';
 import { useQuietLink } from '../../notifications';
 import PersonProfile from '../components/profile/PersonProfile';
 import { usePerson } from '../hooks/usePerson';
@@ -18,9 +18,5 @@ export default function ContactScreen({ route }) {
   useQuietLink(getContactLink(contactId));
 
   if (query.data) return <PersonProfile key={contactId} {...query.data} />;
-  return (
-    <Screen>
-      <QueryView query={query} empty={UNAVAILABLE_STATE} />
-    </Screen>
-  );
+  return <FallbackScreen query={query} empty={UNAVAILABLE_STATE} />;
 }

@@ -1,6 +1,13 @@
 import { MAX_DETAIL_LENGTH } from '@lapel/functions/shared/contacts/connection';
 import { MAX_NOTE_LENGTH } from '@lapel/functions/shared/contacts/note';
-import { Button, FormField, Notice, QueryView, Screen, SubmitButton } from '../../../components';
+import {
+  Button,
+  FallbackScreen,
+  FormField,
+  Notice,
+  Screen,
+  SubmitButton,
+} from '../../../components';
 import DuplicateNotice from '../components/editor/DuplicateNotice';
 import MeetingFields from '../components/editor/MeetingFields';
 import TextListField from '../components/editor/TextListField';
@@ -20,11 +27,7 @@ export default function EditContactScreen({ route }) {
 
   if (!contactId) return <ContactForm contact={null} />;
   if (query.data) return <ContactForm key={contactId} contact={query.data} />;
-  return (
-    <Screen title="Edit contact">
-      <QueryView query={query} empty={DELETED_STATE} />
-    </Screen>
-  );
+  return <FallbackScreen title="Edit contact" query={query} empty={DELETED_STATE} />;
 }
 
 function ContactForm({ contact }) {

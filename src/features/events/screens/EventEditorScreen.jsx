@@ -1,6 +1,6 @@
 import { getEventFormValues } from '@lapel/functions/shared/events/records';
 import { useState } from 'react';
-import { QueryView, Screen } from '../../../components';
+import { FallbackScreen } from '../../../components';
 import { useActiveOrg } from '../../organizations';
 import EventForm from '../components/editor/EventForm';
 import { useEvent, useTicketTypes } from '../hooks/useEvent';
@@ -40,8 +40,10 @@ export default function EventEditorScreen({ route }) {
     return <StoredEventForm key={eventId} event={event.data} ticketTypes={ticketTypes.data} />;
   }
   return (
-    <Screen title="Edit event">
-      <QueryView query={event.data ? ticketTypes : event} empty={EVENT_UNAVAILABLE} />
-    </Screen>
+    <FallbackScreen
+      title="Edit event"
+      query={event.data ? ticketTypes : event}
+      empty={EVENT_UNAVAILABLE}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { QueryView, Screen } from '../../../components';
+import { FallbackScreen } from '../../../components';
 import { useGroup } from '../hooks/useGroup';
 import { NOT_IN_GROUP } from '../services/restrictions';
 
@@ -6,9 +6,5 @@ import { NOT_IN_GROUP } from '../services/restrictions';
 export default function GroupLoader({ conversationId, title, children }) {
   const query = useGroup(conversationId);
   if (query.data) return children(query.data);
-  return (
-    <Screen title={title}>
-      <QueryView query={query} empty={NOT_IN_GROUP} />
-    </Screen>
-  );
+  return <FallbackScreen title={title} query={query} empty={NOT_IN_GROUP} />;
 }

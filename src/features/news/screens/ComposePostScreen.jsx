@@ -2,7 +2,7 @@ import { buildEventAudience } from '@lapel/functions/shared/news/audience';
 import { BLANK_CONTENT } from '@lapel/functions/shared/news/post';
 import { getPostPath } from '@lapel/functions/shared/paths/news';
 import { useState } from 'react';
-import { QueryView, Screen } from '../../../components';
+import { FallbackScreen } from '../../../components';
 import { newId, useDocument } from '../../../data';
 import { useActiveOrg } from '../../organizations';
 import PostComposer from '../components/composer/PostComposer';
@@ -52,11 +52,7 @@ export default function ComposePostScreen({ route }) {
   const query = useDocument(getPostPath(orgId, postId));
 
   if (postId !== newPostId && !query.data) {
-    return (
-      <Screen title="Edit post">
-        <QueryView query={query} empty={DELETED} />
-      </Screen>
-    );
+    return <FallbackScreen title="Edit post" query={query} empty={DELETED} />;
   }
   return (
     <EditSession

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Card, IconTile, QueryView, Screen, Stack, Text } from '../../../components';
+import { Card, FallbackScreen, IconTile, Screen, Stack, Text } from '../../../components';
 import { space } from '../../../theme';
 import { useActiveOrgQueries } from '../hooks/useActiveOrg';
 import CreateOrganizationRow from './CreateOrganizationRow';
@@ -25,11 +25,7 @@ export default function NoOrganization() {
   const { memberships, membership, organization } = useActiveOrgQueries();
 
   if (membership || !memberships.data) {
-    return (
-      <Screen>
-        <QueryView query={membership ? organization : memberships}>{() => null}</QueryView>
-      </Screen>
-    );
+    return <FallbackScreen query={membership ? organization : memberships} />;
   }
 
   return (

@@ -4,9 +4,9 @@ import {
   MAX_TIER_NAME_LENGTH,
 } from '@lapel/functions/shared/organization';
 import {
+  FallbackScreen,
   FormField,
   MoneyField,
-  QueryView,
   Screen,
   Stack,
   Stepper,
@@ -22,11 +22,7 @@ export default function EditTierScreen({ route }) {
   const tier = tiers.data?.find(({ id }) => id === tierId);
 
   if (!tierId || tier) return <TierEditor key={tierId} tier={tier} />;
-  return (
-    <Screen title="Edit tier">
-      <QueryView query={{ ...tiers, data: tiers.data && null }}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <FallbackScreen title="Edit tier" query={{ ...tiers, data: tiers.data && null }} />;
 }
 
 function TierEditor({ tier }) {

@@ -1,5 +1,5 @@
 import { membershipPath } from '@lapel/functions/shared/paths/core';
-import { QueryView, Screen } from '../../../components';
+import { FallbackScreen } from '../../../components';
 import { useDocument } from '../../../data';
 import { useActiveOrg, useTiers } from '../../organizations';
 
@@ -18,11 +18,5 @@ export default function MemberLoader({ userId, title, content: Content }) {
   if (member.data && tiers.data) {
     return <Content key={userId} member={member.data} tiers={tiers.data} />;
   }
-  return (
-    <Screen title={title}>
-      <QueryView query={member.data ? tiers : member} empty={NOT_FOUND}>
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
+  return <FallbackScreen title={title} query={member.data ? tiers : member} empty={NOT_FOUND} />;
 }
