@@ -11,8 +11,8 @@ const renderTabBar = (props) => <TabBar {...props} />;
 export default function MainTabs() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS} screenLayout={gatedScreen}>
-      {tabRoutes.map(({ name, component, tab }) => (
-        <Tabs.Screen key={name} name={name} component={component} options={tab} />
+      {tabRoutes.map(({ name, getComponent, tab }) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} options={tab} />
       ))}
     </Tabs.Navigator>
   );

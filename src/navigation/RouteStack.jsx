@@ -10,8 +10,8 @@ export default function RouteStack({ routes }) {
   const options = { headerShown: false, cardStyle: styles.card, ...(isStill && STILL) };
   return (
     <Stack.Navigator screenOptions={options} screenLayout={gatedScreen}>
-      {routes.map(({ name, component, options: own }) => (
-        <Stack.Screen key={name} name={name} component={component} options={own} />
+      {routes.map(({ name, getComponent, options: routeOptions }) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} options={routeOptions} />
       ))}
     </Stack.Navigator>
   );

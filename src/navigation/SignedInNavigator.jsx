@@ -13,7 +13,7 @@ import RouteStack from './RouteStack';
 import { useLinkOpener } from './useLinkOpener';
 import { useRefusalToasts } from './useRefusalToasts';
 
-const MAIN_ROUTES = [{ name: 'Tabs', component: MainTabs }, ...stackRoutes];
+const MAIN_ROUTES = [{ name: 'Tabs', getComponent: () => MainTabs }, ...stackRoutes];
 
 function MainNavigator() {
   const { data: memberships, isLoading } = useMemberships();

@@ -9,35 +9,45 @@ import SpeakersScreen from './screens/SpeakersScreen';
 const EVENT_PATH = 'e/:orgId/:eventId';
 
 export default [
-  { name: 'Agenda', component: AgendaScreen, path: `${EVENT_PATH}/agenda`, access: 'person' },
+  {
+    name: 'Agenda',
+    getComponent: () => AgendaScreen,
+    path: `${EVENT_PATH}/agenda`,
+    access: 'person',
+  },
   {
     name: 'Session',
-    component: SessionScreen,
+    getComponent: () => SessionScreen,
     path: `${EVENT_PATH}/agenda/:sessionId`,
     access: 'person',
   },
   {
     name: 'Presentation',
-    component: PresentationScreen,
+    getComponent: () => PresentationScreen,
     path: `${EVENT_PATH}/agenda/:sessionId/presentation`,
     access: 'person',
   },
-  { name: 'Speakers', component: SpeakersScreen, path: `${EVENT_PATH}/speakers`, access: 'person' },
+  {
+    name: 'Speakers',
+    getComponent: () => SpeakersScreen,
+    path: `${EVENT_PATH}/speakers`,
+    access: 'person',
+  },
   {
     name: 'Speaker',
-    component: SpeakerScreen,
+    getComponent: () => SpeakerScreen,
     path: `${EVENT_PATH}/speakers/:speakerId`,
     access: 'person',
   },
   {
     name: 'SessionEditor',
-    component: SessionEditorScreen,
+    getComponent: () => SessionEditorScreen,
     path: `${EVENT_PATH}/edit-session`,
     access: 'staff',
   },
   {
     name: 'SpeakerEditor',
-    component: SpeakerEditorScreen,
+    getComponent: () => SpeakerEditorScreen,
     path: `${EVENT_PATH}/edit-speaker`,
     access: 'staff',
   },

@@ -3,7 +3,12 @@ import EmailScreen from './screens/EmailScreen';
 import WelcomeScreen from './screens/WelcomeScreen';
 
 export default [
-  { name: 'Welcome', component: WelcomeScreen, path: 'welcome', access: 'signedOut' },
-  { name: 'SignInEmail', component: EmailScreen, path: 'sign-in', access: 'signedOut' },
-  { name: 'SignInCode', component: CodeScreen, path: 'sign-in/:email', access: 'signedOut' },
+  { name: 'Welcome', getComponent: () => WelcomeScreen, path: 'welcome', access: 'signedOut' },
+  { name: 'SignInEmail', getComponent: () => EmailScreen, path: 'sign-in', access: 'signedOut' },
+  {
+    name: 'SignInCode',
+    getComponent: () => CodeScreen,
+    path: 'sign-in/:email',
+    access: 'signedOut',
+  },
 ];

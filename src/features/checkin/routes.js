@@ -6,25 +6,25 @@ import EventReportScreen from './screens/EventReportScreen';
 export default [
   {
     name: 'CheckIn',
-    component: CheckInScreen,
+    getComponent: () => CheckInScreen,
     path: 'e/:orgId/:eventId/check-in',
     access: 'staff',
   },
   {
     name: 'CheckInSearch',
-    component: CheckInSearchScreen,
+    getComponent: () => CheckInSearchScreen,
     path: 'e/:orgId/:eventId/check-in/search',
     access: 'staff',
   },
   {
     name: 'EventReport',
-    component: EventReportScreen,
+    getComponent: () => EventReportScreen,
     path: 'e/:orgId/:eventId/overview',
     access: 'staff',
   },
   {
     name: 'Attendees',
-    component: AttendeesScreen,
+    getComponent: () => AttendeesScreen,
     path: 'e/:orgId/:eventId/attendees',
     access: 'staff',
   },

@@ -3,7 +3,7 @@ import CommunityScreen from './screens/CommunityScreen';
 export default [
   {
     name: 'Community',
-    component: CommunityScreen,
+    getComponent: () => CommunityScreen,
     path: 'community',
     access: 'person',
     tab: { icon: 'people' },

@@ -7,31 +7,31 @@ import MergeContactsScreen from './screens/MergeContactsScreen';
 export default [
   {
     name: 'ImportContacts',
-    component: ImportContactsScreen,
+    getComponent: () => ImportContactsScreen,
     path: 'contacts/import',
     access: 'person',
   },
   {
     name: 'AddressBookImport',
-    component: AddressBookImportScreen,
+    getComponent: () => AddressBookImportScreen,
     path: 'contacts/from-phone',
     access: 'person',
   },
   {
     name: 'DuplicateContacts',
-    component: DuplicateContactsScreen,
+    getComponent: () => DuplicateContactsScreen,
     path: 'contacts/duplicates',
     access: 'person',
   },
   {
     name: 'MergeContacts',
-    component: MergeContactsScreen,
+    getComponent: () => MergeContactsScreen,
     path: 'contacts/merge',
     access: 'person',
   },
   {
     name: 'ExportContacts',
-    component: ExportContactsScreen,
+    getComponent: () => ExportContactsScreen,
     path: 'contacts/export',
     access: 'person',
   },

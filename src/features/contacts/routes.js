@@ -3,7 +3,22 @@ import ContactTagsScreen from './screens/ContactTagsScreen';
 import EditContactScreen from './screens/EditContactScreen';
 
 export default [
-  { name: 'Contact', component: ContactScreen, path: 'people/:contactId', access: 'person' },
-  { name: 'EditContact', component: EditContactScreen, path: 'contacts/edit', access: 'person' },
-  { name: 'ContactTags', component: ContactTagsScreen, path: 'contacts/tags', access: 'person' },
+  {
+    name: 'Contact',
+    getComponent: () => ContactScreen,
+    path: 'people/:contactId',
+    access: 'person',
+  },
+  {
+    name: 'EditContact',
+    getComponent: () => EditContactScreen,
+    path: 'contacts/edit',
+    access: 'person',
+  },
+  {
+    name: 'ContactTags',
+    getComponent: () => ContactTagsScreen,
+    path: 'contacts/tags',
+    access: 'person',
+  },
 ];

@@ -5,7 +5,7 @@ import EventsScreen from './screens/EventsScreen';
 export default [
   {
     name: 'Events',
-    component: EventsScreen,
+    getComponent: () => EventsScreen,
     path: 'events',
     access: 'member',
     tab: { icon: 'calendar' },
@@ -13,9 +13,14 @@ export default [
   // An event that is open to guests needs no membership.
   {
     name: 'EventDetail',
-    component: EventDetailScreen,
+    getComponent: () => EventDetailScreen,
     path: 'e/:orgId/:eventId',
     access: 'person',
   },
-  { name: 'EventEditor', component: EventEditorScreen, path: 'events/edit', access: 'staff' },
+  {
+    name: 'EventEditor',
+    getComponent: () => EventEditorScreen,
+    path: 'events/edit',
+    access: 'staff',
+  },
 ];

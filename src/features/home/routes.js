@@ -1,5 +1,11 @@
 import HomeScreen from './screens/HomeScreen';
 
 export default [
-  { name: 'Home', component: HomeScreen, path: 'home', access: 'member', tab: { icon: 'home' } },
+  {
+    name: 'Home',
+    getComponent: () => HomeScreen,
+    path: 'home',
+    access: 'member',
+    tab: { icon: 'home' },
+  },
 ];

@@ -4,13 +4,13 @@ import InvitedMembersScreen from './screens/InvitedMembersScreen';
 export default [
   {
     name: 'ImportMembers',
-    component: ImportMembersScreen,
+    getComponent: () => ImportMembersScreen,
     path: 'import-members',
     access: 'staff',
   },
   {
     name: 'InvitedMembers',
-    component: InvitedMembersScreen,
+    getComponent: () => InvitedMembersScreen,
     path: 'invited-members',
     access: 'staff',
   },

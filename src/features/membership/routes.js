@@ -5,11 +5,16 @@ import VerifyMemberScreen from './screens/VerifyMemberScreen';
 export default [
   {
     name: 'Membership',
-    component: MembershipScreen,
+    getComponent: () => MembershipScreen,
     path: 'membership',
     access: 'member',
     tab: { icon: 'card' },
   },
-  { name: 'Renew', component: RenewScreen, path: 'membership/renew', access: 'member' },
-  { name: 'VerifyMember', component: VerifyMemberScreen, path: 'verify-member', access: 'staff' },
+  { name: 'Renew', getComponent: () => RenewScreen, path: 'membership/renew', access: 'member' },
+  {
+    name: 'VerifyMember',
+    getComponent: () => VerifyMemberScreen,
+    path: 'verify-member',
+    access: 'staff',
+  },
 ];

@@ -1,5 +1,5 @@
 import ReportsScreen from './screens/ReportsScreen';
 
 export default [
-  { name: 'Reports', component: ReportsScreen, path: 'manage/reports', access: 'staff' },
+  { name: 'Reports', getComponent: () => ReportsScreen, path: 'manage/reports', access: 'staff' },
 ];

@@ -4,13 +4,13 @@ import NotificationsScreen from './screens/NotificationsScreen';
 export default [
   {
     name: 'Notifications',
-    component: NotificationsScreen,
+    getComponent: () => NotificationsScreen,
     path: 'notifications',
     access: 'person',
   },
   {
     name: 'NotificationSettings',
-    component: NotificationSettingsScreen,
+    getComponent: () => NotificationSettingsScreen,
     path: 'notifications/settings',
     access: 'person',
   },

@@ -4,12 +4,27 @@ import DeleteAccountScreen from './screens/DeleteAccountScreen';
 import DownloadDataScreen from './screens/DownloadDataScreen';
 
 export default [
-  { name: 'BlockedPeople', component: BlockedPeopleScreen, path: 'me/blocked', access: 'person' },
-  { name: 'DownloadData', component: DownloadDataScreen, path: 'me/data', access: 'person' },
-  { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'me/delete', access: 'person' },
+  {
+    name: 'BlockedPeople',
+    getComponent: () => BlockedPeopleScreen,
+    path: 'me/blocked',
+    access: 'person',
+  },
+  {
+    name: 'DownloadData',
+    getComponent: () => DownloadDataScreen,
+    path: 'me/data',
+    access: 'person',
+  },
+  {
+    name: 'DeleteAccount',
+    getComponent: () => DeleteAccountScreen,
+    path: 'me/delete',
+    access: 'person',
+  },
   {
     name: 'ConfirmDeletion',
-    component: ConfirmDeletionScreen,
+    getComponent: () => ConfirmDeletionScreen,
     path: 'me/delete/confirm',
     access: 'person',
   },

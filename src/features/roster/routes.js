@@ -5,23 +5,23 @@ import RosterMemberScreen from './screens/RosterMemberScreen';
 import RosterScreen from './screens/RosterScreen';
 
 export default [
-  { name: 'Roster', component: RosterScreen, path: 'roster', access: 'staff' },
-  { name: 'RosterLog', component: RosterLogScreen, path: 'roster/log', access: 'staff' },
+  { name: 'Roster', getComponent: () => RosterScreen, path: 'roster', access: 'staff' },
+  { name: 'RosterLog', getComponent: () => RosterLogScreen, path: 'roster/log', access: 'staff' },
   {
     name: 'RosterMember',
-    component: RosterMemberScreen,
+    getComponent: () => RosterMemberScreen,
     path: 'roster/members/:userId',
     access: 'staff',
   },
   {
     name: 'EditMemberTerm',
-    component: EditTermScreen,
+    getComponent: () => EditTermScreen,
     path: 'roster/members/:userId/term',
     access: 'staff',
   },
   {
     name: 'RecordMemberPayment',
-    component: RecordPaymentScreen,
+    getComponent: () => RecordPaymentScreen,
     path: 'roster/members/:userId/payment',
     access: 'staff',
   },

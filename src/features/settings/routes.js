@@ -6,10 +6,15 @@ import UnsentChangesScreen from './screens/UnsentChangesScreen';
 export default [
   {
     name: 'Me',
-    component: MeScreen,
+    getComponent: () => MeScreen,
     path: 'me',
     access: 'person',
     tab: { renderIcon: ({ size }) => createElement(MyAvatar, { size }) },
   },
-  { name: 'UnsentChanges', component: UnsentChangesScreen, path: 'unsent', access: 'person' },
+  {
+    name: 'UnsentChanges',
+    getComponent: () => UnsentChangesScreen,
+    path: 'unsent',
+    access: 'person',
+  },
 ];

@@ -7,21 +7,26 @@ import TicketScreen from './screens/TicketScreen';
 export default [
   {
     name: 'Register',
-    component: RegisterScreen,
+    getComponent: () => RegisterScreen,
     path: 'e/:orgId/:eventId/register',
     access: 'member',
   },
-  { name: 'MyTickets', component: MyTicketsScreen, path: 'tickets', access: 'person' },
-  { name: 'Ticket', component: TicketScreen, path: 'tickets/:registrationId', access: 'person' },
+  { name: 'MyTickets', getComponent: () => MyTicketsScreen, path: 'tickets', access: 'person' },
+  {
+    name: 'Ticket',
+    getComponent: () => TicketScreen,
+    path: 'tickets/:registrationId',
+    access: 'person',
+  },
   {
     name: 'IssueTicket',
-    component: IssueTicketScreen,
+    getComponent: () => IssueTicketScreen,
     path: 'e/:orgId/:eventId/issue',
     access: 'staff',
   },
   {
     name: 'ManageRegistration',
-    component: ManageRegistrationScreen,
+    getComponent: () => ManageRegistrationScreen,
     path: 'registrations/:orgId/:registrationId',
     access: 'staff',
   },
