@@ -3,8 +3,9 @@ import { useOnline } from '../../store';
 import { useCollection } from './useLiveRead';
 
 /**
- * A live list that grows by `query.limit` at a time. The first page has a listener and a mirror
- * entry of its own, so that opening the list again reads one page however far it was scrolled.
+ * A live list of `query.limit` records that doubles at each `loadMore`. A larger limit reads the
+ * list from its start, so a constant step would make the total reads quadratic.
+ * The first page has a separate listener and mirror entry, so reopening the list reads one page.
  */
 export function usePagedCollection(query, options = {}) {
   const name = options.key ?? JSON.stringify(query);
@@ -26,7 +27,7 @@ export function usePagedCollection(query, options = {}) {
   const retry = longer.refetch;
   const loadMore = useCallback(() => {
     if (isWaiting) retry();
-    else if (hasMore) setGrown({ list, pages: pages + 1 });
+    else if (hasMore) setGrown({ list, pages: 2 * pages });
   }, [hasMore, isWaiting, retry, list, pages]);
 
   const pageSize = query?.limit;
