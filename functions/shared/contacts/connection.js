@@ -71,4 +71,6 @@ export function createConnection({ ownerId, now, ...fields }) {
   return { ...connection, remindAt: hasFollowUp ? connection.createdAt : null };
 }
 
+export const DUE_CONTACTS_LINK = '/community?pane=contacts&filter=due';
+
 export const getContactLink = (contactId) => `/people/${contactId}`;

@@ -1,5 +1,6 @@
 import { DAY } from '../dates.js';
-import { countSeatsLeft, hasEnded } from '../events/index.js';
+import { countSeatsLeft } from '../events/seats.js';
+import { hasEnded } from '../events/status.js';
 import { inGoodStanding } from '../membership.js';
 import {
   MAX_REGISTRATIONS_PER_PERSON,

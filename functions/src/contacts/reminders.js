@@ -1,11 +1,13 @@
-import { getContactLink } from '../../shared/contacts/connection.js';
+import { DUE_CONTACTS_LINK, getContactLink } from '../../shared/contacts/connection.js';
 import { mergeContactDetails } from '../../shared/contacts/details.js';
 import { getDueDate, planReminder } from '../../shared/contacts/followUps.js';
 import { isTimeZone } from '../../shared/dates.js';
+import { groupBy } from '../../shared/groupBy.js';
 import { getHeldCardPath } from '../../shared/paths/contacts.js';
 import { preferencesPath } from '../../shared/paths/core.js';
 import { roleLine } from '../../shared/profile.js';
 import { buildDueRemindersQuery, buildLatestNoteQuery } from '../../shared/queries/contacts.js';
+import { compareText } from '../../shared/text.js';
 import { queueNotification } from '../notifications/index.js';
 import { pathOf } from '../platform/index.js';
 
@@ -36,39 +38,63 @@ async function readReminder(tx, connection, now) {
     connection,
     await tx.get(getHeldCardPath(uid, connection.id)),
   );
-  return { connection, remindAt, notification: buildNotification(uid, contact, dueDate) };
+  return { connection, remindAt, followUp: { uid, contact, dueDate } };
 }
 
 /** Contains no note text, since a push is shown on the lock screen. */
-function buildNotification(uid, contact, dueDate) {
+function describeContacts(contacts) {
+  if (contacts.length > 1) {
+    const names = contacts.map(({ name }) => name).sort(compareText);
+    return { title: 'You have follow-ups today', body: names.join(', '), link: DUE_CONTACTS_LINK };
+  }
+  const [contact] = contacts;
   return {
-    userIds: [uid],
-    cause: `followUp/${uid}/${contact.id}/${dueDate}`,
-    kind: 'followUp',
     title: `${contact.followUpAt ? 'Follow up' : 'Get in touch'} with ${contact.name} today`,
     body: roleLine(contact),
     link: getContactLink(contact.id),
   };
 }
 
-/** Returns the number of Connections processed. */
+/** `followUps` have one `uid` and `dueDate`. The `cause` allows one notification per user and day. */
+function buildNotification(followUps) {
+  const [{ uid, dueDate }] = followUps;
+  return {
+    userIds: [uid],
+    cause: `followUp/${uid}/${dueDate}`,
+    kind: 'followUp',
+    ...describeContacts(followUps.map(({ contact }) => contact)),
+  };
+}
+
+/** A full page may end within one owner's Connections, so that owner waits for the next batch. */
+function selectBatch(page) {
+  if (page.length < BATCH_SIZE) return page;
+  const lastOwnerId = getOwnerId(page.at(-1));
+  const connections = page.filter((connection) => getOwnerId(connection) !== lastOwnerId);
+  return connections.length > 0 ? connections : page;
+}
+
+/** Returns true if more Connections may be due. */
 async function processBatch(tx, ctx) {
-  const connections = await tx.find(buildDueRemindersQuery({ now: ctx.now, limit: BATCH_SIZE }));
+  const page = await tx.find(buildDueRemindersQuery({ now: ctx.now, limit: BATCH_SIZE }));
   const reminders = await Promise.all(
-    connections.map((connection) => readReminder(tx, connection, ctx.now)),
+    selectBatch(page).map((connection) => readReminder(tx, connection, ctx.now)),
   );
-  for (const { connection, remindAt, notification } of reminders) {
+  for (const { connection, remindAt } of reminders) {
     // `updatedAt` stays as it is, so that devices don't sync the record again.
     tx.update(pathOf(connection), { remindAt });
-    if (notification) queueNotification(tx, ctx, notification);
   }
-  return connections.length;
+  const dueFollowUps = reminders.map(({ followUp }) => followUp).filter(Boolean);
+  for (const followUps of groupBy(dueFollowUps, ({ uid }) => uid).values()) {
+    queueNotification(tx, ctx, buildNotification(followUps));
+  }
+  return page.length === BATCH_SIZE;
 }
 
 /** Notifies or reschedules each Connection whose `remindAt` has passed. */
 export async function sendFollowUpReminders(ctx) {
   for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_SWEEP; batchIndex += 1) {
-    const processedCount = await ctx.store.transaction((tx) => processBatch(tx, ctx));
-    if (processedCount < BATCH_SIZE) return;
+    const hasMore = await ctx.store.transaction((tx) => processBatch(tx, ctx));
+    if (!hasMore) return;
   }
 }

@@ -1,4 +1,4 @@
-import { isUpcoming } from '../../shared/events/index.js';
+import { isUpcoming } from '../../shared/events/status.js';
 import { EVERYONE_AUDIENCE } from '../../shared/news/audience.js';
 import { buildNewsletterContent } from '../../shared/news/newsletter.js';
 import { draftContentSchema, getPostContent } from '../../shared/news/post.js';

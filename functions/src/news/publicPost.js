@@ -1,5 +1,5 @@
 import { coverSvg } from '../../shared/coverArt.js';
-import { isPublicEvent } from '../../shared/events/index.js';
+import { isPublicEvent } from '../../shared/events/status.js';
 import { formatDate } from '../../shared/format.js';
 import { html, trusted } from '../../shared/html.js';
 import { postLink } from '../../shared/links.js';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isLiveRegistration } from '../../shared/events/index.js';
+import { isLiveRegistration } from '../../shared/events/status.js';
 import { getPaymentPath } from '../../shared/paths/payments.js';
 import { id } from '../../shared/schemas.js';
 import { findCancellationError } from '../../shared/tickets/registration.js';

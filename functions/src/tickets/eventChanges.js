@@ -3,7 +3,7 @@ import {
   hasTimeOrVenueChanged,
   isLiveRegistration,
   isUpcoming,
-} from '../../shared/events/index.js';
+} from '../../shared/events/status.js';
 import { eventPath } from '../../shared/paths/core.js';
 import { buildEventRegistrationsQuery } from '../../shared/queries/tickets.js';
 import { isHold, occupiesSeats } from '../../shared/tickets/registration.js';

@@ -1,4 +1,4 @@
-import { isLiveRegistration } from '../../shared/events/index.js';
+import { isLiveRegistration } from '../../shared/events/status.js';
 import { buildRegistrationsByUserQuery } from '../../shared/queries/tickets.js';
 import { findCancellationError, isHold } from '../../shared/tickets/registration.js';
 import {

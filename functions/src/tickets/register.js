@@ -1,5 +1,5 @@
 import { DAY } from '../../shared/dates.js';
-import { canViewEvent } from '../../shared/events/index.js';
+import { canViewEvent } from '../../shared/events/status.js';
 import {
   eventPath,
   membershipPath,

@@ -1,4 +1,4 @@
-import { isLiveRegistration } from '../../shared/events/index.js';
+import { isLiveRegistration } from '../../shared/events/status.js';
 import {
   eventPath,
   membershipPath,

@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '../../shared/dates.js';
-import { isLiveRegistration } from '../../shared/events/index.js';
+import { isLiveRegistration } from '../../shared/events/status.js';
 import { eventLink } from '../../shared/links.js';
 import { eventPath } from '../../shared/paths/core.js';
 import { buildEventRegistrationsQuery } from '../../shared/queries/tickets.js';

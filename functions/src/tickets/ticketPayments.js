@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { countSeatsLeft, isLiveRegistration } from '../../shared/events/index.js';
+import { countSeatsLeft } from '../../shared/events/seats.js';
+import { isLiveRegistration } from '../../shared/events/status.js';
 import { isAffiliated } from '../../shared/membership.js';
 import {
   eventPath,

@@ -55,6 +55,40 @@ test('the push names the contact, links to the profile and omits note text', asy
   );
 });
 
+test('follow-ups on one date share a push that links to the due list', async () => {
+  const { world, owner, sweepAt } = await createScenario({ followUpAt: DUE_DATE });
+  await saveContacts(world, owner, [{ name: 'Bea Lindqvist', followUpAt: DUE_DATE }]);
+  await sweepAt('2027-02-10T08:00Z');
+
+  assert.deepEqual(
+    world.push.sent.map(({ payload }) => [payload.title, payload.body, payload.link]),
+    [
+      [
+        'You have follow-ups today',
+        'Bea Lindqvist, Mei Tanaka',
+        '/community?pane=contacts&filter=due',
+      ],
+    ],
+  );
+});
+
+test("a batch boundary does not split one owner's follow-ups", async () => {
+  const world = await createWorld();
+  const owners = await Promise.all([world.person(), world.person()]);
+  // Connections with an equal `remindAt` are read in path order, 100 at a time.
+  const [firstOwner, secondOwner] = owners.sort((a, b) => (a.uid < b.uid ? -1 : 1));
+  const buildContact = (name) => ({ name, followUpAt: '2027-02-01' });
+  await saveContacts(world, firstOwner, Array(99).fill(buildContact('Colm Walsh')));
+  await saveContacts(world, secondOwner, ['Bea Lindqvist', 'Mei Tanaka'].map(buildContact));
+  await world.sweep();
+
+  const pushes = world.push.sent.filter(({ userId }) => userId === secondOwner.uid);
+  assert.deepEqual(
+    pushes.map(({ payload }) => payload.body),
+    ['Bea Lindqvist, Mei Tanaka'],
+  );
+});
+
 test('saving the same date again does not repeat the notification', async () => {
   const { sweepAt, editContact } = await createScenario({ followUpAt: DUE_DATE });
   await sweepAt('2027-02-10T08:00Z');

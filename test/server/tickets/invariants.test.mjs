@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { MINUTE } from '../../../functions/shared/dates.js';
-import { isLiveRegistration } from '../../../functions/shared/events/index.js';
+import { isLiveRegistration } from '../../../functions/shared/events/status.js';
 import { buildEventRegistrationsQuery } from '../../../functions/shared/queries/tickets.js';
 import { Refusal } from '../../../functions/shared/refusal.js';
 import { countSeats, occupiesSeats } from '../../../functions/shared/tickets/registration.js';

@@ -1,11 +1,11 @@
 import { dateIn } from '@lapel/functions/shared/dates';
 import { isLiveRegistration } from '@lapel/functions/shared/events/status';
+import { groupBy } from '@lapel/functions/shared/groupBy';
 import { fold } from '@lapel/functions/shared/text';
 import { useMemo } from 'react';
 import { useNow } from '../../../data';
 import { useMyRegistrations } from '../../events';
 import { countMetAtLabels } from '../services/contactFilters';
-import { groupBy } from '../services/groupBy';
 import { useContacts } from './useContacts';
 
 /** Returns `{ label, eventId?, date? }` for attended events, then for other saved `metAt` values. */

@@ -1,5 +1,5 @@
 import { mergeContactDetails } from '@lapel/functions/shared/contacts/details';
-import { groupBy } from './groupBy';
+import { groupBy } from '@lapel/functions/shared/groupBy';
 
 const NO_NOTES = [];
 

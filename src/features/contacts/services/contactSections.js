@@ -1,8 +1,8 @@
 import { dateIn } from '@lapel/functions/shared/dates';
 import { formatDate } from '@lapel/functions/shared/format';
+import { groupBy } from '@lapel/functions/shared/groupBy';
 import { fold } from '@lapel/functions/shared/text';
 import { getDueContacts, isFollowUpDue } from './followUps';
-import { groupBy } from './groupBy';
 
 // A section is `{ title, contacts }`, plus `initial` when the jump index can reach it. Every builder
 // takes `contacts` sorted by name.

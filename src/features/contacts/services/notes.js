@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy';
+import { groupBy } from '@lapel/functions/shared/groupBy';
 
 export const NOTE_KIND_OPTIONS = [
   { value: 'note', label: 'Note', icon: 'document-text-outline' },
