@@ -9,12 +9,6 @@ import { createChangeLog } from './changeLog.mjs';
 
 const MOST_ROUNDS = 50;
 
-const usages = [];
-const total = (kind) => usages.reduce((sum, usage) => sum + usage[kind], 0);
-
-/** The documents that every server in this process has read and written so far. */
-export const storeUsage = () => ({ reads: total('reads'), writes: total('writes') });
-
 function connectToEmulators(projectId) {
   process.env.METADATA_SERVER_DETECTION = 'none';
   process.env.FIRESTORE_EMULATOR_HOST ??= '127.0.0.1:8080';
@@ -37,7 +31,6 @@ export function createLocalServer({ projectId, areas, ...services }) {
     quietStore,
     patterns: Object.values(registry.watched),
   });
-  usages.push(store.usage);
   const server = createServer({ ...services, store, auth, registry });
 
   /** As the phone sees it: through JSON both ways, with a refusal thrown. */

@@ -32,6 +32,12 @@ export function fold(text) {
 
 export const words = (text) => fold(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
+/** True if each of `prefixes` starts one of `textWords`. Both are results of `words`. */
+export const matchesPrefixes = (textWords, prefixes) =>
+  prefixes.every((prefix) => textWords.some((word) => word.startsWith(prefix)));
+
+export const extractDigits = (text) => text.replace(/\D/g, '');
+
 export const sameText = (a, b) => fold(a.trim()) === fold(b.trim());
 
 /** Keeps the first spelling of each text. */

@@ -1,7 +1,7 @@
 import { Refusal } from '@lapel/functions/shared/refusal';
 
 /** The server couldn't be reached, so trying again may work. A Refusal is its opposite. */
-export class Outage extends Error {
+class Outage extends Error {
   constructor(message, cause) {
     super(message, { cause });
     this.name = 'Outage';

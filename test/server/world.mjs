@@ -6,8 +6,6 @@ import { Refusal } from '../../functions/shared/refusal.js';
 import { createAccount } from '../../functions/src/auth/index.js';
 import { Unauthenticated } from '../../functions/src/platform/failures.js';
 
-export { storeUsage } from '../../dev/localServer.mjs';
-
 const START = Date.parse('2027-02-01T12:00:00Z');
 const PUBLIC_URL = 'https://lapel.example';
 

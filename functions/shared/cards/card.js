@@ -1,3 +1,4 @@
+import { getCallUrl, getMailUrl } from '../contactUrls.js';
 import { isStaff } from '../membership.js';
 import { publicProfile } from '../profile.js';
 import { LINK_KINDS, linkKindOf, shortUrl } from '../socialLinks.js';
@@ -60,14 +61,14 @@ export function listContactMethods(card) {
     label: 'Phone',
     icon: 'call-outline',
     text: phone,
-    url: `tel:${phone.replace(' ext. ', ',').replace(/[^\d+,]/g, '')}`,
+    url: getCallUrl(phone),
   }));
   const emails = card.emails.map((email) => ({
     type: 'email',
     label: 'Email',
     icon: 'mail-outline',
     text: email,
-    url: `mailto:${encodeURIComponent(email).replace('%40', '@')}`,
+    url: getMailUrl(email),
   }));
   const links = listCardUrls(card).map((url) => {
     const { label, icon } = LINK_KINDS[linkKindOf(url)];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { email, text } from '../schemas.js';
+import { extractDigits } from '../text.js';
 
 export const MAX_WAITING_REPLIES = 100;
 export const MAX_REPLY_LENGTHS = { name: 80, email: 254, phone: 40, company: 80, message: 500 };
@@ -20,7 +21,7 @@ const multiLine = z
 const isBlankOrEmail = (value) => value === '' || email.safeParse(value).success;
 
 // The sender's country is unknown, so a number is kept as typed.
-const isBlankOrPhone = (value) => value === '' || value.replace(/\D/g, '').length >= 5;
+const isBlankOrPhone = (value) => value === '' || extractDigits(value).length >= 5;
 
 /** The "Send your details back" form on a card's web page. */
 export const replySchema = z

@@ -2,10 +2,9 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { extractDigits } from '../contacts/details.js';
 import { detectCellType } from '../csv/cellTypes.js';
 import { shortUrl } from '../socialLinks.js';
-import { fold, words } from '../text.js';
+import { extractDigits, fold, words } from '../text.js';
 
 const MIN_PHONE_DIGITS = 7;
 const HONORIFICS = new Set(['mr', 'mrs', 'ms', 'mx', 'miss', 'dr', 'prof']);

@@ -1,7 +1,6 @@
 import { shortUrl } from '../socialLinks.js';
+import { extractDigits } from '../text.js';
 import { BLANK_CONNECTION } from './connection.js';
-
-export const extractDigits = (phone) => phone.replace(/\D/g, '');
 
 const normalizeEmail = (email) => email.toLowerCase();
 

@@ -1,6 +1,5 @@
 import { roleLine } from '../profile.js';
-import { fold } from '../text.js';
-import { extractDigits } from './details.js';
+import { extractDigits, fold } from '../text.js';
 
 const APOSTROPHE = /['’]/g;
 const SEPARATOR = /[^ \p{L}\p{M}\p{N}]/gu;

@@ -1,11 +1,7 @@
 import { BLANK_CONNECTION } from '@lapel/functions/shared/contacts/connection';
 import { publicProfile } from '@lapel/functions/shared/profile';
+import { getCallUrl, getMailUrl, getWebUrl } from '../../../functions/shared/contactUrls';
 import { hasUnseenCardUpdate } from '../../../src/features/contacts/services/cardUpdates';
-import {
-  getCallUrl,
-  getMailUrl,
-  getWebUrl,
-} from '../../../src/features/contacts/services/contactUrls';
 import { createContactFormSchema } from '../../../src/features/contacts/services/formSchemas';
 import { buildPerson, getFieldsToSave } from '../../../src/features/contacts/services/person';
 import { createContact } from './support';

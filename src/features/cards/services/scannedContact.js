@@ -1,7 +1,6 @@
-import { extractDigits } from '@lapel/functions/shared/contacts/details';
 import { MAX_LIST_ITEMS } from '@lapel/functions/shared/contacts/connection';
 import { shortUrl } from '@lapel/functions/shared/socialLinks';
-import { sameText } from '@lapel/functions/shared/text';
+import { extractDigits, sameText } from '@lapel/functions/shared/text';
 
 const NORMALIZERS = {
   emails: (email) => email.toLowerCase(),

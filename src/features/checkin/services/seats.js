@@ -1,4 +1,4 @@
-import { joinLabels, words } from '@lapel/functions/shared/text';
+import { joinLabels, matchesPrefixes, words } from '@lapel/functions/shared/text';
 
 // A seat record's `status` stays 'confirmed' when it is checked in.
 export const isLiveSeat = ({ status }) => status === 'confirmed';
@@ -56,7 +56,7 @@ export function searchSeats(seats, text) {
   const otherMatches = [];
   for (const seat of seats) {
     const { nameWords, compactName, email } = getSearchKeys(seat);
-    if (queryWords.every((prefix) => nameWords.some((word) => word.startsWith(prefix)))) {
+    if (matchesPrefixes(nameWords, queryWords)) {
       prefixMatches.push(seat);
     } else if (compactName.includes(compactQuery) || email.startsWith(emailPrefix)) {
       otherMatches.push(seat);

@@ -1,8 +1,8 @@
+import { getCallUrl, getMailUrl, getSmsUrl } from '@lapel/functions/shared/contactUrls';
 import { VCARD_MIME_TYPE, writeVCard } from '@lapel/functions/shared/vcard/writeVCard';
 import { useNavigation } from '@react-navigation/native';
 import { toast, useDialogs } from '../../../components';
 import { useDevice } from '../../../data';
-import { getCallUrl, getMailUrl, getSmsUrl } from '../services/contactUrls';
 
 /** Actions that pass `person` to a chat or to another app. Each reports its own failure. */
 export function usePersonActions(person) {

@@ -1,10 +1,10 @@
-import { words } from '@lapel/functions/shared/text';
+import { matchesPrefixes, words } from '@lapel/functions/shared/text';
 
 /** Whether every word of `searchText` starts a word of `entry`, as in the server's search. */
 export function matchesSearchText({ name, company, jobTitle, interests }, searchText) {
   if (searchText === '') return true;
   const entryWords = words([name, company, jobTitle, ...interests].join(' '));
-  return words(searchText).every((prefix) => entryWords.some((word) => word.startsWith(prefix)));
+  return matchesPrefixes(entryWords, words(searchText));
 }
 
 const getInitial = ({ sortName }) => (/^[a-z]/.test(sortName) ? sortName[0].toUpperCase() : '#');

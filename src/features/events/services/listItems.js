@@ -1,7 +1,7 @@
 import { dateIn } from '@lapel/functions/shared/dates';
 import { hasEnded, isInProgress, isUpcoming } from '@lapel/functions/shared/events/status';
 import { formatDate } from '@lapel/functions/shared/format';
-import { fold, words } from '@lapel/functions/shared/text';
+import { fold, matchesPrefixes, words } from '@lapel/functions/shared/text';
 import { occupiesSeats } from '@lapel/functions/shared/tickets/registration';
 
 /** Keeps the first event of each id. */
@@ -16,7 +16,7 @@ export function filterByText(events, text) {
   const prefixes = words(text);
   return events.filter(({ title, tags, venueName, address, description }) => {
     const eventWords = words([title, ...tags, venueName, address, description].join(' '));
-    return prefixes.every((prefix) => eventWords.some((word) => word.startsWith(prefix)));
+    return matchesPrefixes(eventWords, prefixes);
   });
 }
 

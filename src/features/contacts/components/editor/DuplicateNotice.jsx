@@ -1,4 +1,4 @@
-import { extractDigits } from '@lapel/functions/shared/contacts/details';
+import { extractDigits } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';

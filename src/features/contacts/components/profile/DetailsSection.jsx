@@ -1,3 +1,4 @@
+import { getCallUrl, getMailUrl, getWebUrl } from '@lapel/functions/shared/contactUrls';
 import { LINK_KINDS, linkKindOf, shortUrl } from '@lapel/functions/shared/socialLinks';
 import { useNavigation } from '@react-navigation/native';
 import {
@@ -11,7 +12,6 @@ import {
   useCopyText,
 } from '../../../../components';
 import { usePersonActions } from '../../hooks/usePersonActions';
-import { getCallUrl, getMailUrl, getWebUrl } from '../../services/contactUrls';
 
 const describePhone = (value) => ({
   value,

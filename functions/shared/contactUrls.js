@@ -1,5 +1,5 @@
-import { extractDigits } from '@lapel/functions/shared/contacts/details';
-import { httpsUrl } from '@lapel/functions/shared/schemas';
+import { httpsUrl } from './schemas.js';
+import { extractDigits } from './text.js';
 
 // Imported values are arbitrary text, so each builder fixes the scheme and escapes the rest.
 
