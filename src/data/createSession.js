@@ -1,9 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 import { createStore, keepSession, sessionActions } from '../store';
 import { wipeDisk } from './disk';
 import { openUserData } from './openUserData';
 import { createSignal } from './signal';
+import { watchResume } from './watchResume';
 
 /** Follows who is signed in, and opens and closes that person's data. */
 export function createSession({ backend, device, push }) {
@@ -87,9 +87,8 @@ export function createSession({ backend, device, push }) {
     stops.push(await keepSession(store, device.storage));
     // Auth can take a minute on a connection that hangs, so the saved person is shown first.
     await (saved().isSigningOut ? forgetPerson() : showPerson(saved().uid));
-    const appState = AppState.addEventListener('change', (now) => now === 'active' && reconnect());
     stops.push(
-      () => appState.remove(),
+      watchResume(reconnect),
       device.network.watch(onNetwork),
       backend.watchUser((uid) => inTurn(() => onUser(uid))),
     );
