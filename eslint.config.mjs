@@ -35,6 +35,51 @@ const missingFromHermes = [
   message: "A phone's JavaScript engine lacks it.",
 }));
 
+const slowOnHermes = {
+  property: 'localeCompare',
+  message: 'Hermes constructs a collator for each call. Use compareText.',
+};
+
+const wrappedReactNativeApis = {
+  regex: '^react-native$',
+  importNames: [
+    'AccessibilityInfo',
+    'Alert',
+    'BackHandler',
+    'KeyboardAvoidingView',
+    'Modal',
+    'SafeAreaView',
+    'Switch',
+    'TextInput',
+  ],
+  message: 'Use its counterpart in src/components, which handles the differences between phones.',
+};
+
+const WEB_ONLY_ROLE =
+  '/^(blockquote|caption|code|generic|gridcell|label|listbox|menuitem.+|paragraph|search|textbox)$/';
+
+// Each of these works in a browser and fails on a phone.
+const webOnlySyntax = [
+  {
+    selector: `JSXAttribute[name.name='role'] Literal[value=${WEB_ONLY_ROLE}]`,
+    message: 'React Native rejects this role.',
+  },
+  {
+    selector: "JSXAttribute[name.name='aria-live']",
+    message: 'iOS has no live regions. Use useAnnouncement.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch)$/] > JSXAttribute[name.name=/^aria-/]',
+    message: 'This native component ignores aria props. Use the accessibility props.',
+  },
+  {
+    selector:
+      "JSXExpressionContainer > LogicalExpression[operator='&&']:matches([left.name=/^(count|.+Count)$/], [left.property.name=/^(length|size|count|.+Count)$/])",
+    message: 'A count of 0 would render outside a Text. Compare it with 0.',
+  },
+];
+
 const layerZones = [
   {
     target: ['index.js', 'App.jsx', 'src', 'functions'],
@@ -113,9 +158,13 @@ export default defineConfig([
   {
     files: [...APP, 'functions/shared/**/*.js'],
     languageOptions: { globals: phoneGlobals },
-    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
+    rules: { 'no-restricted-properties': ['error', ...missingFromHermes, slowOnHermes] },
   },
   { files: APP, rules: banImports(firebase, nodeOnly, allIcons) },
+  {
+    files: ['src/features/**/*.{js,jsx}'],
+    rules: banImports(firebase, nodeOnly, allIcons, wrappedReactNativeApis),
+  },
   { files: ['index.js', 'src/data/**/*.{js,jsx}'], rules: banImports(nodeOnly) },
   { files: ['functions/shared/**/*.js'], rules: banImports(firebase, nodeOnly, react) },
   {
@@ -128,6 +177,7 @@ export default defineConfig([
           selector: `Literal[value=${HEX_COLOUR}], TemplateElement[value.raw=${HEX_COLOUR}]`,
           message: 'Colours live in src/theme.',
         },
+        ...webOnlySyntax,
       ],
     },
   },

@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, Platform } from 'react-native';
@@ -29,11 +30,13 @@ function Notes({ onAnswer, onUndo }) {
   );
 }
 
-const showNotes = (props) =>
+const showNotes = ({ navigation, ...props } = {}) =>
   render(
     <SafeAreaProvider>
       <OverlayProvider>
-        <Notes {...props} />
+        <NavigationContext value={navigation}>
+          <Notes {...props} />
+        </NavigationContext>
       </OverlayProvider>
     </SafeAreaProvider>,
   );
@@ -90,6 +93,15 @@ test('a dismissal that is never reported does not block the next sheet', async (
   await pass(FADE_MS);
   await pass(500);
   expect(screen.getByText('Tags')).toBeOnTheScreen();
+});
+
+test('a sheet closes when its screen loses focus', async () => {
+  const navigation = { addListener: jest.fn() };
+  showNotes({ navigation });
+  const [, handleBlur] = navigation.addListener.mock.calls.find(([type]) => type === 'blur');
+  act(() => handleBlur());
+  await finishClosing();
+  expect(modals()).toHaveLength(0);
 });
 
 test('a toast outlives the sheet that showed it, and its action runs once', async () => {

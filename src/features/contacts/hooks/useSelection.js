@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useDevice } from '../../../data';
 
 /** Multi-select state. `selectedIds` is a Set in selection mode and null otherwise. */
@@ -20,18 +18,6 @@ export function useSelection() {
       });
     },
     [haptics],
-  );
-
-  // Android's back button ends the selection before it navigates.
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
   );
 
   return {

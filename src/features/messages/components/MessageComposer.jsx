@@ -1,9 +1,9 @@
 import { buildExcerpt, MAX_MESSAGE_LENGTH } from '@lapel/functions/shared/messages';
 import { formatCount } from '@lapel/functions/shared/text';
-import { TextInput, View } from 'react-native';
-import { IconButton, Spinner, Text } from '../../../components';
+import { View } from 'react-native';
+import { IconButton, Spinner, Text, TextInput } from '../../../components';
 import { useUid } from '../../../data';
-import { fonts, radius, space, themedStyles, useTheme } from '../../../theme';
+import { fonts, radius, space, themedStyles } from '../../../theme';
 import { useComposer } from '../hooks/useComposer';
 import { formatSenderName } from '../services/conversationList';
 import ComposerBanner from './ComposerBanner';
@@ -12,7 +12,6 @@ const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 200;
 
 export default function MessageComposer({ inputRef, conversation, target, onSent }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const composer = useComposer({ conversation, target, onSent });
   const isEditing = Boolean(target.editedMessage);
 
@@ -31,10 +30,6 @@ export default function MessageComposer({ inputRef, conversation, target, onSent
             placeholder={composer.attachment ? 'Add a caption' : 'Message'}
             value={composer.text}
             onChangeText={composer.setText}
-            placeholderTextColor={colors.secondary}
-            cursorColor={colors.accent}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={2}
             style={styles.input}
           />
           {!isEditing && <AttachButton composer={composer} />}

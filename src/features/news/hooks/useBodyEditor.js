@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import {
   insertEmbed,
   parseBlocks,
@@ -58,13 +59,14 @@ export function useBodyEditor({ initialBody, onChange }) {
     commitTextState(state.blockId, transform(state, option));
   }
 
-  // iOS and Android order the text and selection events differently. The key event precedes both.
+  // iOS moves the selection before it reports the text, so the key event captures the caret.
   function handleKeyPress(key) {
     enterStateRef.current = key === 'Enter' ? getTextState() : null;
   }
 
   function findListContinuation(nextText) {
-    const state = enterStateRef.current;
+    // Android reports the text before the selection, and a soft keyboard's key event can come last.
+    const state = Platform.OS === 'android' ? getTextState() : enterStateRef.current;
     enterStateRef.current = null;
     if (!state) return null;
     const expectedText = `${state.text.slice(0, state.start)}\n${state.text.slice(state.end)}`;

@@ -1,7 +1,6 @@
 import { STAGE_LABELS } from '@lapel/functions/shared/contacts/connection';
 import { countOf, formatCount, sameText } from '@lapel/functions/shared/text';
 import { memo, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { Carousel, Chip, PickerSheet } from '../../../../components';
 import { space } from '../../../../theme';
 import { countFilterOptions, hasActiveFilters, NO_FILTERS } from '../../services/contactFilters';
@@ -70,11 +69,6 @@ function PickerChip({ title, anyLabel, options, value, valueLabel = value, onCha
   const [isOpen, setIsOpen] = useState(false);
   if (options.length === 0 && !value) return null;
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   const selectedCount =
     options.find((option) => sameText(option.value, value ?? ANY_VALUE))?.count ?? 0;
   const sheetOptions = [
@@ -90,7 +84,7 @@ function PickerChip({ title, anyLabel, options, value, valueLabel = value, onCha
         label={value ? formatChipLabel(valueLabel, selectedCount) : title}
         trailingIcon="chevron-down"
         selected={Boolean(value)}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       <PickerSheet
         visible={isOpen}

@@ -68,7 +68,8 @@ export default function JumpIndex({ targets, onJump }) {
       )}
       <View
         accessible
-        role="slider"
+        // VoiceOver sends increment and decrement only to this role, and not to `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label="Jump to letter"
         aria-valuemin={0}
         aria-valuemax={targets.length - 1}

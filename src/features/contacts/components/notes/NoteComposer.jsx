@@ -1,9 +1,9 @@
 import { MAX_NOTE_LENGTH, noteSchema } from '@lapel/functions/shared/contacts/note';
 import { countCharacters, formatCount } from '@lapel/functions/shared/text';
 import { useRef } from 'react';
-import { Keyboard, TextInput } from 'react-native';
-import { ChipBar, IconButton, Inline, Text, toast } from '../../../../components';
-import { fonts, radius, space, themedStyles, type, useTheme } from '../../../../theme';
+import { Keyboard } from 'react-native';
+import { ChipBar, IconButton, Inline, Text, TextInput, toast } from '../../../../components';
+import { fonts, radius, space, themedStyles, type } from '../../../../theme';
 import { useContactActions } from '../../hooks/useContactActions';
 import { useNoteDraft } from '../../hooks/useNoteDraft';
 import { NOTE_KIND_OPTIONS } from '../../services/notes';
@@ -13,7 +13,6 @@ const COUNTER_THRESHOLD = 0.8 * MAX_NOTE_LENGTH;
 /** The input for a new note. Its draft is cleared only after the outbox has persisted the note. */
 export default function NoteComposer({ contact }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const { addNote } = useContactActions();
   const [draft, setDraft, clearDraft] = useNoteDraft(contact.id);
   const isSaving = useRef(false);
@@ -48,10 +47,6 @@ export default function NoteComposer({ contact }) {
           multiline
           aria-label="Add a note"
           placeholder="Add a note…"
-          placeholderTextColor={colors.secondary}
-          cursorColor={colors.accent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
           value={draft.text}
           onChangeText={(text) => setDraft({ ...draft, text })}
           style={styles.input}

@@ -1,19 +1,14 @@
-import { TextInput } from 'react-native';
-import { themedStyles, type, useTheme } from '../../../../theme';
+import { TextInput } from '../../../../components';
+import { themedStyles, type } from '../../../../theme';
 
 /** A borderless input that grows with its text. `variant` is a name in the theme's `type`. */
 export default function EditorInput({ label, variant = 'article', style, ...inputProps }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   return (
     <TextInput
       multiline
       aria-label={label}
       scrollEnabled={false}
-      maxFontSizeMultiplier={2}
-      placeholderTextColor={colors.secondary}
-      cursorColor={colors.accent}
-      keyboardAppearance={isDark ? 'dark' : 'light'}
       style={[type[variant], styles.input, style]}
       {...inputProps}
     />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Carousel, IconButton, Text, Touchable } from '../../../../components';
 import { space } from '../../../../theme';
 import { EventPickerSheet } from '../../../events';
@@ -39,13 +39,7 @@ export default function FormattingToolbar({ orgId, editor }) {
 
   function openLinkSheet() {
     const { text, start, end } = editor.getTextState();
-    Keyboard.dismiss();
     setLinkLabel(text.slice(start, end));
-  }
-
-  function openEventPicker() {
-    Keyboard.dismiss();
-    setEventPickerOpen(true);
   }
 
   return (
@@ -85,7 +79,11 @@ export default function FormattingToolbar({ orgId, editor }) {
           label="Add picture"
           onPress={() => pickImage({ title: 'Add a picture' })}
         />
-        <IconButton icon="calendar-outline" label="Add event card" onPress={openEventPicker} />
+        <IconButton
+          icon="calendar-outline"
+          label="Add event card"
+          onPress={() => setEventPickerOpen(true)}
+        />
         <IconButton icon="grid-outline" label="Add table" onPress={() => addEmbed(BLANK_TABLE)} />
         <GlyphButton
           glyph="1."

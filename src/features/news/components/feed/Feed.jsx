@@ -1,6 +1,6 @@
 import { countOf } from '@lapel/functions/shared/text';
 import { StyleSheet, View } from 'react-native';
-import { Button, Inline, Text } from '../../../../components';
+import { Button, Inline, Text, useAnnouncement } from '../../../../components';
 import { space } from '../../../../theme';
 import { ComingUpRail } from '../../../events';
 import { useDeferredPosts } from '../../hooks/useDeferredPosts';
@@ -17,6 +17,8 @@ export default function Feed({ filter, readerState, onMarkAllRead }) {
   const { listRef, isVisible, deferredCount, handleScroll, showDeferredPosts } = useDeferredPosts(
     feed.data,
   );
+
+  useAnnouncement(deferredCount > 0 && countOf(deferredCount, 'new post'));
 
   let posts = feed.data?.filter(isVisible);
   let emptyState = FEED_FILTERS[filter].emptyState;
@@ -63,7 +65,7 @@ export default function Feed({ filter, readerState, onMarkAllRead }) {
         onScroll={handleScroll}
       />
       {deferredCount > 0 && (
-        <View aria-live="polite" style={styles.newPosts}>
+        <View style={styles.newPosts}>
           <Button
             size="small"
             icon="arrow-up"
