@@ -1,7 +1,7 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { KeepAwake } from '../../../components';
 import { ThemeProvider } from '../../../theme';
 import { focusedEventIds } from '../services/scanOperations';
 import EventLoader from './EventLoader';
@@ -12,6 +12,7 @@ export default function DoorFrame({ title, children }) {
   const isFocused = useIsFocused();
   return (
     <ThemeProvider choice="dark">
+      <KeepAwake />
       {isFocused && <FocusEffects routeKey={key} eventId={params.eventId} />}
       <EventLoader title={title} ids={params}>
         {children}
@@ -21,8 +22,6 @@ export default function DoorFrame({ title, children }) {
 }
 
 function FocusEffects({ routeKey, eventId }) {
-  // Releasing the lock rejects on Android when the activity has already been destroyed.
-  useKeepAwake(routeKey, { suppressDeactivateWarnings: true });
   useEffect(() => {
     focusedEventIds.set(routeKey, eventId);
     return () => void focusedEventIds.delete(routeKey);

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../../../components';
 import { useDevice } from '../../../data';
 
 const ADMITTED_DISPLAY_MS = 6000;
@@ -39,7 +39,7 @@ export function useVerdict() {
     activeVerdictRef.current = nextVerdict;
     setVerdict(nextVerdict);
     haptics[HAPTIC_NAMES[nextVerdict.kind]]();
-    AccessibilityInfo.announceForAccessibility(nextVerdict.title);
+    announceMessage(nextVerdict.title);
   }
 
   /** Does nothing once `expectedVerdict` has turned grey or left the screen. */
