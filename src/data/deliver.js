@@ -1,6 +1,31 @@
 import { refuse } from '@lapel/functions/shared/refusal';
 import { isRefusal } from './errors';
 
+const FIRST_RECONNECT_DELAY_MS = 30_000;
+const MAX_RECONNECT_DELAY_MS = 240_000;
+
+/**
+ * Firestore waits 10 minutes on a silently dropped request, which would block the outbox.
+ * Reconnecting makes it resend. The delay doubles so that a slow upload can still finish.
+ */
+async function commitWithReconnects(changes, { backend, isOpen }) {
+  let timer;
+  function scheduleReconnect(delayMs) {
+    timer = setTimeout(() => {
+      if (!isOpen()) return;
+      backend.reconnect();
+      scheduleReconnect(Math.min(2 * delayMs, MAX_RECONNECT_DELAY_MS));
+    }, delayMs);
+  }
+
+  scheduleReconnect(FIRST_RECONNECT_DELAY_MS);
+  try {
+    await backend.commit(changes);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 /** The rules deny a second create, which is what a resend after a lost acknowledgement is. */
 async function isAlreadyCreated(changes, backend) {
   const creation = changes.find((change) => change.kind === 'create');
@@ -14,9 +39,9 @@ async function isAlreadyCreated(changes, backend) {
 }
 
 /** The rules give no reason for a denial, so an operation can supply one as `deniedMessage`. */
-async function commitChanges({ changes, deniedMessage }, backend) {
+async function commitChanges({ changes, deniedMessage }, { backend, isOpen }) {
   try {
-    await backend.commit(changes);
+    await commitWithReconnects(changes, { backend, isOpen });
     return { isWritten: true };
   } catch (error) {
     if (!isRefusal(error)) throw error;
@@ -36,6 +61,8 @@ async function call({ command, input, files = {} }, backend, device) {
   return { result: await backend.call(command, { ...input, ...attached }) };
 }
 
-/** Hands one outbox operation to the server. */
-export const deliver = (operation, { backend, device }) =>
-  operation.command ? call(operation, backend, device) : commitChanges(operation, backend);
+/** Sends one outbox operation. `isOpen()` is false once the user's data has been closed. */
+export const deliver = (operation, { backend, device, isOpen }) =>
+  operation.command
+    ? call(operation, backend, device)
+    : commitChanges(operation, { backend, isOpen });

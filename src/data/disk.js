@@ -52,7 +52,19 @@ export async function openDisk(storage, uid) {
     return texts;
   }
 
-  async function store(entries) {
+  async function writeChunks(pairs) {
+    try {
+      await storage.multiSet(pairs);
+    } catch (error) {
+      // iOS keeps a failed write in memory and persists it with the next one.
+      const addedKeys = pairs.map(([key]) => key).filter((key) => !keys.has(key));
+      if (addedKeys.length > 0) await storage.multiRemove(addedKeys);
+      throw error;
+    }
+    pairs.forEach(([key]) => keys.add(key));
+  }
+
+  async function writeEntries(entries) {
     const pairs = [];
     const leftovers = [];
     for (const [name, text] of entries) {
@@ -62,8 +74,7 @@ export async function openDisk(storage, uid) {
         leftovers.push(keyOf(name, index));
       }
     }
-    if (pairs.length > 0) await storage.multiSet(pairs);
-    pairs.forEach(([key]) => keys.add(key));
+    if (pairs.length > 0) await writeChunks(pairs);
     if (leftovers.length > 0) await storage.multiRemove(leftovers);
     leftovers.forEach((key) => keys.delete(key));
     return true;
@@ -72,13 +83,14 @@ export async function openDisk(storage, uid) {
   /** Writes `[name, text]` pairs, a null text removing its name. Resolves whether they fitted. */
   function tryWrite(entries) {
     const wasOpen = isOpen;
-    lastWrite = lastWrite.then(() => !wasOpen || store(entries)).catch(() => false);
+    lastWrite = lastWrite.then(() => !wasOpen || writeEntries(entries)).catch(() => false);
     return lastWrite;
   }
 
   return {
     read,
     tryWrite,
+    isOpen: () => isOpen,
 
     /** For what exists nowhere else: caches give way to it, and it fails aloud. */
     async write(entries) {

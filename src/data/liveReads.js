@@ -58,7 +58,9 @@ export function createLiveReads({ backend, cache, mirror, listeners }) {
           save(`${collection}/${id}`, { value: changedDocument(saved.value, id, changes) });
       }
       for (const key of mirror.keysStarting(`${collection}?`)) {
-        const { query, value } = mirror.get(key);
+        const saved = mirror.get(key);
+        if (!saved) continue;
+        const { query, value } = saved;
         save(key, { query, value: answerLocally(query, applyChanges(value, changes)) });
       }
     },

@@ -1,3 +1,5 @@
+import { parseStoredJson } from './parseStoredJson';
+
 const FOLDER = 'mirror/';
 const CACHE_BUDGET = 6_000_000;
 
@@ -38,7 +40,7 @@ export async function openMirror(disk) {
   return {
     keysStarting: (start) => [...entries.keys()].filter((key) => key.startsWith(start)),
 
-    get: (key) => (entries.has(key) ? JSON.parse(entries.get(key).json) : undefined),
+    get: (key) => (entries.has(key) ? parseStoredJson(entries.get(key).json) : undefined),
 
     isKept: (key) => Boolean(entries.get(key)?.keep),
 
@@ -57,5 +59,12 @@ export async function openMirror(disk) {
     },
 
     remove: (key) => remove([key]),
+
+    /** Saves the kept entries that did not fit earlier, since no listener would send them again. */
+    retryFailedSaves() {
+      for (const [key, entry] of entries) {
+        if (entry.keep && entry.isUnsaved) save(key, entry);
+      }
+    },
   };
 }

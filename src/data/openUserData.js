@@ -16,7 +16,10 @@ export async function openUserData({ uid, backend, device, cache }) {
   const [mirror, drafts, outbox] = await Promise.all([
     openMirror(disk),
     openDrafts(disk),
-    openOutbox({ disk, deliver: (operation) => deliver(operation, { backend, device }) }),
+    openOutbox({
+      disk,
+      deliver: (operation) => deliver(operation, { backend, device, isOpen: disk.isOpen }),
+    }),
   ]);
   const images = await openQueuedImages({ outbox, files: device.files });
   const listeners = createListeners();
@@ -45,6 +48,7 @@ export async function openUserData({ uid, backend, device, cache }) {
     run() {
       listeners.run();
       outbox.run();
+      mirror.retryFailedSaves();
     },
 
     close() {

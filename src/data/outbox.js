@@ -1,5 +1,6 @@
 import { isRefusal } from './errors';
 import { newId } from './newId';
+import { parseStoredJson } from './parseStoredJson';
 import { createSignal } from './signal';
 
 const FOLDER = 'outbox/';
@@ -12,7 +13,8 @@ const SLOWEST_RETRY = 30_000;
  */
 export async function openOutbox({ disk, deliver }) {
   let operations = [...(await disk.read(FOLDER)).values()]
-    .map((text) => JSON.parse(text))
+    .map(parseStoredJson)
+    .filter(Boolean)
     .sort((a, b) => a.position - b.position);
   const [changed, delivered, refused, removed] = Array.from({ length: 4 }, createSignal);
   const unsaved = new Set();
@@ -105,7 +107,11 @@ export async function openOutbox({ disk, deliver }) {
     /** Resolves once on disk. `settled` then resolves to `{ result }` or `{ refusal }`. */
     add: (details) => append({ ...details, id: newId(), createdAt: Date.now() }),
 
-    retry: (id) => append({ ...find(id), refusal: undefined }),
+    /** Does nothing unless the operation `id` is refused, so a second tap sends nothing. */
+    async retry(id) {
+      const operation = find(id);
+      if (operation?.refusal) await append({ ...operation, refusal: undefined });
+    },
 
     async discard(id) {
       await remove(id);

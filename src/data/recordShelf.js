@@ -1,3 +1,5 @@
+import { parseStoredJson } from './parseStoredJson';
+
 const RECORDS_PER_PAGE = 200;
 const CURSOR = 'cursor';
 
@@ -11,7 +13,13 @@ export async function openRecordShelf(disk, path) {
   let cursor = stored.has(CURSOR) ? JSON.parse(stored.get(CURSOR)) : undefined;
 
   for (let index = 0; stored.has(String(index)); index += 1) {
-    const records = JSON.parse(stored.get(String(index)));
+    const storedRecords = parseStoredJson(stored.get(String(index)));
+    // Without a cursor the whole collection is read again, which restores an unreadable page.
+    if (!storedRecords) {
+      cursor = undefined;
+      unsaved.add(index);
+    }
+    const records = storedRecords ?? [];
     pages.push(new Map(records.map((record) => [record.id, record])));
     records.forEach((record) => pageOf.set(record.id, index));
   }

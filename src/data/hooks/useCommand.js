@@ -20,12 +20,12 @@ export function useCommand(name, { refreshes } = {}) {
       if (!store.getState().session.isOnline) throw OFFLINE;
       setRunning((count) => count + 1);
       try {
-        const result = await backend.call(name, input);
+        return await backend.call(name, input);
+      } finally {
+        // Also after a failure, since a command can run and lose only its response.
         for (const read of outdated.split(',').filter(Boolean)) {
           cache.invalidateQueries({ queryKey: read === 'count' ? [read] : ['command', read] });
         }
-        return result;
-      } finally {
         setRunning((count) => count - 1);
       }
     },

@@ -36,6 +36,7 @@ function scriptedBackend() {
     commit: request('commit'),
     call: request('call'),
     getDocument: request('getDocument'),
+    reconnect: jest.fn(),
     watchDocument: watch,
     watchQuery: watch,
   };
