@@ -3,11 +3,13 @@ import { useRef, useState } from 'react';
 import { get } from 'react-hook-form';
 import { firstMessage, plainMessage } from './errorMessages';
 import { useDraftedForm } from './useDraftedForm';
+import { useRequestId } from './useRequestId';
 
 /** react-hook-form's `useForm` on a zod schema, plus a draft on disk and `submit`. */
 export function useSchemaForm({ schema, defaultValues, draftKey = null }) {
   const resolver = zodResolver(schema, { error: plainMessage });
   const { form, clearDraft } = useDraftedForm({ draftKey, defaultValues, resolver });
+  const { getRequestId, clearRequestId } = useRequestId(draftKey);
   const [inputs] = useState(() => new Map());
   const isRunning = useRef(false);
 
@@ -28,7 +30,9 @@ export function useSchemaForm({ schema, defaultValues, draftKey = null }) {
     async function handleValid(values) {
       if (confirm && !(await confirm(values))) return;
       await handler(values);
-      if (!keepDraft) clearDraft();
+      if (keepDraft) return;
+      clearDraft();
+      clearRequestId();
     }
 
     return async function handlePress() {
@@ -48,7 +52,9 @@ export function useSchemaForm({ schema, defaultValues, draftKey = null }) {
   function discard() {
     form.reset();
     clearDraft();
+    clearRequestId();
   }
 
-  return { ...form, inputs, submit, discard, isSubmitting: form.formState.isSubmitting };
+  const { isSubmitting } = form.formState;
+  return { ...form, inputs, submit, discard, getRequestId, isSubmitting };
 }

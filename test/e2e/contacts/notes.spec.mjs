@@ -20,8 +20,6 @@ test('a note is drafted, saved, edited and deleted', CONTACTS_TAG, async ({ worl
   const phone = await openPhone(owner, { link });
   const { page } = phone;
   const composer = getTextbox(phone, 'Add a note');
-  const setStorageFull = (isFull) =>
-    page.evaluate((value) => (window.lapelDev.storageFull = value), isFull);
 
   await test.step('text past 2,000 characters is kept but cannot be saved', async () => {
     await composer.fill('x'.repeat(2001));
@@ -38,10 +36,10 @@ test('a note is drafted, saved, edited and deleted', CONTACTS_TAG, async ({ worl
   });
 
   await test.step('a failed save keeps the draft', async () => {
-    await setStorageFull(true);
+    await phone.setStorageFull(true);
     await pressButtons(phone, 'Save note');
     await expect(page.getByText("This phone's storage is full")).toBeVisible();
-    await setStorageFull(false);
+    await phone.setStorageFull(false);
     await pressButtons(phone, 'Save note');
     await expect(getRow(phone, 'Call Send the study')).toBeVisible();
   });

@@ -4,6 +4,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { LOOPBACK, PORTS } from '../../../dev/stack/addresses.mjs';
 
 const LOCAL_HOSTS = ['localhost', LOOPBACK];
+const NEVER_SETTLES = new Promise(() => {});
 
 /** One direction of a request: runs steps in order, each after `travel()` from when it was sent. */
 function createLane(travel) {
@@ -13,8 +14,8 @@ function createLane(travel) {
   };
 }
 
-function relay(request, response, url, travel) {
-  const [up, down] = [createLane(travel), createLane(travel)];
+function relay(request, response, url, delayRequest, delayResponse = delayRequest) {
+  const [up, down] = [createLane(delayRequest), createLane(delayResponse)];
   const { method, headers } = request;
   const path = `${url.pathname}${url.search}`;
   const onward = forward({ host: LOOPBACK, port: url.port, path, method, headers, agent: false });
@@ -39,12 +40,14 @@ function relay(request, response, url, travel) {
  */
 export async function createConnection() {
   const open = new Set();
-  const line = { isCut: false, latency: 0, stall: null, resume: null };
+  const line = { isCut: false, isDropping: false, latency: 0, stall: null, resume: null };
 
   async function crossNetwork() {
     await line.stall;
     if (line.latency > 0) await pause(line.latency / 2);
   }
+
+  const delayResponse = () => (line.isDropping ? NEVER_SETTLES : crossNetwork());
 
   const server = createServer({ keepAliveTimeout: 0 }, (request, response) => {
     const url = new URL(request.url);
@@ -55,8 +58,8 @@ export async function createConnection() {
     open.add(response);
     response.on('close', () => open.delete(response));
     // A phone sends no preflight, so slowing one would charge the round trip twice.
-    const isPreflight = request.method === 'OPTIONS';
-    return relay(request, response, url, isPreflight ? () => line.stall : crossNetwork);
+    if (request.method === 'OPTIONS') return relay(request, response, url, () => line.stall);
+    return relay(request, response, url, crossNetwork, delayResponse);
   });
   await once(server.listen(0, LOOPBACK), 'listening');
 
@@ -73,6 +76,9 @@ export async function createConnection() {
         line.resume?.();
         line.stall = null;
       }
+    },
+    setDroppingResponses(isDropping) {
+      line.isDropping = isDropping;
     },
     setLatency(roundTripMs) {
       line.latency = roundTripMs;

@@ -83,7 +83,14 @@ export async function createPhone({ browser, world }, options = {}) {
       errors.allowNetworkErrors();
       connection.setHanging(isHanging);
     },
+    /** Requests reach the server, and its responses are lost without an error. */
+    setDroppingResponses(isDropping) {
+      errors.allowNetworkErrors();
+      connection.setDroppingResponses(isDropping);
+    },
     setLatency: connection.setLatency,
+    setStorageFull: (isFull) =>
+      page.evaluate((value) => (window.lapelDev.storageFull = value), isFull),
 
     async close() {
       errors.allowNetworkErrors();

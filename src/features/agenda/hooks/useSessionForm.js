@@ -1,8 +1,7 @@
 import { sessionSchema } from '@lapel/functions/shared/events/agenda';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { toast, useDialogs, useSchemaForm } from '../../../components';
-import { newId, useCommand } from '../../../data';
+import { useCommand } from '../../../data';
 import { buildNewSessionValues, getSessionFormValues } from '../services/formValues';
 
 /** `session` is undefined for a new one. */
@@ -11,8 +10,7 @@ export function useSessionForm({ event, sessions, session }) {
   const { confirm } = useDialogs();
   const saveCommand = useCommand('saveSession');
   const deleteCommand = useCommand('deleteSession');
-  const [sessionId] = useState(() => session?.id ?? newId());
-  const ids = { orgId: event.orgId, eventId: event.id, sessionId };
+  const ids = { orgId: event.orgId, eventId: event.id };
   const form = useSchemaForm({
     schema: sessionSchema,
     defaultValues: session
@@ -22,7 +20,8 @@ export function useSessionForm({ event, sessions, session }) {
   });
 
   const saveSession = form.submit(async (values) => {
-    await saveCommand.run({ ...values, ...ids });
+    const sessionId = session?.id ?? form.getRequestId(values);
+    await saveCommand.run({ ...values, ...ids, sessionId });
     navigation.goBack();
     toast.show('Session saved.');
   });
@@ -35,9 +34,9 @@ export function useSessionForm({ event, sessions, session }) {
       danger: true,
     });
     if (!isConfirmed) return;
-    await deleteCommand.run(ids);
+    await deleteCommand.run({ ...ids, sessionId: session.id });
     form.discard();
-    navigation.popTo('Agenda', { orgId: event.orgId, eventId: event.id });
+    navigation.popTo('Agenda', ids);
     toast.show('Session deleted.');
   }
 

@@ -1,8 +1,7 @@
 import { speakerSchema } from '@lapel/functions/shared/events/agenda';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { toast, useDialogs, useSchemaForm } from '../../../components';
-import { newId, useCommand } from '../../../data';
+import { useCommand } from '../../../data';
 import { getSpeakerFormValues } from '../services/formValues';
 
 /** `speaker` is undefined for a new one, whose id the session editor may supply as `speakerId`. */
@@ -11,7 +10,6 @@ export function useSpeakerForm({ orgId, eventId, speakerId, speaker }) {
   const { confirm } = useDialogs();
   const saveCommand = useCommand('saveSpeaker');
   const deleteCommand = useCommand('deleteSpeaker');
-  const [ids] = useState(() => ({ orgId, eventId, speakerId: speakerId ?? newId() }));
   const form = useSchemaForm({
     schema: speakerSchema,
     defaultValues: getSpeakerFormValues(speaker),
@@ -19,7 +17,8 @@ export function useSpeakerForm({ orgId, eventId, speakerId, speaker }) {
   });
 
   const saveSpeaker = form.submit(async (values) => {
-    await saveCommand.run({ ...values, ...ids });
+    const savedId = speakerId ?? form.getRequestId(values);
+    await saveCommand.run({ ...values, orgId, eventId, speakerId: savedId });
     navigation.goBack();
     toast.show('Speaker saved.');
   });
@@ -32,7 +31,7 @@ export function useSpeakerForm({ orgId, eventId, speakerId, speaker }) {
       danger: true,
     });
     if (!isConfirmed) return;
-    await deleteCommand.run(ids);
+    await deleteCommand.run({ orgId, eventId, speakerId });
     form.discard();
     navigation.popTo('Speakers', { orgId, eventId });
     toast.show('Speaker removed.');

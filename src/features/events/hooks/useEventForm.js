@@ -5,7 +5,7 @@ import { refuse } from '@lapel/functions/shared/refusal';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { toast, useDialogs, useSchemaForm } from '../../../components';
-import { newId, useCommand } from '../../../data';
+import { useCommand } from '../../../data';
 import { useActiveOrg } from '../../organizations';
 import { buildPreviewRecords } from '../services/editorValues';
 import { useConfirmPublish } from './useConfirmPublish';
@@ -24,24 +24,29 @@ export function useEventForm({ stored, defaultValues }) {
   const { confirm } = useDialogs();
   const confirmPublish = useConfirmPublish();
   const saveCommand = useCommand('saveEvent', { refreshes: ['searchEvents'] });
-  const [eventId] = useState(() => stored?.event.id ?? newId());
+  const eventId = stored?.event.id ?? 'new';
   const [runningAction, setRunningAction] = useState(null);
   const [preview, setPreview] = useState(null);
   const form = useSchemaForm({
     schema: eventSchema,
     defaultValues,
-    draftKey: `event:${orgId}:${stored ? eventId : 'new'}`,
+    draftKey: `event:${orgId}:${eventId}`,
   });
 
   const ids = { orgId, eventId };
   const currency = stored?.event.currency ?? org.currency;
 
-  // `runningAction` stays set after success, so the closing screen doesn't report its own write.
+  /**
+   * Resolves the saved event's ids. `runningAction` stays set after success, so the closing screen
+   * doesn't report its own write.
+   */
   async function saveValues(values, action) {
     setRunningAction(action);
     try {
       const revision = stored?.event.revision;
-      await saveCommand.run({ ...values, ...ids, revision, publish: action === 'publish' });
+      const savedIds = stored ? ids : { orgId, eventId: form.getRequestId(values) };
+      await saveCommand.run({ ...values, ...savedIds, revision, publish: action === 'publish' });
+      return savedIds;
     } catch (error) {
       setRunningAction(null);
       throw error;
@@ -49,14 +54,14 @@ export function useEventForm({ stored, defaultValues }) {
   }
 
   async function saveEvent(values) {
-    await saveValues(values, 'save');
-    navigation.popTo('EventDetail', ids);
+    const savedIds = await saveValues(values, 'save');
+    navigation.popTo('EventDetail', savedIds);
     toast.show(stored ? 'Changes saved.' : 'Draft saved.');
   }
 
   async function publishEvent(values) {
-    await saveValues(values, 'publish');
-    navigation.popTo('EventDetail', ids);
+    const savedIds = await saveValues(values, 'publish');
+    navigation.popTo('EventDetail', savedIds);
     toast.show('Event published.');
   }
 
@@ -80,9 +85,9 @@ export function useEventForm({ stored, defaultValues }) {
   function openAgendaRoute(routeName) {
     if (stored) return navigation.navigate(routeName, ids);
     const submitDraft = form.submit(async (values) => {
-      await saveValues(values, 'save');
-      navigation.setParams(ids);
-      navigation.navigate(routeName, ids);
+      const savedIds = await saveValues(values, 'save');
+      navigation.setParams(savedIds);
+      navigation.navigate(routeName, savedIds);
       toast.show('Draft saved.');
     });
     return submitDraft();

@@ -11,7 +11,9 @@ export function useMembershipSettings() {
 
   function enqueueSetting(command, { isEnabled, label, fields }) {
     const preview = [mergeChange(membershipPath(orgId, membership.userId), fields)];
-    data.enqueue(command, { orgId, isEnabled }, { label, preview }).catch(toast.error);
+    data
+      .enqueue(command, { orgId, isEnabled }, { label, preview, retainPreview: true })
+      .catch(toast.error);
   }
 
   return {

@@ -1,9 +1,8 @@
 import { groupSchema } from '@lapel/functions/shared/messages';
 import { countOf } from '@lapel/functions/shared/text';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Avatar, GroupLabel, Row, Screen, SubmitButton, useSchemaForm } from '../../../components';
-import { newId, useDraft } from '../../../data';
+import { useDraft } from '../../../data';
 import { useActiveOrg } from '../../organizations';
 import { useProfile } from '../../profile';
 import GroupFields from '../components/GroupFields';
@@ -14,7 +13,6 @@ export default function NameGroupScreen({ navigation }) {
   const { orgId } = useActiveOrg();
   const [people, , clearPeople] = useDraft(getGroupPeopleDraftKey(orgId), []);
   const members = [useProfile().data, ...people];
-  const [conversationId] = useState(newId);
   const form = useSchemaForm({
     schema: groupSchema,
     defaultValues: { name: '', photoUrl: null },
@@ -24,6 +22,7 @@ export default function NameGroupScreen({ navigation }) {
 
   const handleSubmit = form.submit(async (fields) => {
     const userIds = people.map((person) => person.id);
+    const conversationId = form.getRequestId({ ...fields, userIds });
     await createGroup.run({ ...fields, conversationId, orgId, userIds });
     navigation.popToTop();
     navigation.navigate('Thread', { conversationId });

@@ -1,9 +1,8 @@
 import { isTimeZone } from '@lapel/functions/shared/dates';
 import { isCurrency } from '@lapel/functions/shared/money';
 import { organizationSchema } from '@lapel/functions/shared/organization';
-import { useState } from 'react';
 import { useSchemaForm } from '../../../components';
-import { newId, useCommand, useDevice } from '../../../data';
+import { useCommand, useDevice } from '../../../data';
 import { useEnterOrg } from './useEnterOrg';
 
 const defaultsFor = ({ currency, timezone }) => ({
@@ -14,7 +13,6 @@ const defaultsFor = ({ currency, timezone }) => ({
 
 export function useCreateOrganization() {
   const device = useDevice();
-  const [id] = useState(newId);
   const { run } = useCommand('createOrganization');
   const { enter, isEntering } = useEnterOrg();
   const form = useSchemaForm({
@@ -24,7 +22,7 @@ export function useCreateOrganization() {
   });
 
   const create = form.submit(async (details) => {
-    const { orgId } = await run({ id, ...details });
+    const { orgId } = await run({ ...details, id: form.getRequestId(details) });
     enter(orgId, 'Invite');
   });
 

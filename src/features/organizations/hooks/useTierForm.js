@@ -1,8 +1,7 @@
 import { tierSchema } from '@lapel/functions/shared/organization';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { toast, useDialogs, useSchemaForm } from '../../../components';
-import { newId, useCommand } from '../../../data';
+import { useCommand } from '../../../data';
 import { useActiveOrg } from './useActiveOrg';
 
 const BLANK_TIER = { name: '', price: null, periodMonths: 12, benefits: '', selectable: true };
@@ -12,7 +11,6 @@ export function useTierForm(tier) {
   const navigation = useNavigation();
   const { confirm } = useDialogs();
   const { orgId, org } = useActiveOrg();
-  const [tierId] = useState(() => tier?.id ?? newId());
   const saveCommand = useCommand('saveTier');
   const deleteCommand = useCommand('deleteTier');
   const form = useSchemaForm({
@@ -22,6 +20,7 @@ export function useTierForm(tier) {
   });
 
   const saveTier = form.submit(async (fields) => {
+    const tierId = tier?.id ?? form.getRequestId(fields);
     await saveCommand.run({ orgId, tierId, ...fields });
     toast.show('Tier saved.');
     navigation.goBack();
@@ -35,7 +34,7 @@ export function useTierForm(tier) {
       danger: true,
     });
     if (!isConfirmed) return;
-    await deleteCommand.run({ orgId, tierId });
+    await deleteCommand.run({ orgId, tierId: tier.id });
     form.discard();
     toast.show('Tier deleted.');
     navigation.goBack();

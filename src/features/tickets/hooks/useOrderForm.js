@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../../components';
-import { newId } from '../../../data';
 
 /**
  * The state that Register and Issue a ticket share. `findError(ticketType, quantity)` applies the
@@ -15,7 +14,6 @@ export function useOrderForm({
   findError,
   onSubmit,
 }) {
-  const [registrationId] = useState(newId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const firstAvailableType = ticketTypes.find((type) => !findError(type, 1));
   const form = useSchemaForm({
@@ -34,7 +32,7 @@ export function useOrderForm({
   const error = ticketType && !isBusy ? findError(ticketType, quantity) : null;
 
   const submit = form.submit(async (values) => {
-    await onSubmit({ ...values, registrationId });
+    await onSubmit({ ...values, registrationId: form.getRequestId(values) });
     setIsSubmitted(true);
   });
 

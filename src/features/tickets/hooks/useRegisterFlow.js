@@ -3,7 +3,7 @@ import { isHold } from '@lapel/functions/shared/tickets/registration';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { toast } from '../../../components';
-import { useCommand, useDevice } from '../../../data';
+import { newId, useCommand, useDevice } from '../../../data';
 import { useMyRegistrations } from '../../events';
 import { usePayment } from '../../payments';
 
@@ -38,8 +38,11 @@ export function useRegisterFlow({ orgId, eventId }) {
   }, [haptics, isConfirmed, isSheetOpen, navigation, trackedId]);
 
   async function register(order) {
-    setTrackedId(order.registrationId);
-    const result = await registerCommand.run({ orgId, eventId, ...order });
+    // The user has already seen a registration that the phone holds, so this one is no retry.
+    const isRepeatOrder = registrations.some(({ id }) => id === order.registrationId);
+    const registrationId = isRepeatOrder ? newId() : order.registrationId;
+    setTrackedId(registrationId);
+    const result = await registerCommand.run({ ...order, orgId, eventId, registrationId });
     // Not awaited: the hold replaces the form while the sheet is open.
     if (isHold(result)) payment.pay({ registrationId: result.registrationId });
   }
