@@ -1,4 +1,4 @@
-const REPORTS = { route: 'Reports', as: 'nora', link: '/manage/reports', shows: 'Emeka Eze' };
+const REPORTS = { route: 'Reports', as: 'nora', link: '/manage/reports', shows: 'Direct message' };
 
 async function openSegment(page, segmentName, expectedText) {
   await page.getByRole('tab', { name: segmentName }).click();

@@ -17,7 +17,7 @@ const REPORT_DELAY_MS = 10 * MINUTE;
 const REPORTED_MESSAGES = [
   {
     conversationId: ROOM_ID,
-    senderId: 'emeka',
+    senderId: 'ben',
     ageMs: 5 * HOUR,
     text: 'Only 6 waterfront condos left! Reply INVEST and I will call you about our launch prices.',
     reports: [
@@ -26,17 +26,17 @@ const REPORTED_MESSAGES = [
     ],
   },
   {
-    conversationId: getDirectChatId('ben', 'dana'),
+    conversationId: getDirectChatId('ben', 'hana'),
     senderId: 'ben',
     ageMs: 9 * HOUR,
     text: "Withdraw your objection, or I'll make sure nobody in this county hires you again.",
     reports: [
-      { reporterId: 'dana', reason: 'harassment', details: "I've asked him twice to stop." },
+      { reporterId: 'hana', reason: 'harassment', details: "I've asked him twice to stop." },
     ],
   },
   {
     conversationId: ROOM_ID,
-    senderId: 'noam',
+    senderId: 'dana',
     ageMs: 20 * HOUR,
     text: 'Spare tickets at half price. Send the money first and I will forward the codes.',
     reports: [{ reporterId: 'priya', reason: 'scam', details: '' }],
@@ -64,10 +64,10 @@ function writeReportedMessage(writer, sample, now) {
 }
 
 export default async function addModeration({ store, run, settle, now }) {
-  await run('ben', 'openDirectChat', { userId: 'dana' });
+  await run('ben', 'openDirectChat', { userId: 'hana' });
   await store.batch((writer) => {
     for (const sample of REPORTED_MESSAGES) writeReportedMessage(writer, sample, now);
-    for (const [index, uid] of ['emeka', 'noam'].entries()) {
+    for (const [index, uid] of ['ben', 'dana'].entries()) {
       const createdAt = new Date(now - (index + 1) * 12 * DAY);
       writer.set(blockPath('ada', uid), { name: person(uid).name, createdAt });
     }

@@ -4,6 +4,7 @@ import { membershipPath } from '../../shared/paths/core.js';
 import { getMessagePath, getMutedSenderPath } from '../../shared/paths/messages.js';
 import { getReportPathById } from '../../shared/paths/moderation.js';
 import { buildMessageReportsQuery } from '../../shared/queries/moderation.js';
+import { buildStaffQuery } from '../../shared/queries/organizations.js';
 import { refuse } from '../../shared/refusal.js';
 import { id } from '../../shared/schemas.js';
 import { command, pathOf, staff } from '../platform/index.js';
@@ -15,6 +16,15 @@ async function requireReport(tx, { orgId, reportId }) {
   const report = await tx.get(getReportPathById(reportId));
   if (report?.orgId !== orgId) refuse('notFound', "We couldn't find that report.");
   return report;
+}
+
+/** The sender of a reported message may keep it only when no other staff can review it. */
+async function assertCanKeepMessage(tx, report, uid) {
+  if (report.message.senderId !== uid) return;
+  const staffPaths = await tx.findPaths(buildStaffQuery({ orgId: report.orgId }));
+  if (staffPaths.length > 1) {
+    refuse('ownMessage', 'This is your own message, so other staff need to review it.');
+  }
 }
 
 async function readMuteRecord(tx, report, now) {
@@ -44,6 +54,7 @@ export const resolveReport = command({
     store.transaction(async (tx) => {
       const report = await requireReport(tx, ids);
       if (report.status === 'resolved' && !removeMessage && !muteSender) return;
+      if (!removeMessage) await assertCanKeepMessage(tx, report, membership.userId);
 
       const { conversationId, messageId } = report;
       const [message, openReports, mute] = await Promise.all([

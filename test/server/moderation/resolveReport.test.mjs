@@ -165,6 +165,11 @@ describe('resolveReport refuses', () => {
     await refused(otherOrganization.staff.run('resolveReport', input), 'notFound');
   });
 
+  test('a dismissal by the staff member who sent the message', async () => {
+    const { sender, reportId } = await createReport({ role: 'staff' });
+    await refused(sender.run('resolveReport', { orgId, reportId }), 'ownMessage');
+  });
+
   test('a reportId that contains a slash', () =>
     refused(staff.run('resolveReport', { orgId, reportId: 'a_b_c/d' }), 'invalid'));
 
