@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groupBy } from './groupBy.js';
 import { text } from './schemas.js';
 
 export const MAX_REPORT_DETAILS_LENGTH = 500;
@@ -19,11 +20,6 @@ export const reportSchema = z.object({
 
 /** Returns one `{ id, reports }` for each reported message, keeping the order of `reports`. */
 export function groupReportsByMessage(reports) {
-  const groupsById = new Map();
-  for (const report of reports) {
-    const id = `${report.conversationId}/${report.messageId}`;
-    if (!groupsById.has(id)) groupsById.set(id, { id, reports: [] });
-    groupsById.get(id).reports.push(report);
-  }
-  return [...groupsById.values()];
+  const groups = groupBy(reports, (report) => `${report.conversationId}/${report.messageId}`);
+  return [...groups].map(([id, messageReports]) => ({ id, reports: messageReports }));
 }

@@ -1,3 +1,4 @@
+import { normalizeEmail } from '../contacts/details.js';
 import { sameText } from '../text.js';
 import {
   addToIndex,
@@ -7,7 +8,6 @@ import {
   hashValue,
   hasOnlyDifferentEmails,
   isSamePhone,
-  normalizeEmail,
 } from './identity.js';
 
 /** A name or switchboard that more contacts share is not worth suggesting. */

@@ -2,6 +2,7 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { normalizeEmail } from '../contacts/details.js';
 import { detectCellType } from '../csv/cellTypes.js';
 import { shortUrl } from '../socialLinks.js';
 import { extractDigits, fold, words } from '../text.js';
@@ -51,8 +52,6 @@ export function isSamePhone(first, second, region) {
   if (firstNumber.callingCode === null || secondNumber.callingCode === null) return true;
   return firstNumber.callingCode === secondNumber.callingCode;
 }
-
-export const normalizeEmail = (email) => email.toLowerCase();
 
 const NORMALIZERS = { emails: normalizeEmail, urls: shortUrl, tags: fold };
 

@@ -1,6 +1,7 @@
 // An import only adds: it creates contacts, and fills the gaps of those that are already saved.
 // Ids derive from content, so a repeated import, on any device, addresses the same documents.
 import { BLANK_CONNECTION } from '../contacts/connection.js';
+import { normalizeEmail } from '../contacts/details.js';
 import { shortUrl } from '../socialLinks.js';
 import { cleanMultilineText } from './cleanText.js';
 import {
@@ -13,7 +14,6 @@ import {
   hasFallbackName,
   hashValue,
   hasOnlyDifferentEmails,
-  normalizeEmail,
 } from './identity.js';
 import { createOverflowNotes, LIST_FIELDS } from './record.js';
 import { RELATIONSHIP_FIELDS } from './relationshipFields.js';

@@ -2,7 +2,7 @@ import { shortUrl } from '../socialLinks.js';
 import { extractDigits } from '../text.js';
 import { BLANK_CONNECTION } from './connection.js';
 
-const normalizeEmail = (email) => email.toLowerCase();
+export const normalizeEmail = (email) => email.toLowerCase();
 
 /** Maps a card's fields to the three lists of a Connection. */
 export const getCardLists = ({ emails = [], phones = [], website, socialLinks = [] }) => ({

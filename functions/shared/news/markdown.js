@@ -49,7 +49,7 @@ function tokenizeEmbed(state, lineIndex, _endLineIndex, isLookahead) {
 }
 
 /** Core rule: every newline already breaks the line, so renderers handle one break type. */
-function normalizeLineBreaks(state) {
+function convertHardBreaks(state) {
   for (const token of state.tokens.flatMap(({ children }) => children ?? [])) {
     if (token.type === 'hardbreak') token.type = 'softbreak';
   }
@@ -70,7 +70,7 @@ export function createPostParser() {
   // The default list would leave an address such as "ada@harbor.studio" unlinked.
   parser.linkify.tlds(ANY_TOP_LEVEL_DOMAIN, true);
   parser.block.ruler.before('table', 'embed', tokenizeEmbed, { alt: ['paragraph', 'blockquote'] });
-  parser.core.ruler.push('line_breaks', normalizeLineBreaks);
+  parser.core.ruler.push('line_breaks', convertHardBreaks);
   return parser;
 }
 

@@ -70,7 +70,7 @@ export const publishableContentSchema = contentObject
 /** A wall-clock time in the organization's time zone. */
 export const scheduleSchema = z.object({ date: calendarDate, time: clockTime });
 
-export function truncateText(fullText, maxLength) {
+export function truncateAtWord(fullText, maxLength) {
   const characters = [...fullText];
   if (characters.length <= maxLength) return fullText;
   const prefix = characters.slice(0, maxLength).join('');
@@ -83,7 +83,7 @@ export function summarizeBody(body) {
   const paragraphs = blocks.filter(({ tag }) => tag === 'p').map((block) => block.text);
   const wordCount = blocks.flatMap((block) => block.text.match(WORD_PATTERN) ?? []).length;
   return {
-    excerpt: truncateText(paragraphs.join(' '), MAX_EXCERPT_LENGTH),
+    excerpt: truncateAtWord(paragraphs.join(' '), MAX_EXCERPT_LENGTH),
     readingMinutes: Math.max(1, Math.ceil(wordCount / WORDS_PER_MINUTE)),
   };
 }

@@ -1,6 +1,6 @@
 import { fold, words } from '../text.js';
 import { extractPlainText, extractTextBlocks } from './markdown.js';
-import { truncateText } from './post.js';
+import { truncateAtWord } from './post.js';
 
 const SNIPPET_LEADING_WORDS = 5;
 const MAX_SNIPPET_LENGTH = 160;
@@ -18,7 +18,7 @@ function buildSnippet(post, searchText) {
   const blockWords = block.text.split(' ');
   const matchIndex = blockWords.findIndex((word) => hasSearchWord(word, searchText));
   const startIndex = Math.max(0, matchIndex - SNIPPET_LEADING_WORDS);
-  const snippet = truncateText(blockWords.slice(startIndex).join(' '), MAX_SNIPPET_LENGTH);
+  const snippet = truncateAtWord(blockWords.slice(startIndex).join(' '), MAX_SNIPPET_LENGTH);
   return startIndex > 0 ? `…${snippet}` : snippet;
 }
 

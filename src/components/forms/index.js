@@ -8,7 +8,6 @@ export { default as FormField } from './FormField';
 export { default as MoneyField } from './MoneyField';
 export { default as NumberField } from './NumberField';
 export { default as PhotoField } from './PhotoField';
-export { default as PickerField } from './PickerField';
 export { default as PickerSheet } from './PickerSheet';
 export { default as SelectField } from './SelectField';
 export { default as Stepper } from './Stepper';

@@ -4,7 +4,7 @@ import { expectText } from '../support/locators.mjs';
 import { pictureOf } from '../support/qr.mjs';
 import { getCardUrl, getExchangeUrl, pressButton, pressSheetButton, tag } from './steps.mjs';
 
-test('the camera tells each kind of code apart', { tag }, async ({ world, openPhone }) => {
+test('the camera distinguishes each kind of code', { tag }, async ({ world, openPhone }) => {
   const { ada, mei } = await createCardOwners(world);
   await ada.run('resetCardLink', { token: ada.token });
   const phone = await openPhone(mei, { link: '/card/scan' });

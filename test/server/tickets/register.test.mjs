@@ -75,9 +75,10 @@ test("the event's capacity binds across ticket types", async () => {
 test('concurrent and later retries for the last seat make one registration', async () => {
   const { ada, event } = await createSale({ ticketTypes: [{ quantity: 1 }] });
   const input = buildRegistrationInput(ada, event);
-  const register = () => ada.run('registerForEvent', input);
+  const sendRequest = () => ada.run('registerForEvent', input);
 
-  const results = [...(await Promise.all([register(), register(), register()])), await register()];
+  const concurrentResults = await Promise.all([sendRequest(), sendRequest(), sendRequest()]);
+  const results = [...concurrentResults, await sendRequest()];
   for (const { status } of results) assert.equal(status, 'confirmed');
   assert.equal(await readSoldCount(event), 1);
 });

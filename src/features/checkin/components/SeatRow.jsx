@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Avatar, Row, Text } from '../../../components';
 import { formatSeatNumber } from '../services/seats';
 
-/** Shows the email address, which tells apart two people of one name. Other props go to `Row`. */
+/** Shows the email address, which distinguishes people with equal names. Other props go to `Row`. */
 export default function SeatRow({ seat, ...props }) {
   return (
     <Row

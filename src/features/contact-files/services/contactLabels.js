@@ -1,4 +1,4 @@
-/** Returns up to two details that tell `contact` from a namesake, without repeating its name. */
+/** Returns up to two details that distinguish contacts with equal names. None repeats `name`. */
 export function formatContactSummary({ name, jobTitle, company, emails, phones }) {
   const details = [company || jobTitle, emails[0], phones[0]];
   return details

@@ -1,3 +1,4 @@
+import { joinLabels } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { Card, MenuRow } from '../../../components';
 import { useUnsentChanges } from '../../auth';
@@ -16,7 +17,7 @@ export default function UnsentRow() {
       <MenuRow
         icon={refused.length > 0 ? 'alert-circle-outline' : 'cloud-upload-outline'}
         title="Unsent changes"
-        hint={counts.filter(Boolean).join(' · ')}
+        hint={joinLabels(...counts)}
         onPress={() => navigation.navigate('UnsentChanges')}
       />
     </Card>

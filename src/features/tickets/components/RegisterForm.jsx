@@ -24,7 +24,7 @@ export default function RegisterForm({ event, ticketTypes, defaultEmail, flow })
     ticketTypes,
     findError: (ticketType, quantity) =>
       findTicketTypeError({ event, ticketType, quantity, membership, now }),
-    onSubmit: flow.register,
+    onSubmit: flow.submitRegistration,
   });
   const amount = (order.ticketType?.price ?? 0) * order.quantity;
   const isPaymentBlocked = amount > 0 && !flow.payment.isAvailable;

@@ -37,7 +37,7 @@ export function useRegisterFlow({ orgId, eventId }) {
     navigation.replace('Ticket', { registrationId: trackedId, isNew: true });
   }, [haptics, isConfirmed, isSheetOpen, navigation, trackedId]);
 
-  async function register(order) {
+  async function submitRegistration(order) {
     // The user has already seen a registration that the phone holds, so this one is no retry.
     const isRepeatOrder = registrations.some(({ id }) => id === order.registrationId);
     const registrationId = isRepeatOrder ? newId() : order.registrationId;
@@ -63,7 +63,7 @@ export function useRegisterFlow({ orgId, eventId }) {
     isConfirmed,
     isReleasing: releaseCommand.isBusy,
     payment,
-    register,
+    submitRegistration,
     releaseHold,
   };
 }
