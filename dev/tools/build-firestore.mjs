@@ -35,20 +35,31 @@ export async function buildIndexes() {
   return indexesFor(await Promise.all(files.map((file) => import(new URL(file, ROOT)))));
 }
 
-/** Whole and only when it differs, since a running emulator reloads the rules on every write. */
-async function replaceFile(name, text) {
-  const file = fileURLToPath(new URL(name, ROOT));
-  if (existsSync(file) && (await readFile(file, 'utf8')) === text) return;
-  await writeFile(`${file}.${process.pid}`, text);
-  await rename(`${file}.${process.pid}`, file);
+/**
+ * Returns whether the file changed. The write is atomic and skipped when `text` is already there,
+ * because a running emulator reloads the rules on every write.
+ */
+async function replaceFile(fileName, text) {
+  const path = fileURLToPath(new URL(fileName, ROOT));
+  if (existsSync(path) && (await readFile(path, 'utf8')) === text) return false;
+  const temporaryPath = `${path}.${process.pid}`;
+  await writeFile(temporaryPath, text);
+  await rename(temporaryPath, path);
+  return true;
 }
 
-/** Writes firestore.rules and firestore.indexes.json, and gives their contents. */
+/** Writes firestore.rules and firestore.indexes.json. Returns the names of those that changed. */
 export async function buildFirestoreConfig() {
   const [rules, indexes] = await Promise.all([buildRules(), buildIndexes()]);
-  await replaceFile('firestore.rules', rules);
-  await replaceFile('firestore.indexes.json', `${JSON.stringify(indexes, null, 2)}\n`);
-  return { rules, indexes };
+  const textByFileName = {
+    'firestore.rules': rules,
+    'firestore.indexes.json': `${JSON.stringify(indexes, null, 2)}\n`,
+  };
+  const changedFiles = [];
+  for (const [fileName, text] of Object.entries(textByFileName)) {
+    if (await replaceFile(fileName, text)) changedFiles.push(fileName);
+  }
+  return changedFiles;
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) {

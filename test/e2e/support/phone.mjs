@@ -1,6 +1,6 @@
 import { visitorUrl } from '../../../dev/stack/addresses.mjs';
 import { announceAirplaneMode, installAirplaneMode } from './airplaneMode.mjs';
-import { PATIENCE_MS, PHONE_SCREEN } from './browser.mjs';
+import { STEP_TIMEOUT_MS, PHONE_SCREEN } from './browser.mjs';
 import { installCamera, showToCamera } from './camera.mjs';
 import { createConnection } from './connection.mjs';
 import { watchErrors } from './errors.mjs';
@@ -27,8 +27,8 @@ async function createContext(browser, connection, options) {
     permissions: options.permissions ?? DEFAULTS.permissions,
     reducedMotion: 'reduce',
   });
-  context.setDefaultTimeout(PATIENCE_MS);
-  context.setDefaultNavigationTimeout(3 * PATIENCE_MS);
+  context.setDefaultTimeout(STEP_TIMEOUT_MS);
+  context.setDefaultNavigationTimeout(3 * STEP_TIMEOUT_MS);
   await Promise.all([installAirplaneMode(context), installCamera(context)]);
   return context;
 }
