@@ -11,29 +11,33 @@ import { createSampleBackend } from './support/sampleBackend';
 // Answers arrive in their own time, as on a phone, so React mustn't expect act() around them.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
-const PATIENCE = { timeout: 30_000, interval: 100 };
+const WAIT_OPTIONS = { timeout: 30_000, interval: 50 };
 const settings = { publicUrl: 'https://lapel.example' };
 
-function launch({ as = null, link }) {
+/** Renders the app as the user `as`, opened on `link`. Returns the backend's request counters. */
+function launchApp({ as = null, link }) {
   const { backend, traffic } = createSampleBackend(as);
   const phone = createDevice();
-  const initial = async () => (link && link !== '/' ? appUrl(link) : null);
-  const device = { ...phone, links: { ...phone.links, initial } };
+  const getInitialUrl = async () => (link && link !== '/' ? appUrl(link) : null);
+  const device = { ...phone, links: { ...phone.links, initial: getInitialUrl } };
   const App = createApp({ settings, backend, device, push: null, paymentSheet: null });
   render(<App />);
   return traffic;
 }
 
-function focusedRoutes() {
+function getFocusedRouteNames() {
   const isFocused = ({ props }) => props.route && props.navigation?.isFocused();
   return [...new Set(screen.UNSAFE_root.findAll(isFocused).map(({ props }) => props.route.name))];
 }
 
-const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+function getNodeText(node) {
+  return typeof node === 'string' ? node : node.children.map(getNodeText).join('');
+}
 
-/** Read as the browser tests read it: any part of a text, whatever its case and spacing. */
-const comparable = (text) => text.replace(/\s+/g, ' ').toLowerCase();
-const textOnScreen = () => comparable(screen.queryAllByText(/./).map(textOf).join(' | '));
+/** Ignores case and whitespace, as Playwright's `getByText` does for the same entries. */
+const normalizeText = (text) => text.replace(/\s+/g, ' ').toLowerCase();
+
+const getScreenText = () => normalizeText(screen.queryAllByText(/./).map(getNodeText).join(' | '));
 
 let consoleError;
 
@@ -48,22 +52,23 @@ afterEach(async () => {
 });
 
 test.each(entries)('$area: $name', async (entry) => {
-  const traffic = launch(entry);
+  const traffic = launchApp(entry);
 
   await waitFor(() => {
-    expect(textOnScreen()).toContain(comparable(entry.shows));
-    // An entry with steps may reach its route only through them.
-    if (!entry.hasSteps) expect(focusedRoutes()).toContain(entry.route);
+    // The cheapest assertion is first, because the other two walk the whole tree.
     expect(traffic.unanswered).toBe(0);
-  }, PATIENCE);
+    expect(getScreenText()).toContain(normalizeText(entry.shows));
+    expect(getFocusedRouteNames()).toContain(entry.route);
+  }, WAIT_OPTIONS);
 
   expect(traffic.faults).toEqual([]);
   expect(consoleError.mock.calls.map((call) => format(...call))).toEqual([]);
 });
 
-test('every route has an entry in test/catalog', () => {
-  const routesOf = (area) => require(`../../src/features/${area}/routes`).default;
-  const expected = areas.length > 0 ? areas.flatMap(routesOf) : routes;
-  const listed = entries.map(({ route }) => route);
-  expect(expected.map(({ name }) => name).filter((name) => !listed.includes(name))).toEqual([]);
+test('every route has a catalog entry that its link alone opens', () => {
+  const loadRoutes = (area) => require(`../../src/features/${area}/routes`).default;
+  const expectedRoutes = areas.length > 0 ? areas.flatMap(loadRoutes) : routes;
+  const listedNames = entries.map(({ route }) => route);
+  const missingRoutes = expectedRoutes.filter(({ name }) => !listedNames.includes(name));
+  expect(missingRoutes.map(({ name }) => name)).toEqual([]);
 });

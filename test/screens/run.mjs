@@ -17,7 +17,8 @@ export async function runScreens(args = []) {
   const flags = args.filter((arg) => arg.startsWith('-'));
   const areas = args.filter((arg) => !flags.includes(arg));
   const catalog = await readCatalog(areas);
-  const entries = catalog.map(({ act, ...entry }) => ({ ...entry, hasSteps: Boolean(act) }));
+  // `act` needs a browser, and without it an entry repeats the one for the same link.
+  const entries = catalog.filter((entry) => !entry.act);
 
   await ensureDatabase();
   await ensureSample();
