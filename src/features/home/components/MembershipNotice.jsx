@@ -7,7 +7,7 @@ import { useActiveOrg } from '../../organizations';
 export default function MembershipNotice() {
   const navigation = useNavigation();
   const { membership, status } = useActiveOrg();
-  const buildAction = (title) => ({ title, onPress: () => navigation.navigate('Membership') });
+  const buildAction = (title) => ({ title, onPress: () => navigation.navigate('Renew') });
 
   if (status === 'active' || membership.guest) return null;
   if (status === 'grace' || status === 'expired') {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../../../components';
 import { useCanChat } from '../hooks/useCanChat';
-import { MEMBERSHIP_REQUIRED } from '../services/restrictions';
+import { useMembershipPrompt } from '../hooks/useMembershipPrompt';
 
 export default function NoGroups() {
   const navigation = useNavigation();
   const canChat = useCanChat();
-  if (!canChat) return <EmptyState {...MEMBERSHIP_REQUIRED} />;
+  const membershipPrompt = useMembershipPrompt();
+  if (!canChat) return <EmptyState {...membershipPrompt} />;
   return (
     <EmptyState
       icon="people-outline"

@@ -1,5 +1,7 @@
 import { EmptyState, Notice } from '../../../components';
 import { useBlockPerson } from '../../privacy';
+import { useMembershipPrompt } from '../hooks/useMembershipPrompt';
+import { MEMBERSHIP_REQUIRED } from '../services/restrictions';
 
 /** Explains `conversation.restriction`: in place of the composer if `isCompact`, else full size. */
 export default function ThreadRestriction({ conversation, isCompact = false }) {
@@ -11,7 +13,10 @@ export default function ThreadRestriction({ conversation, isCompact = false }) {
     hint: "You can't see or send each other's messages.",
     action: { title: 'Unblock', onPress: unblockPerson },
   };
-  const { icon, title, hint, action } = isBlocked ? blockedByUser : conversation.restriction;
+  const membershipPrompt = useMembershipPrompt();
+  const needsMembership = conversation.restriction === MEMBERSHIP_REQUIRED;
+  const restriction = needsMembership ? membershipPrompt : conversation.restriction;
+  const { icon, title, hint, action } = isBlocked ? blockedByUser : restriction;
 
   if (isCompact)
     return <Notice tone="neutral" icon={icon} title={title} message={hint} action={action} />;

@@ -1,13 +1,14 @@
 import { canEnterRoom, getPeerId, parseConversationId } from '@lapel/functions/shared/messages';
 import { getConversationPath, getMutedSenderPath } from '@lapel/functions/shared/paths/messages';
 import { isRefusal, useCommandQuery, useDocument, useNow, useUid } from '../../../data';
-import { useMemberships } from '../../organizations';
+import { useActiveOrg, useMemberships } from '../../organizations';
 import { useHiddenIds } from '../../privacy';
 import { getConversationIdentity } from '../services/conversationList';
 import {
   BLOCKED,
   getDirectChatRestriction,
   getRoomRestriction,
+  MEMBERSHIP_REQUIRED,
   NOT_IN_GROUP,
   NOT_REGISTERED,
 } from '../services/restrictions';
@@ -22,6 +23,7 @@ export function useConversation(conversationId, peerProfile) {
   const uid = useUid();
   const now = useNow();
   const memberships = useMemberships().data;
+  const isMembershipExpired = useActiveOrg().status === 'expired';
   const { kind, orgId, eventId } = parseConversationId(conversationId);
   const peerId = getPeerId(conversationId, uid);
   const isPeerHidden = useHiddenIds().has(peerId);
@@ -39,7 +41,10 @@ export function useConversation(conversationId, peerProfile) {
   const conversation = query.data;
 
   function getRestriction() {
-    if (kind === 'group') return isRefusal(query.error) ? NOT_IN_GROUP : null;
+    if (kind === 'group') {
+      if (!isRefusal(query.error)) return null;
+      return isMembershipExpired ? MEMBERSHIP_REQUIRED : NOT_IN_GROUP;
+    }
     if (isRoom) {
       if (memberships && !isRoomMember) return NOT_REGISTERED;
       return getRoomRestriction({ conversation, isMutedByStaff: Boolean(mutedSender.data), now });

@@ -5,8 +5,8 @@ import ConversationList from '../components/ConversationList';
 import NoGroups from '../components/NoGroups';
 import { useCanChat } from '../hooks/useCanChat';
 import { useConversations } from '../hooks/useConversations';
+import { useMembershipPrompt } from '../hooks/useMembershipPrompt';
 import { markConversationRead } from '../services/conversationState';
-import { MEMBERSHIP_REQUIRED } from '../services/restrictions';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -44,13 +44,14 @@ export default function MessagesScreen({ navigation }) {
   const { choose } = useDialogs();
   const conversations = useConversations();
   const canChat = useCanChat();
+  const membershipPrompt = useMembershipPrompt();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState('all');
 
   const openNewChat = () => navigation.navigate('NewChat');
   const startChatAction = { title: 'Start a chat', onPress: openNewChat };
   const emptyStates = {
-    all: canChat ? { ...NO_CONVERSATIONS, action: startChatAction } : MEMBERSHIP_REQUIRED,
+    all: canChat ? { ...NO_CONVERSATIONS, action: startChatAction } : membershipPrompt,
     unread: NO_UNREAD,
     groups: <NoGroups />,
     rooms: NO_ROOMS,

@@ -4,9 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { toast } from '../../../components';
 import { useCommand, useCommandQuery, useNow, useOutbox } from '../../../data';
+import { useOpenLink } from '../../../store';
 import { useActiveOrg } from '../../organizations';
 
 const DEFAULT_TIME = '09:00';
+const SCHEDULED_POSTS_LINK = '/news/drafts?status=scheduled';
 
 function getInitialSchedule({ scheduledAt, timezone, now }) {
   if (scheduledAt)
@@ -17,11 +19,13 @@ function getInitialSchedule({ scheduledAt, timezone, now }) {
 /** State and actions of the publish sheet. `onClose` closes the sheet. */
 export function usePublishing({ postId, post, postEdit, isOpen, onClose }) {
   const navigation = useNavigation();
+  const openLink = useOpenLink();
   const { orgId, org } = useActiveOrg();
   const { timezone } = org;
   const now = useNow();
   const { content, status } = postEdit;
-  const [isScheduling, setScheduling] = useState(status === 'scheduled');
+  const [schedulingChoice, setScheduling] = useState(null);
+  const isScheduling = schedulingChoice ?? status === 'scheduled';
   const [schedule, setSchedule] = useState(() =>
     getInitialSchedule({ scheduledAt: post?.scheduledAt, timezone, now }),
   );
@@ -53,7 +57,8 @@ export function usePublishing({ postId, post, postEdit, isOpen, onClose }) {
     const confirmation = await runCommand();
     await postEdit.finishEdit();
     onClose();
-    toast.show(confirmation);
+    const viewAction = { title: 'View', onPress: () => openLink(SCHEDULED_POSTS_LINK) };
+    toast.show(confirmation, isScheduling ? { action: viewAction } : {});
     if (!navigation.isFocused()) return;
     if (status === 'published' || isScheduling) navigation.goBack();
     else navigation.replace('Post', { orgId, postId });

@@ -3,6 +3,7 @@ import {
   ActionTiles,
   Button,
   KeepAwake,
+  MenuRow,
   QrCode,
   QueryView,
   Screen,
@@ -12,7 +13,7 @@ import {
 import OrgCard from '../components/OrgCard';
 import { useInvite } from '../hooks/useInvite';
 
-export default function InviteScreen() {
+export default function InviteScreen({ navigation }) {
   const { org, invite, url, share, copyCode, copyLink, rotate, isRotating } = useInvite();
   return (
     <Screen
@@ -47,6 +48,12 @@ export default function InviteScreen() {
                 ? 'Anyone with this code can ask to join. Staff approve each one.'
                 : 'Anyone with this code can join.'}
             </Text>
+            <MenuRow
+              icon="download-outline"
+              title="Import members"
+              hint="Already have a list? Bring in a CSV file"
+              onPress={() => navigation.navigate('ImportMembers')}
+            />
           </>
         )}
       </QueryView>
