@@ -65,3 +65,6 @@ export function awaitedStep({ approved, tierId }) {
   if (!approved) return 'approval';
   return tierId ? 'payment' : 'tier';
 }
+
+/** The fields of an organization that people outside it may read. */
+export const pickPublicOrgFields = (org) => ({ id: org.id, name: org.name, logoUrl: org.logoUrl });

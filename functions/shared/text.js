@@ -62,3 +62,11 @@ export const countCharacters = (text) => [...text].length;
 
 /** Omits falsy `labels`. */
 export const joinLabels = (...labels) => labels.filter(Boolean).join(' · ');
+
+/** Collapses whitespace and cuts `text` to `maxLength` code points, ending with an ellipsis. */
+export function truncateLine(text, maxLength) {
+  const characters = [...text.replace(/\s+/g, ' ').trim()];
+  if (characters.length <= maxLength) return characters.join('');
+  const prefix = characters.slice(0, maxLength - 1).join('');
+  return `${prefix.trimEnd()}…`;
+}

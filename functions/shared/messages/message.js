@@ -1,3 +1,5 @@
+import { truncateLine } from '../text.js';
+
 export const MAX_MESSAGE_LENGTH = 4000;
 export const DELETED_MESSAGE_TEXT = 'Message deleted';
 export const DELETED_ACCOUNT_NAME = 'Deleted account';
@@ -37,16 +39,10 @@ function getMessageKind(message) {
 
 const FALLBACK_TEXTS = { deleted: DELETED_MESSAGE_TEXT, card: 'Business card', photo: 'Photo' };
 
-function truncateToLine(text) {
-  const characters = [...text.replace(/\s+/g, ' ').trim()];
-  if (characters.length <= MAX_EXCERPT_LENGTH) return characters.join('');
-  return `${characters.slice(0, MAX_EXCERPT_LENGTH - 1).join('')}…`;
-}
-
 /** Returns the one-line copy of `message` that previews, quotes and notifications show. */
 export function buildExcerpt(message) {
   const { id, senderId, senderName, sentAt } = message;
   const kind = getMessageKind(message);
-  const text = truncateToLine(message.text) || (FALLBACK_TEXTS[kind] ?? '');
+  const text = truncateLine(message.text, MAX_EXCERPT_LENGTH) || (FALLBACK_TEXTS[kind] ?? '');
   return { id, senderId, senderName, sentAt, kind, text };
 }

@@ -1,3 +1,4 @@
+import { MAX_IN_FILTER_VALUES } from '../collections.js';
 import {
   CONVERSATIONS,
   getConversationStatesPath,
@@ -7,7 +8,6 @@ import {
 
 const CONVERSATION_PAGE_SIZE = 100;
 const MESSAGE_PAGE_SIZE = 40;
-const MAX_IN_FILTER_VALUES = 30;
 const BY_LATEST_ACTIVITY = [['lastActivityAt', 'desc']];
 const BY_ID = [['__name__', 'asc']];
 

@@ -1,3 +1,4 @@
+import { MAX_IN_FILTER_VALUES } from '../collections.js';
 import { MEMBERSHIPS } from '../paths/core.js';
 import {
   getMailRecipientsPath,
@@ -13,7 +14,6 @@ import {
 export const FEED_PAGE_SIZE = 50;
 export const MAX_PINNED_POSTS = 3;
 
-const MAX_IN_FILTER_VALUES = 30;
 const STAFF_PAGE_SIZE = 25;
 
 export const storage = { [POSTS]: { unindexed: ['title', 'body', 'excerpt'] } };

@@ -1,11 +1,10 @@
-import { isDeepStrictEqual } from 'node:util';
 import { buildCard, listUpdatedFields } from '../../shared/cards/card.js';
 import { resolveCardSettings } from '../../shared/cards/settings.js';
 import { getCardSettingsPath } from '../../shared/paths/cards.js';
 import { getHeldCardPath } from '../../shared/paths/contacts.js';
 import { membershipPath, orgPath, userPath } from '../../shared/paths/core.js';
 import { buildCardLinkQuery } from '../../shared/queries/cards.js';
-import { serverTime } from '../platform/index.js';
+import { hasFieldValues, serverTime } from '../platform/index.js';
 
 /** False for a missing record and for a synced collection's tombstone. */
 export const isLiveRecord = (record) => Boolean(record) && !record.deleted;
@@ -41,10 +40,7 @@ export function writeHeldCard(writer, { holderId, ownerId, card, heldCard, now }
     writer.set(path, { ...card, changedAt: null, changedFields: [], updatedAt: serverTime() });
     return;
   }
-  const isCurrent = Object.keys(card).every((field) =>
-    isDeepStrictEqual(card[field], heldCard[field]),
-  );
-  if (isCurrent) return;
+  if (hasFieldValues(heldCard, card)) return;
 
   const changedFields = listUpdatedFields(heldCard, card);
   const updateMark = changedFields.length > 0 ? { changedAt: now, changedFields } : {};

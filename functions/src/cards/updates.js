@@ -3,12 +3,10 @@ import { buildCard, canShowBadge } from '../../shared/cards/card.js';
 import { getCardSettingsPath } from '../../shared/paths/cards.js';
 import { getHeldCardPath } from '../../shared/paths/contacts.js';
 import { buildBadgeSettingsQuery, buildHolderPageQuery } from '../../shared/queries/cards.js';
-import { randomToken, startJob } from '../platform/index.js';
+import { getNextCursor, randomToken, startJob } from '../platform/index.js';
 import { readCard, writeHeldCard } from './cardStore.js';
 
 const PAGE_SIZE = 200;
-
-const getNextCursor = (page) => (page.length === PAGE_SIZE ? page.at(-1).id : null);
 
 // Both jobs write the current state and skip what is up to date, so a repeated run is harmless.
 const startRepeatableJob = (ctx, name, input) =>
@@ -35,7 +33,7 @@ export function updateHeldCards({ input: { ownerId }, cursor }, { store, now }) 
     for (const [index, holderId] of holderIds.entries()) {
       writeHeldCard(tx, { holderId, ownerId, card: owner.card, heldCard: heldCards[index], now });
     }
-    return getNextCursor(page);
+    return getNextCursor(page, PAGE_SIZE);
   });
 }
 
@@ -44,7 +42,7 @@ export async function updateBadges({ input: { orgId }, cursor }, ctx) {
     buildBadgeSettingsQuery({ orgId, afterId: cursor, limit: PAGE_SIZE }),
   );
   await Promise.all(page.map((settings) => scheduleHeldCardUpdate(ctx, settings.id)));
-  return getNextCursor(page);
+  return getNextCursor(page, PAGE_SIZE);
 }
 
 export async function handleProfileChange({ params, before, after }, ctx) {

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { buildDirectoryEntry, isListedInDirectory } from '../../shared/directory.js';
 import { membershipPath, userPath } from '../../shared/paths/core.js';
 import {
@@ -6,7 +5,7 @@ import {
   getDirectorySearchRecordPath,
 } from '../../shared/paths/directory.js';
 import { membershipsOf } from '../../shared/queries/organizations.js';
-import { prefixMap } from '../platform/index.js';
+import { hasChangedFields, prefixMap } from '../platform/index.js';
 
 const MEMBERSHIP_FIELDS = ['status', 'standingUntil'];
 const PROFILE_FIELDS = [
@@ -18,9 +17,6 @@ const PROFILE_FIELDS = [
   'headline',
   'interests',
 ];
-
-const hasChanged = (fields, { before, after }) =>
-  fields.some((field) => !isDeepStrictEqual(before?.[field], after?.[field]));
 
 /** The search record embeds `entry`, so that a search costs one read for each result. */
 export function saveDirectorySearchRecord(writer, orgId, entry) {
@@ -57,12 +53,12 @@ function syncDirectoryEntry({ store, now }, { orgId, userId }) {
 }
 
 export async function handleMembershipChange({ before, after }, ctx) {
-  if (!hasChanged(MEMBERSHIP_FIELDS, { before, after })) return;
+  if (!hasChangedFields(before, after, MEMBERSHIP_FIELDS)) return;
   await syncDirectoryEntry(ctx, after ?? before);
 }
 
 export async function handleProfileChange({ params: { uid }, before, after }, ctx) {
-  if (!before || !hasChanged(PROFILE_FIELDS, { before, after })) return;
+  if (!before || !hasChangedFields(before, after, PROFILE_FIELDS)) return;
 
   const memberships = await ctx.store.find(membershipsOf({ uid }));
   for (const membership of memberships) await syncDirectoryEntry(ctx, membership);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { getDirectorySearchPath } from '../../shared/paths/directory.js';
 import { MAX_INTERESTS } from '../../shared/profile.js';
 import { id, text } from '../../shared/schemas.js';
-import { command, inStanding, searchByWords } from '../platform/index.js';
+import { command, getNextCursor, inStanding, searchByWords } from '../platform/index.js';
 
 const PAGE_SIZE = 20;
 const SEARCH_RECORD_ID = /^[\p{L}\p{M}\p{N} -]{1,300}$/u;
@@ -28,7 +28,7 @@ export const searchDirectory = command({
 
     return {
       items: records.map(({ entry }) => ({ id: entry.userId, ...entry })).filter(isVisible),
-      nextCursor: records.length === PAGE_SIZE ? records.at(-1).id : null,
+      nextCursor: getNextCursor(records, PAGE_SIZE),
     };
   },
 });

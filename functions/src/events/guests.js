@@ -1,6 +1,7 @@
 import { eventIdsSchema } from '../../shared/events/schema.js';
 import { isPublicEvent, isUpcoming } from '../../shared/events/status.js';
 import { isAffiliated } from '../../shared/membership.js';
+import { pickPublicOrgFields } from '../../shared/organization.js';
 import { eventPath, membershipPath, orgPath, userPath } from '../../shared/paths/core.js';
 import { refuse } from '../../shared/refusal.js';
 import {
@@ -15,7 +16,7 @@ import { readChildRecords } from './eventStore.js';
 async function readPublicEvent(store, { orgId, eventId }) {
   const [org, event] = await store.getAll([orgPath(orgId), eventPath(orgId, eventId)]);
   if (!isPublicEvent(event) || !org || org.closed) return null;
-  return { org: { id: org.id, name: org.name, logoUrl: org.logoUrl }, event };
+  return { org: pickPublicOrgFields(org), event };
 }
 
 /** Everything that a holder of the link may read, or null. Presentation links are withheld. */

@@ -10,11 +10,17 @@ import {
 import { fold } from '../../shared/text.js';
 import { queueNotification } from '../notifications/index.js';
 import { openNumbering } from '../organizations/index.js';
-import { command, limit, prefixMap, staff } from '../platform/index.js';
+import {
+  command,
+  findInChunks,
+  hasChangedFields,
+  limit,
+  prefixMap,
+  staff,
+} from '../platform/index.js';
 import { getOfferPathByEmail, releaseNumber } from './offerStore.js';
 
 const MAX_BATCHES_PER_DAY = 500;
-const VALUES_PER_FILTER = 30;
 const MAX_SEARCH_PREFIXES = 80;
 const IMPORTED_FIELDS = ['name', 'memberNumber', 'tierId', 'expiryDate'];
 
@@ -34,12 +40,9 @@ async function findNumberedMemberships(tx, orgId, memberNumbers) {
   const memberships = await tx.find(range);
   if (memberships.length < range.limit) return memberships;
 
-  const reads = [];
-  for (let start = 0; start < memberNumbers.length; start += VALUES_PER_FILTER) {
-    const filterValues = memberNumbers.slice(start, start + VALUES_PER_FILTER);
-    reads.push(tx.find(buildNumberHoldersQuery({ orgId, memberNumbers: filterValues })));
-  }
-  return (await Promise.all(reads)).flat();
+  return findInChunks(tx, memberNumbers, (chunk) =>
+    buildNumberHoldersQuery({ orgId, memberNumbers: chunk }),
+  );
 }
 
 /** Returns a Map from each of `memberNumbers` in use to its reservation or membership. */
@@ -74,7 +77,7 @@ function isHeldByAddressee(holder, email, { uid, account }) {
 function classifyMember(member, { offers, tiers, numberHolders }, ctx) {
   const reject = (problem) => ({ outcome: 'rejected', problem });
   const offer = offers.get(member.email);
-  if (offer && IMPORTED_FIELDS.every((field) => offer[field] === member[field])) {
+  if (offer && !hasChangedFields(offer, member, IMPORTED_FIELDS)) {
     return { outcome: 'unchanged' };
   }
   if (offer?.status === 'accepted') return reject('they have joined, so change them in the roster');

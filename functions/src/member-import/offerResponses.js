@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addMonths, dateIn } from '../../shared/dates.js';
 import { membershipStatus } from '../../shared/membership.js';
+import { pickPublicOrgFields } from '../../shared/organization.js';
 import { membershipPath, orgPath, tierPath, userPath } from '../../shared/paths/core.js';
 import { buildOffersByEmailQuery } from '../../shared/queries/member-import.js';
 import { refuse } from '../../shared/refusal.js';
@@ -8,6 +9,7 @@ import { id } from '../../shared/schemas.js';
 import {
   buildGuestMembership,
   buildMembershipFields,
+  getStoredTerm,
   openNumbering,
   refuseIfAtMembershipLimit,
   refuseIfBarred,
@@ -30,8 +32,7 @@ export const listMyMemberOffers = command({
     return offers.flatMap(({ memberNumber, tier, periodMonths, expiryDate }, index) => {
       const org = orgs[index];
       if (!org || org.closed) return [];
-      const publicOrg = { id: org.id, name: org.name, logoUrl: org.logoUrl };
-      return { org: publicOrg, memberNumber, tier, periodMonths, expiryDate };
+      return { org: pickPublicOrgFields(org), memberNumber, tier, periodMonths, expiryDate };
     });
   },
 });
@@ -60,11 +61,7 @@ async function selectTerm(tx, { offer, existing, org, now }) {
   };
   if (!keepsExistingTerm({ existing, existingTier, offeredTerm, timezone, now }))
     return offeredTerm;
-  return {
-    tier: { id: existing.tierId, name: existing.tier },
-    startDate: existing.startDate,
-    expiryDate: existing.expiryDate,
-  };
+  return getStoredTerm(existing);
 }
 
 async function issueMemberNumber(tx, orgId) {

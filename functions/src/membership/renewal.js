@@ -7,7 +7,7 @@ import { refuse } from '../../shared/refusal.js';
 import { getEarlyRenewalMessage, listRenewalTiers } from '../../shared/renewal.js';
 import { amount, calendarDate, id } from '../../shared/schemas.js';
 import { countOf } from '../../shared/text.js';
-import { buildMembershipFields } from '../organizations/index.js';
+import { buildMembershipFields, getStoredTerm } from '../organizations/index.js';
 import { startPayment } from '../payments/index.js';
 import { affiliated, command } from '../platform/index.js';
 
@@ -77,11 +77,7 @@ export const startRenewal = command({
       payerName: membership.name,
       details: {
         tier: { id: tier.id, name: tier.name, periodMonths: tier.periodMonths },
-        previousTerm: {
-          tier: { id: membership.tierId, name: membership.tier },
-          startDate: membership.startDate,
-          expiryDate: membership.expiryDate,
-        },
+        previousTerm: getStoredTerm(membership),
       },
     });
   },

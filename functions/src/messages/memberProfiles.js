@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { userPath } from '../../shared/paths/core.js';
 import { getConversationPath } from '../../shared/paths/messages.js';
 import { buildUserConversationsQuery } from '../../shared/queries/messages.js';
+import { getNextCursor } from '../platform/index.js';
 import { pickMemberProfile } from './conversationStore.js';
 
 const PAGE_SIZE = 100;
@@ -14,7 +15,7 @@ async function copyProfileToPage(tx, { uid, afterId }) {
   for (const conversation of page) {
     tx.merge(getConversationPath(conversation.id), { members: { [uid]: pickMemberProfile(user) } });
   }
-  return page.length === PAGE_SIZE ? page.at(-1).id : null;
+  return getNextCursor(page, PAGE_SIZE);
 }
 
 export async function syncMemberProfiles({ params: { uid }, before, after }, { store }) {

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { buildExcerpt } from '../../shared/messages/index.js';
 import { getMessagePath } from '../../shared/paths/messages.js';
 import { buildRepliesQuery } from '../../shared/queries/messages.js';
+import { getNextCursor } from '../platform/index.js';
 
 // A sender writes only `replyToId`. The server writes `quote`, so that a quote cannot be forged.
 
@@ -30,7 +31,7 @@ async function refreshQuotePage(tx, { conversationId, messageId, afterId }) {
     buildRepliesQuery({ conversationId, messageId, afterId, limit: PAGE_SIZE }),
   );
   for (const reply of replies) writeQuote(tx, { reply, source });
-  return replies.length === PAGE_SIZE ? replies.at(-1).id : null;
+  return getNextCursor(replies, PAGE_SIZE);
 }
 
 /** Rewrites the quote in every reply to the source `messageId`. */

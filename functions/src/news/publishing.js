@@ -17,7 +17,7 @@ import {
 import { refuse } from '../../shared/refusal.js';
 import { ownsImage } from '../images/index.js';
 import { reviseNotifications } from '../notifications/index.js';
-import { command, staff } from '../platform/index.js';
+import { command, hasChangedFields, hasFieldValues, staff } from '../platform/index.js';
 import { buildNotificationText, getNotificationCause, startDelivery } from './delivery.js';
 import { applyEdit, assertNoConflict, editSchema, postIdsSchema } from './edits.js';
 import { deleteUnusedImages, removeSearchEntry, requirePost, writePost } from './postStore.js';
@@ -26,9 +26,6 @@ import { deleteUnusedImages, removeSearchEntry, requirePost, writePost } from '.
 const VISIBLE_FIELDS = ['title', 'body', 'coverUrl', 'eventId'];
 // Notifications and mail have already gone out according to these.
 const DELIVERY_FIELDS = ['type', 'audience', 'sendEmail'];
-
-const hasChanged = (fields, previous, next) =>
-  fields.some((field) => previous[field] !== next[field]);
 
 async function assertReferencesExist(ctx, { orgId, content }) {
   const { tierId } = parseAudience(content.audience);
@@ -120,17 +117,17 @@ export const editPublishedPost = command({
       if (storedPost.status !== 'published') {
         refuse('notPublished', 'This post is no longer published.');
       }
-      if (hasChanged(DELIVERY_FIELDS, storedPost, edit.content)) {
+      if (hasChangedFields(storedPost, edit.content, DELIVERY_FIELDS)) {
         refuse('delivered', 'Withdraw this post to change its type, audience or email.');
       }
       const nextPost = applyEdit(storedPost, edit, ctx);
-      if (hasChanged(VISIBLE_FIELDS, storedPost, nextPost)) nextPost.editedAt = ctx.now;
+      if (hasChangedFields(storedPost, nextPost, VISIBLE_FIELDS)) nextPost.editedAt = ctx.now;
       writePost(tx, nextPost, ctx.now);
       return { previousPost: storedPost, post: nextPost };
     });
 
     const changes = buildNotificationText(post, ctx.org);
-    if (hasChanged(['title', 'body'], buildNotificationText(previousPost, ctx.org), changes)) {
+    if (!hasFieldValues(buildNotificationText(previousPost, ctx.org), changes)) {
       await reviseNotifications(ctx, { cause: getNotificationCause(post), changes });
     }
     await deleteRemovedImages(ctx, previousPost, edit.content);

@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { splitIntoChunks } from '../../shared/collections.js';
 import { isStaff } from '../../shared/membership.js';
 import { canReadPost, listAudienceKeys } from '../../shared/news/audience.js';
 import { buildSearchResult } from '../../shared/news/search.js';
 import { getPostPath, getPostSearchPath } from '../../shared/paths/news.js';
 import { id, text } from '../../shared/schemas.js';
-import { affiliated, command, searchByWords } from '../platform/index.js';
+import { affiliated, command, getNextCursor, searchByWords } from '../platform/index.js';
 
 const PAGE_SIZE = 20;
 // Firestore allows 100 filters after expanding `in`: 10 keys × (8 words + 1 audience) is 90.
@@ -14,11 +15,7 @@ const AUDIENCE_KEYS_PER_QUERY = 10;
 function buildAudienceFilters(membership, now) {
   if (isStaff(membership)) return [[]];
   const keys = listAudienceKeys(membership, now);
-  const filters = [];
-  for (let start = 0; start < keys.length; start += AUDIENCE_KEYS_PER_QUERY) {
-    filters.push([['audience', 'in', keys.slice(start, start + AUDIENCE_KEYS_PER_QUERY)]]);
-  }
-  return filters;
+  return splitIntoChunks(keys, AUDIENCE_KEYS_PER_QUERY).map((chunk) => [['audience', 'in', chunk]]);
 }
 
 const compareById = (first, second) => (first.id < second.id ? -1 : 1);
@@ -52,7 +49,7 @@ export const searchPosts = command({
       items: posts
         .filter((post) => post && canReadPost(membership, post, now))
         .map((post) => buildSearchResult(post, input.text)),
-      nextCursor: entries.length === PAGE_SIZE ? entries.at(-1).id : null,
+      nextCursor: getNextCursor(entries, PAGE_SIZE),
     };
   },
 });

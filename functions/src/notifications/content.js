@@ -1,20 +1,11 @@
 import { z } from 'zod';
 import { NOTIFICATION_KINDS } from '../../shared/notifications.js';
+import { truncateLine } from '../../shared/text.js';
 import { hashOf } from '../platform/index.js';
 
-/** One line, cut between characters, short enough for any provider's 4 KB payload. */
-const line = (max) =>
-  z.string().transform((text) => {
-    const characters = [...text.replace(/\s+/g, ' ').trim()];
-    if (characters.length <= max) return characters.join('');
-    return `${characters
-      .slice(0, max - 1)
-      .join('')
-      .trimEnd()}…`;
-  });
-
-const title = line(120);
-const body = line(240);
+// Short enough for any push provider's 4 KB payload.
+const title = z.string().transform((text) => truncateLine(text, 120));
+const body = z.string().transform((text) => truncateLine(text, 240));
 const link = z.string().regex(/^\/(?!\/)/, 'A link is an app path, such as /membership.');
 const optionalId = z.string().nullable().default(null);
 

@@ -1,24 +1,19 @@
+import { splitIntoChunks } from '../../shared/collections.js';
 import { newestOfEachTopic, NOTIFICATION_LIFE } from '../../shared/notifications.js';
 import { accountPath, preferencesPath } from '../../shared/paths/core.js';
 import { notificationPath, notificationRevisionPath } from '../../shared/paths/notifications.js';
 import { listedOnTopic } from '../../shared/queries/notifications.js';
-import { hashOf, startJob } from '../platform/index.js';
+import { findInChunks, hashOf, startJob } from '../platform/index.js';
 import { notificationContent, notificationIdFor, topicFor } from './content.js';
 import { owePush, sendPushes } from './pushes.js';
 
 const PEOPLE_PER_PAGE = 500;
-const VALUES_PER_FILTER = 30;
 const KINDS_A_BLOCK_STOPS = ['message', 'card'];
-
-const inGroupsOf = (size, items) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
 
 /** Records and pushes a notification for each person who has none with this cause yet. */
 export async function notify(ctx, { userIds, ...fields }) {
   const content = notificationContent.parse(fields);
-  for (const page of inGroupsOf(PEOPLE_PER_PAGE, [...new Set(userIds)])) {
+  for (const page of splitIntoChunks([...new Set(userIds)], PEOPLE_PER_PAGE)) {
     const recorded = await record(ctx, page, content);
     if (content.kind === 'message') await unlistEarlier(ctx, page, topicFor(content));
     await sendPushes(
@@ -85,13 +80,11 @@ async function record(ctx, userIds, content) {
 
 /** Keeps a busy conversation to one row of each person's list. */
 async function unlistEarlier({ store }, userIds, topic) {
-  const found = await Promise.all(
-    inGroupsOf(VALUES_PER_FILTER, userIds).map((group) =>
-      store.find(listedOnTopic({ topic, userIds: group, limit: PEOPLE_PER_PAGE })),
-    ),
+  const listed = await findInChunks(store, userIds, (chunk) =>
+    listedOnTopic({ topic, userIds: chunk, limit: PEOPLE_PER_PAGE }),
   );
-  const newest = new Set(newestOfEachTopic(found.flat()));
-  const earlier = found.flat().filter((notification) => !newest.has(notification));
+  const newest = new Set(newestOfEachTopic(listed));
+  const earlier = listed.filter((notification) => !newest.has(notification));
   await store.batch((writer) => {
     for (const { userId, id } of earlier)
       writer.update(notificationPath(userId, id), { listed: false });

@@ -7,6 +7,7 @@ import {
   buildGuestMembership,
   buildMembershipFields,
   buildProfileFields,
+  getStoredTerm,
 } from './membershipFields.js';
 
 export const hasJoined = (membership) => isAffiliated(membership) && !membership.guest;
@@ -20,14 +21,11 @@ export function refuseIfBarred(membership, org) {
   refuse('cancelled', message, { field: 'code' });
 }
 
-function termFor({ org, tier, existing, now }) {
+function getJoiningTerm({ org, tier, existing, now }) {
   const approved = Boolean(existing?.approved) || !org.requiresApproval;
 
   // Someone who left comes back to the tier and dates they had, so leaving never renews.
-  if (existing?.expiryDate) {
-    const { tierId, startDate, expiryDate } = existing;
-    return { tier: { id: tierId, name: existing.tier }, startDate, expiryDate, approved };
-  }
+  if (existing?.expiryDate) return { ...getStoredTerm(existing), approved };
   if (!approved || tier?.price !== 0) return { tier, approved };
 
   const startDate = dateIn(org.timezone, now);
@@ -37,7 +35,7 @@ function termFor({ org, tier, existing, now }) {
 /** The record that joining leads to. `existing` is a guest's or a leaver's, if there is one. */
 export function membershipOnJoining({ org, tier, user, existing, now }) {
   const { id, ...kept } = existing ?? buildGuestMembership({ orgId: org.id, user, now });
-  const term = termFor({ org, tier, existing, now });
+  const term = getJoiningTerm({ org, tier, existing, now });
   return {
     ...kept,
     ...buildProfileFields(user),

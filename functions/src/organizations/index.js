@@ -15,6 +15,7 @@ export {
   cancellationFields,
   buildGuestMembership,
   buildMembershipFields,
+  getStoredTerm,
 } from './membershipFields.js';
 export { requireTier } from './tiers.js';
 

@@ -1,5 +1,5 @@
 import { statusOf } from '../../shared/membership.js';
-import { awaitedStep, joinSchema } from '../../shared/organization.js';
+import { awaitedStep, joinSchema, pickPublicOrgFields } from '../../shared/organization.js';
 import { membershipPath, tierPath, userPath } from '../../shared/paths/core.js';
 import { command, createBatchQueue, signedIn } from '../platform/index.js';
 import {
@@ -68,7 +68,7 @@ export const previewInvitation = command({
       ? existing
       : membershipOnJoining({ org, tier, user: { id: uid }, existing, now });
     return {
-      org: { id: org.id, name: org.name, logoUrl: org.logoUrl, currency: org.currency },
+      org: { ...pickPublicOrgFields(org), currency: org.currency },
       tier: joined || existing?.expiryDate ? null : tier,
       joined,
       ...outcomeOf(membership, org, now),

@@ -42,6 +42,13 @@ export function buildMembershipFields({
   };
 }
 
+/** The tier and dates of `membership`, as `buildMembershipFields` takes them. */
+export const getStoredTerm = ({ tierId, tier, startDate, expiryDate }) => ({
+  tier: { id: tierId, name: tier },
+  startDate,
+  expiryDate,
+});
+
 /** `by` is 'self' for someone who left, who may rejoin, or 'staff'. Tier and dates are kept. */
 export const cancellationFields = (by) => ({
   status: 'cancelled',

@@ -1,9 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
 import { isAffiliated } from '../../shared/membership.js';
 import { orgPath } from '../../shared/paths/core.js';
 import { buildMembershipPageQuery, buildTiersQuery } from '../../shared/queries/organizations.js';
 import { queueNotification } from '../notifications/index.js';
-import { pathOf, randomToken, startJob } from '../platform/index.js';
+import { getNextCursor, hasFieldValues, pathOf, randomToken, startJob } from '../platform/index.js';
 import { cancellationFields, buildMembershipFields } from './membershipFields.js';
 
 export function startMembershipSync(writer, ctx, orgId) {
@@ -51,13 +50,12 @@ export function syncMemberships({ input: { orgId }, cursor }, ctx) {
 
     for (const membership of memberships) {
       const fields = getDerivedFields({ membership, org, tiers, now: ctx.now });
-      const isChanged = !isDeepStrictEqual(membership, { ...membership, ...fields });
-      if (isChanged) tx.update(pathOf(membership), fields);
+      if (!hasFieldValues(membership, fields)) tx.update(pathOf(membership), fields);
     }
     if (org.closed) {
       const userIds = memberships.filter(isAffiliated).map(({ userId }) => userId);
       queueClosureNotification(tx, ctx, { org, userIds });
     }
-    return memberships.length === query.limit ? memberships.at(-1).id : null;
+    return getNextCursor(memberships, query.limit);
   });
 }

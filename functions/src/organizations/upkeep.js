@@ -1,18 +1,11 @@
-import { isDeepStrictEqual } from 'node:util';
-import { membershipPath, orgPath, userPath } from '../../shared/paths/core.js';
+import { orgPath, userPath } from '../../shared/paths/core.js';
 import { membershipsOf, membershipsWithStaleStatus } from '../../shared/queries/organizations.js';
+import { hasChangedFields, pathOf } from '../platform/index.js';
 import { buildProfileFields, standingFields } from './membershipFields.js';
-
-const pathOf = ({ orgId, userId }) => membershipPath(orgId, userId);
 
 /** Copies the profile as it is now, since triggers repeat and arrive out of order. */
 export async function copyProfileToMemberships({ params: { uid }, before, after }, { store }) {
-  if (
-    !after ||
-    (before && isDeepStrictEqual(buildProfileFields(before), buildProfileFields(after)))
-  )
-    return;
-
+  if (!after || !hasChangedFields(before, after, ['name', 'photoUrl'])) return;
   await store.transaction(async (tx) => {
     const user = await tx.get(userPath(uid));
     const memberships = user ? await tx.find(membershipsOf({ uid })) : [];

@@ -28,3 +28,8 @@ export const PALETTE = {
 };
 
 export const FONTS = "Roboto, -apple-system, 'Segoe UI', Helvetica, Arial, sans-serif";
+
+export const formatColorVariables = (colors, prefix = '') =>
+  Object.entries(colors)
+    .map(([name, color]) => `--${prefix}${name}: ${color};`)
+    .join(' ');

@@ -4,8 +4,9 @@ import { tierPath } from '../../shared/paths/core.js';
 import { refuse } from '../../shared/refusal.js';
 import {
   assertNotLastStaff,
-  cancellationFields,
   buildMembershipFields,
+  cancellationFields,
+  getStoredTerm,
   membershipOnJoining,
   openNumbering,
 } from '../organizations/index.js';
@@ -19,12 +20,6 @@ export function assertApproved(member) {
   assertNotCancelled(member);
   if (!member.approved) refuse('notApproved', `Approve ${member.name} first.`);
 }
-
-const getStoredTerm = ({ tierId, tier, startDate, expiryDate }) => ({
-  tier: { id: tierId, name: tier },
-  startDate,
-  expiryDate,
-});
 
 function buildApprovalFields({ member, tier, org, now }) {
   // A guest never asked to join, so no term starts until they choose a tier.

@@ -2,14 +2,21 @@ import { z } from 'zod';
 import { membershipPath } from '../../shared/paths/core.js';
 import { getRosterSearchPath, getRosterSearchRecordPath } from '../../shared/paths/roster.js';
 import { id, text } from '../../shared/schemas.js';
-import { command, prefixMap, searchByWords, staff } from '../platform/index.js';
+import {
+  command,
+  getNextCursor,
+  hasChangedFields,
+  prefixMap,
+  searchByWords,
+  staff,
+} from '../platform/index.js';
 
 const PAGE_SIZE = 30;
 const SEARCHED_FIELDS = ['name', 'memberNumber', 'email'];
 
 /** Rebuilds the search record from the current membership, since triggers arrive in any order. */
 export async function syncRosterSearch({ before, after }, { store }) {
-  if (SEARCHED_FIELDS.every((field) => before?.[field] === after?.[field])) return;
+  if (!hasChangedFields(before, after, SEARCHED_FIELDS)) return;
   const { orgId, userId } = after ?? before;
   const searchRecordPath = getRosterSearchRecordPath(orgId, userId);
 
@@ -41,7 +48,7 @@ export const searchRoster = command({
     );
     return {
       items: memberships.filter(Boolean).sort((a, b) => a.sortName.localeCompare(b.sortName)),
-      nextCursor: records.length === PAGE_SIZE ? records.at(-1).id : null,
+      nextCursor: getNextCursor(records, PAGE_SIZE),
     };
   },
 });

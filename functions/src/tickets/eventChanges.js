@@ -7,7 +7,7 @@ import {
 import { eventPath } from '../../shared/paths/core.js';
 import { buildEventRegistrationsQuery } from '../../shared/queries/tickets.js';
 import { isHold, occupiesSeats } from '../../shared/tickets/registration.js';
-import { startJob } from '../platform/index.js';
+import { getNextCursor, startJob } from '../platform/index.js';
 import { voidAndRefundTickets } from './cancellation.js';
 import { queueEventCancelledNotices, queueEventMovedNotices } from './notices.js';
 import { buildEventCopy } from './records.js';
@@ -53,7 +53,7 @@ function createRegistrationsJob(processPage) {
       if (!event) return null;
       const registrations = await tx.find(query);
       await processPage(tx, ctx, event, registrations);
-      return registrations.length === PAGE_SIZE ? registrations.at(-1).id : null;
+      return getNextCursor(registrations, PAGE_SIZE);
     });
 }
 

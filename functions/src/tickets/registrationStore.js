@@ -8,12 +8,17 @@ import {
 import { getSeatId, getSeatPath } from '../../shared/paths/tickets.js';
 import { buildBuyerRegistrationsQuery } from '../../shared/queries/tickets.js';
 import { refuse } from '../../shared/refusal.js';
-import { arrayRemove, arrayUnion, increment, pathOf, serverTime } from '../platform/index.js';
+import {
+  arrayRemove,
+  arrayUnion,
+  findInChunks,
+  increment,
+  pathOf,
+  serverTime,
+} from '../platform/index.js';
 import { buildSeatRecord, buildTicket } from './records.js';
 
 // The only module that writes registrations, seat records, `sold` and `membership.eventIds`.
-
-const MAX_IN_FILTER_VALUES = 30;
 
 export function refuseOnError(error) {
   if (error) refuse(error.reason, error.message);
@@ -26,15 +31,10 @@ export async function requireRegistration(reader, registrationId, field, value) 
   return registration;
 }
 
-export async function findBuyerRegistrations(reader, { orgId, eventId }, userIds) {
-  const uniqueIds = [...new Set(userIds)];
-  const pages = [];
-  for (let start = 0; start < uniqueIds.length; start += MAX_IN_FILTER_VALUES) {
-    const chunk = uniqueIds.slice(start, start + MAX_IN_FILTER_VALUES);
-    pages.push(reader.find(buildBuyerRegistrationsQuery({ orgId, eventId, userIds: chunk })));
-  }
-  return (await Promise.all(pages)).flat();
-}
+export const findBuyerRegistrations = (reader, { orgId, eventId }, buyerIds) =>
+  findInChunks(reader, buyerIds, (userIds) =>
+    buildBuyerRegistrationsQuery({ orgId, eventId, userIds }),
+  );
 
 function adjustSold(tx, registrations, sign) {
   const deltas = new Map();

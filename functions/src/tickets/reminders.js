@@ -4,7 +4,7 @@ import { eventLink } from '../../shared/links.js';
 import { eventPath } from '../../shared/paths/core.js';
 import { buildEventRegistrationsQuery } from '../../shared/queries/tickets.js';
 import { notify } from '../notifications/index.js';
-import { startJob } from '../platform/index.js';
+import { getNextCursor, startJob } from '../platform/index.js';
 import { formatTimeAndVenue, getUserIds } from './notices.js';
 
 const PAGE_SIZE = 500;
@@ -51,5 +51,5 @@ export async function sendEventReminder({ input, cursor }, ctx) {
     link: eventLink(orgId, eventId),
     orgId,
   });
-  return registrations.length === PAGE_SIZE ? registrations.at(-1).id : null;
+  return getNextCursor(registrations, PAGE_SIZE);
 }

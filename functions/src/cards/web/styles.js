@@ -1,5 +1,6 @@
 import { BLACK, ensureContrast, mixColors, WHITE } from '../../../shared/cards/color.js';
 import { buildFill } from '../../../shared/cards/designs.js';
+import { formatColorVariables } from '../../platform/index.js';
 
 const FACE_STYLES = `
 .face { position: relative; display: flex; flex-direction: column; justify-content: space-between;
@@ -62,11 +63,6 @@ form { padding: 8px 14px 16px; }
 [aria-invalid] + .error { margin-top: -10px; font-size: 13px; line-height: 18px; }
 `;
 
-const formatVariables = (colors, prefix = '') =>
-  Object.entries(colors)
-    .map(([name, color]) => `--${prefix}${name}: ${color};`)
-    .join(' ');
-
 /** Returns the layout's accent colours, derived from the card's `accent` to be readable on `page`. */
 export function buildAccentColors(accent, page) {
   const accentTint = mixColors(ensureContrast(accent, page, 2), page, page === WHITE ? 0.88 : 0.72);
@@ -75,10 +71,10 @@ export function buildAccentColors(accent, page) {
 }
 
 export function buildCardStyles(accent, faceColors) {
-  const lightVariables = formatVariables(buildAccentColors(accent, WHITE));
-  const darkVariables = formatVariables(buildAccentColors(accent, BLACK));
+  const lightVariables = formatColorVariables(buildAccentColors(accent, WHITE));
+  const darkVariables = formatColorVariables(buildAccentColors(accent, BLACK));
   return `
-:root { ${formatVariables(faceColors, 'face-')} ${lightVariables} }
+:root { ${formatColorVariables(faceColors, 'face-')} ${lightVariables} }
 @media (prefers-color-scheme: dark) { :root { ${darkVariables} } }
 ${FACE_STYLES}${CONTENT_STYLES}`;
 }

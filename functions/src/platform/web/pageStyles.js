@@ -1,13 +1,8 @@
-import { FONTS, PALETTE } from '../palette.js';
-
-const variables = (colors) =>
-  Object.entries(colors)
-    .map(([name, value]) => `--${name}: ${value};`)
-    .join(' ');
+import { FONTS, formatColorVariables, PALETTE } from '../palette.js';
 
 export const PAGE_STYLES = `
-:root { color-scheme: light dark; ${variables(PALETTE.light)} }
-@media (prefers-color-scheme: dark) { :root { ${variables(PALETTE.dark)} } }
+:root { color-scheme: light dark; ${formatColorVariables(PALETTE.light)} }
+@media (prefers-color-scheme: dark) { :root { ${formatColorVariables(PALETTE.dark)} } }
 * { box-sizing: border-box; }
 body { display: flex; flex-direction: column; max-width: 600px; min-height: 100dvh; margin: 0 auto;
   padding: 0 16px; background: var(--page); color: var(--text); font: 16.5px/26px ${FONTS};
