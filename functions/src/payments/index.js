@@ -6,6 +6,7 @@ import { handlePaymentWebhook } from './webhook.js';
 
 export { assertPaymentsAvailable, recordOfflinePayment, startPayment } from './checkout.js';
 export { requestRefund } from './refunds.js';
+export { pickStaffPaymentFields } from './staffView.js';
 
 export const area = {
   webhooks: { payment: handlePaymentWebhook },

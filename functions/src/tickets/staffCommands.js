@@ -14,7 +14,7 @@ import { findEventError, findStockError } from '../../shared/tickets/eligibility
 import { MAX_REGISTRATIONS_PER_PERSON } from '../../shared/tickets/limits.js';
 import { issuedTicketSchema } from '../../shared/tickets/schema.js';
 import { accountIdFor } from '../auth/index.js';
-import { recordOfflinePayment } from '../payments/index.js';
+import { pickStaffPaymentFields, recordOfflinePayment } from '../payments/index.js';
 import { command, limit, staff } from '../platform/index.js';
 import { expireHolds } from './holds.js';
 import { queueConfirmationMail, queueConfirmationNotice } from './notices.js';
@@ -99,10 +99,11 @@ export const viewRegistration = command({
       orgId,
     );
     const { paymentId } = registration;
+    const payment = paymentId && (await store.get(getPaymentPath(paymentId)));
     return {
       ...registration,
       seats: seats.map(({ checkedInAt }) => ({ checkedInAt })),
-      payment: paymentId && (await store.get(getPaymentPath(paymentId))),
+      payment: payment && pickStaffPaymentFields(payment),
     };
   },
 });

@@ -104,3 +104,15 @@ test('viewRegistration returns no token', async () => {
   assert.equal(view.attendeeName, 'Ada Okafor');
   for (const { token } of ticket.seats) assert.ok(!JSON.stringify(view).includes(token));
 });
+
+test("viewRegistration withholds the payer's sign-in address", async () => {
+  const { world, ada, event, organization } = await createPaidSale();
+  const ticket = await buyTicket(world, ada, event, { attendeeEmail: 'work@harbor.example' });
+  const view = await organization.staff.run('viewRegistration', {
+    orgId: event.orgId,
+    registrationId: ticket.id,
+  });
+
+  assert.deepEqual([view.payment.status, view.payment.method], ['paid', 'online']);
+  assert.ok(!JSON.stringify(view).includes(ada.email));
+});
