@@ -6,6 +6,8 @@ import { eventPath, membershipPath, orgPath, userPath } from '../../shared/paths
 import { refuse } from '../../shared/refusal.js';
 import {
   buildGuestMembership,
+  buildMembershipFields,
+  getStoredTerm,
   refuseIfAtMembershipLimit,
   refuseIfBarred,
 } from '../organizations/index.js';
@@ -40,9 +42,10 @@ export const viewOpenEvent = command({
 });
 
 /** A former member keeps their number and dates, so that rejoining never starts a new term. */
-function pickRetainedFields({ memberNumber, tierId, tier, startDate, expiryDate, eventIds }) {
-  return { memberNumber, tierId, tier, startDate, expiryDate, eventIds };
-}
+const buildReturningGuestFields = (membership) => ({
+  ...buildMembershipFields({ ...getStoredTerm(membership), approved: false }),
+  guest: true,
+});
 
 export const joinAsGuest = command({
   input: eventIdsSchema,
@@ -55,14 +58,16 @@ export const joinAsGuest = command({
     }
 
     await store.transaction(async (tx) => {
-      const [user, existing] = await tx.getAll([userPath(uid), membershipPath(orgId, uid)]);
+      const path = membershipPath(orgId, uid);
+      const [user, existing] = await tx.getAll([userPath(uid), path]);
       if (isAffiliated(existing)) return;
       refuseIfBarred(existing, publicEvent.org);
-      if (!existing) await refuseIfAtMembershipLimit({ store: tx, uid });
-      tx.set(membershipPath(orgId, uid), {
-        ...buildGuestMembership({ orgId, user, now }),
-        ...(existing && pickRetainedFields(existing)),
-      });
+      if (existing) {
+        tx.update(path, buildReturningGuestFields(existing));
+        return;
+      }
+      await refuseIfAtMembershipLimit({ store: tx, uid });
+      tx.set(path, buildGuestMembership({ orgId, user, now }));
     });
   },
 });

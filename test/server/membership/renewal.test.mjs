@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { getPaymentPath } from '../../../functions/shared/paths/payments.js';
+import { createEvent } from '../event.mjs';
 import { refused } from '../world.mjs';
 import { createMembershipFixture } from './support.mjs';
 
@@ -63,6 +64,19 @@ describe('a paid renewal', () => {
     await world.webhook('payment', world.provider.buildWebhook(paymentId, 'refunded'));
     const { status, expiryDate } = await readMembership();
     assert.deepEqual([status, expiryDate], ['expired', '2026-11-03']);
+  });
+
+  test('is reverted by a refund after the member left and returned as a guest', async () => {
+    const { world, org, orgId, member, startRenewal, readMembership } =
+      await createMembershipFixture({ status: 'expired' });
+    const { eventId } = await createEvent(world, org, { openToGuests: true });
+    const paymentId = await startRenewal();
+    await world.provider.approve(paymentId);
+    await member.run('leaveOrganization', { orgId });
+    await member.run('joinAsGuest', { orgId, eventId });
+
+    await world.webhook('payment', world.provider.buildWebhook(paymentId, 'refunded'));
+    assert.equal((await readMembership()).expiryDate, '2026-11-03');
   });
 
   test('is not reverted by a refund once staff have changed the expiry date', async () => {
