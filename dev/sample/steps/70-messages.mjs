@@ -16,7 +16,7 @@ import {
 } from '../../../functions/shared/paths/messages.js';
 import {
   buildConversation,
-  buildMembers,
+  buildMemberFields,
 } from '../../../functions/src/messages/conversationStore.js';
 import { cardSnapshot, directChats, groups, rooms } from '../conversations.mjs';
 import { northshore } from '../organizations.mjs';
@@ -77,14 +77,10 @@ export default async function addMessages({ quietStore, run, now }) {
     return quietStore.batch((writer) => writeThread(writer, { conversation, sample, photo, now }));
   }
 
-  async function saveChat(fields, sample) {
-    const users = await quietStore.getAll(fields.memberIds.map(userPath));
-    const details = {
-      orgId,
-      members: buildMembers(users, createdAt),
-      createdBy: fields.memberIds[0],
-    };
-    await saveThread(buildConversation({ ...fields, ...details }, createdAt), sample);
+  async function saveChat({ memberIds, ...fields }, sample) {
+    const users = await quietStore.getAll(memberIds.map(userPath));
+    const chat = buildConversation({ ...fields, orgId, createdBy: memberIds[0] }, createdAt);
+    await saveThread({ ...chat, ...buildMemberFields(chat, users, createdAt) }, sample);
   }
 
   for (const sample of directChats) {

@@ -17,17 +17,31 @@ export const buildConversation = (fields, now) => ({
   ...fields,
 });
 
-/** Returns the part of `user`'s profile that the other members of a conversation can read. */
-export const pickMemberProfile = (user) => ({
-  name: user.name,
-  photoUrl: user.photoUrl ?? null,
-  jobTitle: user.jobTitle ?? '',
-  company: user.company ?? '',
-});
+/** A direct chat always keeps a preview for each member who has written in it. */
+export const hasPreviewFrom = ({ previews }, uid) =>
+  previews.some((preview) => preview.senderId === uid);
 
-export function buildMembers(users, now) {
-  const entries = users.map((user) => [user.id, { ...pickMemberProfile(user), joinedAt: now }]);
-  return Object.fromEntries(entries);
+/**
+ * Returns the part of `user`'s profile that the other members of `conversation` can read. Anyone
+ * can open a direct chat, so a user hidden from the directory shows only a name until they write.
+ */
+export function pickMemberProfile(user, conversation) {
+  const { name, photoUrl = null, jobTitle = '', company = '' } = user;
+  const isHidden =
+    conversation.kind === 'direct' &&
+    !user.directoryVisible &&
+    !hasPreviewFrom(conversation, user.id);
+  if (isHidden) return { name, photoUrl: null, jobTitle: '', company: '' };
+  return { name, photoUrl, jobTitle, company };
+}
+
+/** Returns the `memberIds` and `members` of `conversation` after `users` join it. */
+export function buildMemberFields(conversation, users, now) {
+  const members = { ...conversation.members };
+  for (const user of users) {
+    members[user.id] = { ...pickMemberProfile(user, conversation), joinedAt: now };
+  }
+  return { memberIds: [...conversation.memberIds, ...users.map((user) => user.id)], members };
 }
 
 /**

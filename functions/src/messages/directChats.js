@@ -7,7 +7,7 @@ import { refuse } from '../../shared/refusal.js';
 import { id } from '../../shared/schemas.js';
 import { command, signedIn } from '../platform/index.js';
 import { isBlocked } from '../privacy/index.js';
-import { buildConversation, buildMembers } from './conversationStore.js';
+import { buildConversation, buildMemberFields } from './conversationStore.js';
 
 /** Returns the id of an organization in which both users can chat, or null. Ignores blocks. */
 export async function findChatOrgId({ store, now }, uid, otherUid) {
@@ -35,13 +35,12 @@ function saveDirectChat({ store, uid, now }, { path, orgId, userIds }) {
     const fields = {
       kind: 'direct',
       orgId,
-      memberIds: userIds,
-      members: buildMembers(users, now),
       createdBy: uid,
       // Sorts the chat after every one that has a message.
       lastActivityAt: new Date(0),
     };
-    tx.set(path, buildConversation(fields, now));
+    const directChat = buildConversation(fields, now);
+    tx.set(path, { ...directChat, ...buildMemberFields(directChat, users, now) });
   });
 }
 

@@ -17,7 +17,7 @@ import { queueNotification } from '../notifications/index.js';
 import { command, limit, signedIn } from '../platform/index.js';
 import {
   buildConversation,
-  buildMembers,
+  buildMemberFields,
   deleteGroupPhoto,
   removeMember,
 } from './conversationStore.js';
@@ -104,9 +104,9 @@ export const createGroup = command({
       if (existingGroup) refuse('conflict', "That group couldn't be created. Start again.");
 
       const users = await requireEligibleUsers(tx, ctx, { orgId, userIds: memberIds });
-      const members = buildMembers(users, now);
-      const fields = { kind: 'group', orgId, name, photoUrl, memberIds, members };
-      const group = buildConversation({ ...fields, adminIds: [uid], createdBy: uid }, now);
+      const fields = { kind: 'group', orgId, name, photoUrl, adminIds: [uid], createdBy: uid };
+      const emptyGroup = buildConversation(fields, now);
+      const group = { ...emptyGroup, ...buildMemberFields(emptyGroup, users, now) };
       tx.set(getConversationPath(conversationId), group);
       notifyAddedMembers(tx, ctx, {
         group: { ...group, id: conversationId },
@@ -140,10 +140,7 @@ export const addGroupMembers = command({
       assertGroupSize(group.memberIds.length + addedIds.length);
 
       const users = await requireEligibleUsers(tx, ctx, { orgId: group.orgId, userIds: addedIds });
-      tx.update(getConversationPath(conversationId), {
-        memberIds: [...group.memberIds, ...addedIds],
-        members: { ...group.members, ...buildMembers(users, ctx.now) },
-      });
+      tx.update(getConversationPath(conversationId), buildMemberFields(group, users, ctx.now));
       notifyAddedMembers(tx, ctx, { group, userIds: addedIds });
     }),
 });

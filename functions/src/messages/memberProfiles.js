@@ -1,11 +1,11 @@
-import { isDeepStrictEqual } from 'node:util';
 import { userPath } from '../../shared/paths/core.js';
 import { getConversationPath } from '../../shared/paths/messages.js';
 import { buildUserConversationsQuery } from '../../shared/queries/messages.js';
-import { getNextCursor } from '../platform/index.js';
+import { getNextCursor, hasChangedFields } from '../platform/index.js';
 import { pickMemberProfile } from './conversationStore.js';
 
 const PAGE_SIZE = 100;
+const PROFILE_FIELDS = ['name', 'photoUrl', 'jobTitle', 'company', 'directoryVisible'];
 
 /** Returns the cursor of the next page, or null after the last one. */
 async function copyProfileToPage(tx, { uid, afterId }) {
@@ -13,7 +13,8 @@ async function copyProfileToPage(tx, { uid, afterId }) {
   if (!user) return null;
   const page = await tx.find(buildUserConversationsQuery({ uid, afterId, limit: PAGE_SIZE }));
   for (const conversation of page) {
-    tx.merge(getConversationPath(conversation.id), { members: { [uid]: pickMemberProfile(user) } });
+    const members = { [uid]: pickMemberProfile(user, conversation) };
+    tx.merge(getConversationPath(conversation.id), { members });
   }
   return getNextCursor(page, PAGE_SIZE);
 }
@@ -21,7 +22,7 @@ async function copyProfileToPage(tx, { uid, afterId }) {
 export async function syncMemberProfiles({ params: { uid }, before, after }, { store }) {
   // A user has no conversations before the profile is set up.
   if (!before?.name || !after) return;
-  if (isDeepStrictEqual(pickMemberProfile(before), pickMemberProfile(after))) return;
+  if (!hasChangedFields(before, after, PROFILE_FIELDS)) return;
 
   let afterId = null;
   do {

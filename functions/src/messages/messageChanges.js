@@ -1,24 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { applyMessageToSummary, buildExcerpt } from '../../shared/messages/index.js';
-import { getConversationPath, getMessagePath } from '../../shared/paths/messages.js';
+import { buildExcerpt } from '../../shared/messages/index.js';
 import { deleteImage } from '../images/index.js';
 import { notifyRecipients, reviseMessageNotifications } from './messageNotifications.js';
 import { refreshQuotes, saveQuote } from './quotes.js';
-
-/** Applies the message's current state to its conversation. Returns null if either is gone. */
-function updateSummary(store, { conversationId, messageId }) {
-  const conversationPath = getConversationPath(conversationId);
-  const messagePath = getMessagePath(conversationId, messageId);
-
-  return store.transaction(async (tx) => {
-    const [conversation, message] = await tx.getAll([conversationPath, messagePath]);
-    if (!conversation || !message) return null;
-    const summary = applyMessageToSummary(conversation, message);
-    const isUnchanged = isDeepStrictEqual(conversation, { ...conversation, ...summary });
-    if (!isUnchanged) tx.update(conversationPath, summary);
-    return { conversation, message };
-  });
-}
+import { updateSummary } from './summaries.js';
 
 async function handleNewMessage(ctx, ids) {
   const current = await updateSummary(ctx.store, ids);

@@ -3,11 +3,11 @@ import { getDirectChatId, getRoomId } from '../../shared/messages/index.js';
 import { getConversationPath } from '../../shared/paths/messages.js';
 import { buildGroupsQuery, buildSentMessagesQuery } from '../../shared/queries/messages.js';
 import { membershipsOf } from '../../shared/queries/organizations.js';
+import { hasPreviewFrom } from './conversationStore.js';
 
 async function hasSentDirectMessage(store, uid, otherUid) {
   const conversation = await store.get(getConversationPath(getDirectChatId(uid, otherUid)));
-  const previews = conversation?.previews ?? [];
-  return previews.some((preview) => preview.senderId === otherUid);
+  return Boolean(conversation) && hasPreviewFrom(conversation, otherUid);
 }
 
 async function hasCommonGroup(store, uid, otherUid) {

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getRoomId } from '../../../functions/shared/messages/index.js';
+import { getMessagePath } from '../../../functions/shared/paths/messages.js';
+import { createEvent } from '../event.mjs';
 import { upload } from '../images/pictures.mjs';
 import {
   deleteMessage,
@@ -93,4 +96,21 @@ test('deleting a message keeps an image that another user uploaded', async () =>
   await sendAndDeleteImage({ world, sender: ada, recipient: mei, imageUrl });
 
   assert.equal(await getImageStatus(world, imageUrl), 200);
+});
+
+test('a burst of messages shares transactions on its conversation', async () => {
+  const { world, organization, orgId, ada, mei } = await createChatWorld();
+  const { eventId } = await createEvent(world, organization);
+  await world.settle();
+  const roomId = getRoomId({ orgId, eventId });
+  const changes = [];
+  for (let index = 0; index < 20; index += 1) {
+    const message = await sendMessage(world, ada, roomId, { text: `Question ${index}` });
+    changes.push({ path: getMessagePath(roomId, message.id), before: null, after: message });
+  }
+
+  const previousWriteCount = world.store.usage.writes;
+  await Promise.all(changes.map((change) => world.server.runTriggers(change)));
+  assert.equal(world.store.usage.writes - previousWriteCount, 2);
+  assert.equal(await countUnread(world, mei, roomId), 20);
 });
