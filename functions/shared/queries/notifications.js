@@ -57,6 +57,15 @@ export const notificationsAbout = ({ uid, limit }) => ({
   limit,
 });
 
+export const buildNotificationsFromUserQuery = ({ uid, aboutUserId, kinds, limit }) => ({
+  path: notificationsPath(uid),
+  where: [
+    ['aboutUserId', '==', aboutUserId],
+    ['kind', 'in', kinds],
+  ],
+  limit,
+});
+
 export const revisionsAbout = ({ uid, limit }) => ({
   path: NOTIFICATION_REVISIONS,
   where: [['aboutUserId', '==', uid]],

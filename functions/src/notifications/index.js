@@ -4,6 +4,7 @@ import { personalData } from './personalData.js';
 import { retryPushes } from './pushes.js';
 import { applyRevision } from './revise.js';
 
+export { removeBlockedNotifications } from './blocks.js';
 export { notify, queueNotification } from './notify.js';
 export { reviseNotifications } from './revise.js';
 

@@ -4,11 +4,11 @@ import { accountPath, preferencesPath } from '../../shared/paths/core.js';
 import { notificationPath, notificationRevisionPath } from '../../shared/paths/notifications.js';
 import { listedOnTopic } from '../../shared/queries/notifications.js';
 import { findInChunks, hashOf, startJob } from '../platform/index.js';
+import { BLOCKABLE_KINDS } from './blocks.js';
 import { notificationContent, notificationIdFor, topicFor } from './content.js';
 import { owePush, sendPushes } from './pushes.js';
 
 const PEOPLE_PER_PAGE = 500;
-const KINDS_A_BLOCK_STOPS = ['message', 'card'];
 
 /** Records and pushes a notification for each person who has none with this cause yet. */
 export async function notify(ctx, { userIds, ...fields }) {
@@ -43,7 +43,7 @@ export async function notifyInPages({ input, cursor }, ctx) {
 const isPushed = ({ push }, { silent }) => Boolean(push) && !silent;
 
 const reaches = (account, { kind, aboutUserId }) =>
-  account && !(KINDS_A_BLOCK_STOPS.includes(kind) && account.hiddenIds?.includes(aboutUserId));
+  account && !(BLOCKABLE_KINDS.includes(kind) && account.hiddenIds?.includes(aboutUserId));
 
 async function record(ctx, userIds, content) {
   const id = notificationIdFor(content.cause);

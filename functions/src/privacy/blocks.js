@@ -1,4 +1,5 @@
 import { accountPath, blockPath } from '../../shared/paths/core.js';
+import { removeBlockedNotifications } from '../notifications/index.js';
 import { arrayRemove, arrayUnion } from '../platform/index.js';
 
 /** Whether either person blocks the other. `reader` is the store or a transaction. */
@@ -8,7 +9,7 @@ export async function isBlocked(reader, uid, otherUid) {
 }
 
 /** Reads both blocks afresh, since triggers repeat and arrive out of order. */
-export const syncHiddenIds = ({ params: { uid, otherUid } }, { store }) =>
+const syncHiddenIds = (store, uid, otherUid) =>
   store.transaction(async (tx) => {
     const hasBlock = await isBlocked(tx, uid, otherUid);
     const accounts = await tx.getAll([accountPath(uid), accountPath(otherUid)]);
@@ -23,4 +24,11 @@ export const syncHiddenIds = ({ params: { uid, otherUid } }, { store }) =>
     for (const { id } of accounts.filter(Boolean)) {
       tx.update(accountPath(id), { hiddenIds: change(id === uid ? otherUid : uid) });
     }
+    return hasBlock;
   });
+
+/** `hiddenIds` is updated first, so that no new notification follows the removal. */
+export async function handleBlockChange({ params: { uid, otherUid } }, { store }) {
+  const hasBlock = await syncHiddenIds(store, uid, otherUid);
+  if (hasBlock) await removeBlockedNotifications(store, uid, otherUid);
+}
