@@ -4,7 +4,9 @@ const NAME = '__name__';
 const TTL_FIELD = 'expiresAt';
 const EQUALITY = ['==', 'in'];
 const CONTAINS = ['array-contains', 'array-contains-any'];
-const MOST_COMPOSITES = 200;
+const SEARCH_FIELD = 'prefixes';
+const MAX_COMPOSITE_INDEXES = 200;
+const MAX_FIELD_OVERRIDES = 200;
 const DEFAULT_MODES = [
   { order: 'ASCENDING' },
   { order: 'DESCENDING' },
@@ -79,8 +81,14 @@ function overridesFor(singles, storage) {
     if (!overrides.has(key)) overrides.set(key, { collectionGroup, fieldPath, indexes });
     return overrides.get(key);
   }
-  for (const [collection, { expires, unindexed = [] }] of storage) {
+  for (const [collection, { expires, searchable, unindexed = [] }] of storage) {
     if (expires) overrideOf(collection, TTL_FIELD).ttl = true;
+    if (searchable) {
+      // Search uses only equality, and a descending index would double the size of each write.
+      overrideOf(collection, SEARCH_FIELD).indexes = [
+        { order: 'ASCENDING', queryScope: 'COLLECTION' },
+      ];
+    }
     for (const field of unindexed) overrideOf(collection, field).indexes = [];
   }
   for (const { collectionGroup, fieldPath, ...mode } of distinct(singles)) {
@@ -103,7 +111,7 @@ function checkQuery(name, query, storage) {
     if (typeof field !== 'string' || typeof how !== 'string') {
       throw new Error(`${name} takes a field, operator or direction as an argument.`);
     }
-    if (unindexed.includes(field.split('.')[0])) {
+    if (unindexed.some((fieldPath) => `${field}.`.startsWith(`${fieldPath}.`))) {
       throw new Error(`${name} uses ${collection}.${field}, which is declared unindexed.`);
     }
   }
@@ -123,9 +131,17 @@ export function indexesFor(modules) {
     });
 
   const indexes = sorted(distinct(needs.flatMap(({ composites }) => composites)));
-  if (indexes.length > MOST_COMPOSITES) {
-    throw new Error(`The queries need ${indexes.length} indexes; keep to ${MOST_COMPOSITES}.`);
+  if (indexes.length > MAX_COMPOSITE_INDEXES) {
+    throw new Error(
+      `The queries need ${indexes.length} indexes; keep to ${MAX_COMPOSITE_INDEXES}.`,
+    );
   }
   const singles = needs.flatMap((need) => need.singles);
-  return { indexes, fieldOverrides: sorted(overridesFor(singles, storage)) };
+  const fieldOverrides = sorted(overridesFor(singles, storage));
+  if (fieldOverrides.length > MAX_FIELD_OVERRIDES) {
+    throw new Error(
+      `The queries need ${fieldOverrides.length} field overrides; keep to ${MAX_FIELD_OVERRIDES}.`,
+    );
+  }
+  return { indexes, fieldOverrides };
 }

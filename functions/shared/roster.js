@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { addDays } from './dates.js';
 import { RENEWAL_WINDOW_DAYS } from './renewal.js';
-import { amount, calendarDate, id, text } from './schemas.js';
+import { amount, boundedDate, id, text } from './schemas.js';
 
-export const MIN_EXPIRY_DATE = '1900-01-01';
-export const MAX_EXPIRY_DATE = '2199-12-31';
 export const MAX_REFERENCE_LENGTH = 60;
 
 export const PAYMENT_METHOD_LABELS = { cheque: 'Check', cash: 'Cash', transfer: 'Bank transfer' };
@@ -31,13 +29,7 @@ export const getRosterMemberLink = (userId) => `/roster/members/${userId}`;
 
 const tierId = z.string('Choose a tier.').pipe(id);
 
-export const membershipTermSchema = z.object({
-  tierId,
-  expiryDate: calendarDate.refine(
-    (date) => date >= MIN_EXPIRY_DATE && date <= MAX_EXPIRY_DATE,
-    'Pick a date between 1900 and 2199.',
-  ),
-});
+export const membershipTermSchema = z.object({ tierId, expiryDate: boundedDate });
 
 export const offlinePaymentSchema = z.object({
   tierId,

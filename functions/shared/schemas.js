@@ -38,6 +38,15 @@ export const imagePath = z.string().regex(/^\/i\/[A-Za-z0-9-]{20,64}$/);
 
 export const calendarDate = z.iso.date('Pick a date.');
 
+export const MIN_DATE = '1900-01-01';
+export const MAX_DATE = '2199-12-31';
+
+/** For a date from which the server derives an instant: Firestore rejects one past the year 9999. */
+export const boundedDate = calendarDate.refine(
+  (date) => date >= MIN_DATE && date <= MAX_DATE,
+  'Pick a date between 1900 and 2199.',
+);
+
 export const clockTime = z.iso.time({ precision: -1, error: 'Pick a time.' });
 
 export const timeZone = z.string('Pick a time zone.').refine(isTimeZone, 'Pick a time zone.');

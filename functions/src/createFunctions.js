@@ -49,7 +49,8 @@ export function createFunctions(services, options = {}) {
   const foreground = { memory: '512MiB', ...options };
   const background = { ...foreground, timeoutSeconds: LONGEST_RUN / 1000 };
   return {
-    api: onCall(foreground, answerCall),
+    // An instance holds up to 80 image uploads or data exports in memory at once.
+    api: onCall({ ...foreground, memory: '1GiB' }, answerCall),
     web: onRequest(foreground, servePage),
     paymentWebhook: onRequest(foreground, receivePayment),
     sweep: onSchedule({ ...background, schedule: 'every 1 minutes' }, () => server().sweep()),

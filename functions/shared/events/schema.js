@@ -1,15 +1,6 @@
 import { z } from 'zod';
 import { dateIn, instantAt, timeIn } from '../dates.js';
-import {
-  amount,
-  calendarDate,
-  clockTime,
-  id,
-  imagePath,
-  tags,
-  text,
-  timeZone,
-} from '../schemas.js';
+import { amount, boundedDate, clockTime, id, imagePath, tags, text, timeZone } from '../schemas.js';
 import { formatCount } from '../text.js';
 
 export const MAX_TICKET_TYPES = 20;
@@ -42,15 +33,15 @@ const ticketTypeSchema = z.object({
   quantity: seatCount,
   membersOnly: z.boolean(),
   // Null keeps the ticket on sale until the event ends.
-  salesEndDate: calendarDate.nullable(),
+  salesEndDate: boundedDate.nullable(),
   salesEndTime: clockTime,
 });
 
 /** Wall-clock values in `timezone`, so the zone of the editor's phone never shifts them. */
 const scheduleSchema = z.object({
-  startDate: calendarDate,
+  startDate: boundedDate,
   startTime: clockTime,
-  endDate: calendarDate,
+  endDate: boundedDate,
   endTime: clockTime,
   timezone: timeZone,
 });

@@ -5,8 +5,7 @@ import { readText } from '../contact-files/readText.js';
 import { parseDateCandidates } from '../csv/dateColumn.js';
 import { describeRow, parseDateColumn, readTable } from '../csv/index.js';
 import { refuse } from '../refusal.js';
-import { MAX_EXPIRY_DATE } from '../roster.js';
-import { email as emailSchema, personName } from '../schemas.js';
+import { email as emailSchema, MAX_DATE, personName } from '../schemas.js';
 import { scaleProgress } from '../tasks.js';
 import { formatCount } from '../text.js';
 import { matchMemberHeader, suggestMemberMapping } from './memberColumns.js';
@@ -36,7 +35,7 @@ function parseMemberNumber(text) {
 
 /** Other systems store a life membership as a word or as the year 9999. */
 function parseExpiryDate(text, parsedDate) {
-  if (NO_EXPIRY.test(text) || parsedDate > MAX_EXPIRY_DATE) return MAX_EXPIRY_DATE;
+  if (NO_EXPIRY.test(text) || parsedDate > MAX_DATE) return MAX_DATE;
   return parsedDate;
 }
 

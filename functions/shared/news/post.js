@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, clockTime, id, imagePath, text } from '../schemas.js';
+import { boundedDate, clockTime, id, imagePath, text } from '../schemas.js';
 import { AUDIENCE_PATTERN, EVERYONE_AUDIENCE, parseAudience } from './audience.js';
 import { extractTextBlocks, listEventCards, listFigures } from './markdown.js';
 
@@ -68,7 +68,7 @@ export const publishableContentSchema = contentObject
   .transform(normalizeContent);
 
 /** A wall-clock time in the organization's time zone. */
-export const scheduleSchema = z.object({ date: calendarDate, time: clockTime });
+export const scheduleSchema = z.object({ date: boundedDate, time: clockTime });
 
 export function truncateAtWord(fullText, maxLength) {
   const characters = [...fullText];

@@ -7,4 +7,4 @@ export const buildDirectoryQuery = ({ orgId, interestKeys }) => ({
   limit: 30,
 });
 
-export const storage = { directorySearch: { unindexed: ['entry'] } };
+export const storage = { directorySearch: { searchable: true, unindexed: ['entry'] } };

@@ -66,4 +66,7 @@ export const buildUserRegistrationsQuery = ({ uid }) => ({
   limit: 200,
 });
 
-export const storage = { events: { unindexed: ['description'] } };
+export const storage = {
+  events: { unindexed: ['description'] },
+  eventSearch: { searchable: true },
+};

@@ -3,6 +3,8 @@ import { getMemberOffersPath, MEMBER_OFFERS } from '../paths/member-import.js';
 
 export const OFFER_PAGE_SIZE = 30;
 
+export const storage = { [MEMBER_OFFERS]: { searchable: true } };
+
 export const buildOffersByEmailQuery = ({ email, status }) => ({
   group: MEMBER_OFFERS,
   where: [['email', '==', email], ...(status ? [['status', '==', status]] : [])],

@@ -16,7 +16,11 @@ export const MAX_PINNED_POSTS = 3;
 
 const STAFF_PAGE_SIZE = 25;
 
-export const storage = { [POSTS]: { unindexed: ['title', 'body', 'excerpt'] } };
+export const storage = {
+  [POSTS]: { unindexed: ['title', 'body', 'excerpt'] },
+  postSearch: { searchable: true },
+  readerStates: { unindexed: ['readIds', 'readCursors', 'savedIds'] },
+};
 
 /** Only staff may omit `audienceKeys`. */
 function buildPublishedQuery({ orgId, audienceKeys, filters, limit = FEED_PAGE_SIZE }) {

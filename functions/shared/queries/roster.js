@@ -1,6 +1,8 @@
 import { MEMBERSHIPS } from '../paths/core.js';
 import { getRosterLogPath, ROSTER_LOG } from '../paths/roster.js';
 
+export const storage = { rosterSearch: { searchable: true } };
+
 /** Takes the result of `getRosterCriteria`. It keeps `orderBy` to share the list's indexes. */
 export const buildRosterCountQuery = ({ orgId, isGuest, statuses, tierId, expiresBy }) => ({
   path: MEMBERSHIPS,

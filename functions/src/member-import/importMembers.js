@@ -20,7 +20,7 @@ import {
 } from '../platform/index.js';
 import { getOfferPathByEmail, releaseNumber } from './offerStore.js';
 
-const MAX_BATCHES_PER_DAY = 500;
+const MAX_BATCHES_PER_DAY = 1000;
 const MAX_SEARCH_PREFIXES = 80;
 const IMPORTED_FIELDS = ['name', 'memberNumber', 'tierId', 'expiryDate'];
 

@@ -5,8 +5,12 @@ export function command({ input, allow, run }) {
   return { input, allow, run };
 }
 
-function parse(schema, input) {
-  const { success, data, error } = schema.safeParse(input ?? {});
+// A length limit can cut an emoji in half, and the remaining surrogate is not valid UTF-8.
+const repairText = (key, value) => (typeof value === 'string' ? value.toWellFormed() : value);
+
+function parseInput(schema, rawInput) {
+  const input = JSON.parse(JSON.stringify(rawInput ?? {}, repairText));
+  const { success, data, error } = schema.safeParse(input);
   if (success) return data;
   const [{ message, path }] = error.issues;
   return refuse('invalid', message, { field: path.join('.') });
@@ -22,7 +26,7 @@ const forWire = (answer) => JSON.parse(JSON.stringify(answer, datesAsMs));
 export async function answerCommand(definition, rawInput, ctx) {
   try {
     if (!definition) refuse('unknownCommand', 'Update Lapel to do this.');
-    const input = parse(definition.input, rawInput);
+    const input = parseInput(definition.input, rawInput);
     const granted = await definition.allow(input, ctx);
     return forWire({ result: (await definition.run(input, { ...ctx, ...granted })) ?? null });
   } catch (error) {

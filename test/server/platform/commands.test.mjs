@@ -83,6 +83,11 @@ test('input is parsed, and Dates go back as milliseconds', async () => {
   assert.deepEqual(result, { at: 5000, guests: ['Ada'] });
 });
 
+test('half of a surrogate pair in input becomes a replacement character', async () => {
+  const { guests } = await world.anonymous.run('echo', { at: 1, guests: ['Ada 😀\ud83d'] });
+  assert.deepEqual(guests, ['Ada 😀\ufffd']);
+});
+
 test("bad input is refused with the first issue's message and field", async () => {
   const call = world.anonymous.run('echo', { at: 1, guests: ['Ada', ''] });
   const { message, details } = await refused(call, 'invalid');

@@ -66,6 +66,27 @@ test("a group query adds to a field's automatic indexes", () => {
   );
 });
 
+test('a searchable collection indexes its prefixes in ascending order only', () => {
+  const { fieldOverrides } = indexesFor([{ storage: { postSearch: { searchable: true } } }]);
+  assert.deepEqual(fieldOverrides, [
+    {
+      collectionGroup: 'postSearch',
+      fieldPath: 'prefixes',
+      indexes: [{ order: 'ASCENDING', queryScope: 'COLLECTION' }],
+    },
+  ]);
+});
+
+test('more than 200 field overrides fail the build', () => {
+  const unindexed = Array.from({ length: 201 }, (_, index) => `field${index}`);
+  assert.throws(() => indexesFor([{ storage: { posts: { unindexed } } }]), /201 field overrides/);
+});
+
+test('a query on an unindexed subfield fails the build', () => {
+  const storage = { posts: { unindexed: ['author.bio'] } };
+  assert.throws(() => indexesFor([{ storage }, { byBio: posts('author.bio ==') }]), /byBio uses/);
+});
+
 test('a query that no index could serve fails the build', () => {
   const storage = { posts: { unindexed: ['body'] } };
   const sorted = ({ field }) => ({ path: 'posts', orderBy: [[field, 'asc']] });

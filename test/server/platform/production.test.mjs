@@ -17,6 +17,12 @@ test('the entry loads with no settings, as a deploy loads it', () => {
   for (const name of Object.keys(deployed.triggers)) assert.match(name, /^[a-zA-Z]{1,50}$/);
 });
 
+test('every trigger is deployed with retries', () => {
+  for (const [name, trigger] of Object.entries(deployed.triggers)) {
+    assert.equal(trigger.__endpoint.eventTrigger.retry, true, name);
+  }
+});
+
 test('an instance with no settings does nothing, and names all that are missing', () => {
   for (const name of Object.keys(ENV)) delete process.env[name];
   assert.throws(

@@ -189,3 +189,9 @@ test('persistent lock contention is a refusal, not an error', async (t) => {
   t.mock.method(world.store, 'transaction', () => Promise.reject(abortedError));
   await refused(registerAttendee(world, ada, event), 'busy');
 });
+
+test('a name cut inside an emoji still registers', async () => {
+  const { world, ada, event } = await createSale();
+  const ticket = await registerAttendee(world, ada, event, { attendeeName: 'Ada \ud83d' });
+  assert.equal(ticket.attendeeName, 'Ada \ufffd');
+});

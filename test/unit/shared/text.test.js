@@ -1,4 +1,11 @@
-import { countOf, fold, sameText, uniqueTexts, words } from '@lapel/functions/shared/text';
+import {
+  countOf,
+  fold,
+  sameText,
+  truncateLine,
+  uniqueTexts,
+  words,
+} from '@lapel/functions/shared/text';
 import fc from 'fast-check';
 import { formatPeopleCount } from '../../../functions/shared/text';
 import { forAll } from './property';
@@ -42,4 +49,12 @@ test('counts agree with their noun', () => {
   expect(countOf(1, 'seat')).toBe('1 seat');
   expect(countOf(0, 'seat')).toBe('0 seats');
   expect(formatPeopleCount(2)).toBe('2 people');
+});
+
+test.each([
+  ['a\n b ', 'a b'],
+  ['abc def', 'abc…'],
+  ['😀😀😀😀😀😀', '😀😀😀😀…'],
+])('truncateLine(%j, 5) is %j', (text, expected) => {
+  expect(truncateLine(text, 5)).toBe(expected);
 });

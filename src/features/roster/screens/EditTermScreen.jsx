@@ -1,4 +1,4 @@
-import { MAX_EXPIRY_DATE, MIN_EXPIRY_DATE } from '@lapel/functions/shared/roster';
+import { MAX_DATE, MIN_DATE } from '@lapel/functions/shared/schemas';
 import {
   DateField,
   FormField,
@@ -41,8 +41,8 @@ function TermEditor({ member, tiers }) {
           name="expiryDate"
           as={DateField}
           label="Expiry date"
-          min={MIN_EXPIRY_DATE}
-          max={MAX_EXPIRY_DATE}
+          min={MIN_DATE}
+          max={MAX_DATE}
           presets={expiryPresets}
           timezone={org.timezone}
         />
