@@ -9,3 +9,18 @@ export function splitIntoChunks(items, chunkSize) {
   }
   return chunks;
 }
+
+/** Equivalent to `Map.groupBy`, which Node 20 lacks. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Compares the items of two arrays by identity and index. */
+export const hasSameItems = (a, b) =>
+  a.length === b.length && a.every((item, index) => item === b[index]);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { groupBy } from './groupBy.js';
+import { groupBy } from './collections.js';
 import { text } from './schemas.js';
 
 export const MAX_REPORT_DETAILS_LENGTH = 500;

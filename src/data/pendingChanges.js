@@ -1,10 +1,9 @@
+import { hasSameItems } from '@lapel/functions/shared/collections';
 import { expectedChanges } from './overlay';
 import { createSignal } from './signal';
 
 const NONE = [];
 const LISTENER_LAG = 10_000;
-
-const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
 /** What the outbox is about to do to each collection, for hooks to lay over the server's data. */
 export function trackPendingChanges(outbox) {
@@ -29,7 +28,7 @@ export function trackPendingChanges(outbox) {
     }
     // An untouched collection keeps its list, so that its screens don't render again.
     for (const [collection, changes] of byCollection) {
-      if (sameItems(changes, next.get(collection) ?? NONE)) next.set(collection, changes);
+      if (hasSameItems(changes, next.get(collection) ?? NONE)) next.set(collection, changes);
     }
     byCollection = next;
     changed.emit();

@@ -1,8 +1,8 @@
+import { groupBy } from '../../shared/collections.js';
 import { DUE_CONTACTS_LINK, getContactLink } from '../../shared/contacts/connection.js';
 import { mergeContactDetails } from '../../shared/contacts/details.js';
 import { getDueDate, planReminder } from '../../shared/contacts/followUps.js';
 import { isTimeZone } from '../../shared/dates.js';
-import { groupBy } from '../../shared/groupBy.js';
 import { getHeldCardPath } from '../../shared/paths/contacts.js';
 import { preferencesPath } from '../../shared/paths/core.js';
 import { roleLine } from '../../shared/profile.js';

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@lapel/functions/shared/collections';
 import { countPlanEntries } from '@lapel/functions/shared/contact-files/planImport';
 import { yieldToEventLoop } from '@lapel/functions/shared/tasks';
 import { useNavigation } from '@react-navigation/native';
@@ -22,10 +23,10 @@ export function useImportWriter() {
   /** Resolves false if storage is full. A retry plans again and skips what was written. */
   async function writeEntries(entries, label, buildChanges) {
     try {
-      for (let start = 0; start < entries.length; start += ENTRIES_PER_WRITE) {
-        setProgress({ label, value: start / entries.length });
+      const batches = splitIntoChunks(entries, ENTRIES_PER_WRITE);
+      for (const [index, batch] of batches.entries()) {
+        setProgress({ label, value: index / batches.length });
         await yieldToEventLoop();
-        const batch = entries.slice(start, start + ENTRIES_PER_WRITE);
         await writeChanges(batch.flatMap(buildChanges), { label });
       }
       return true;

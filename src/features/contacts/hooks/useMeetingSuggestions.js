@@ -1,6 +1,6 @@
+import { groupBy } from '@lapel/functions/shared/collections';
 import { dateIn } from '@lapel/functions/shared/dates';
 import { isLiveRegistration } from '@lapel/functions/shared/events/status';
-import { groupBy } from '@lapel/functions/shared/groupBy';
 import { fold } from '@lapel/functions/shared/text';
 import { useMemo } from 'react';
 import { useNow } from '../../../data';

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@lapel/functions/shared/collections';
 import { countOf } from '@lapel/functions/shared/text';
 import { newId } from '../../../data';
 import {
@@ -23,11 +24,8 @@ export function createContactActions(data) {
 
   /** Splits `changes` into batches. `label` and `text` describe them under Unsent changes. */
   async function writeChanges(changes, { label, text }) {
-    const writes = [];
-    for (let start = 0; start < changes.length; start += MAX_BATCH_SIZE) {
-      writes.push(data.write(changes.slice(start, start + MAX_BATCH_SIZE), { label, text }));
-    }
-    await Promise.all(writes);
+    const batches = splitIntoChunks(changes, MAX_BATCH_SIZE);
+    await Promise.all(batches.map((batch) => data.write(batch, { label, text })));
   }
 
   const writeNoteChanges = (contact, changes, text) =>

@@ -1,11 +1,9 @@
+import { groupBy, hasSameItems } from '@lapel/functions/shared/collections';
 import { mergeContactDetails } from '@lapel/functions/shared/contacts/details';
-import { groupBy } from '@lapel/functions/shared/groupBy';
 
 const NO_NOTES = [];
 
 const compareNewestFirst = (a, b) => b.notedAt - a.notedAt || (a.id < b.id ? -1 : 1);
-
-const hasSameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
 export function buildContact(connection, card, unsortedNotes) {
   const notes = [...unsortedNotes].sort(compareNewestFirst);

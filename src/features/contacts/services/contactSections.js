@@ -1,6 +1,6 @@
+import { groupBy } from '@lapel/functions/shared/collections';
 import { dateIn } from '@lapel/functions/shared/dates';
 import { formatDate } from '@lapel/functions/shared/format';
-import { groupBy } from '@lapel/functions/shared/groupBy';
 import { fold } from '@lapel/functions/shared/text';
 import { getDueContacts, isFollowUpDue } from './followUps';
 

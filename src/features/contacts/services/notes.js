@@ -1,4 +1,4 @@
-import { groupBy } from '@lapel/functions/shared/groupBy';
+import { groupBy } from '@lapel/functions/shared/collections';
 
 export const NOTE_KIND_OPTIONS = [
   { value: 'note', label: 'Note', icon: 'document-text-outline' },
