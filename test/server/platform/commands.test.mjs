@@ -110,7 +110,7 @@ test("a caller is known by uid, or else by the address that they can't forge", a
 });
 
 test('ctx lists the areas that keep personal data', async () => {
-  assert.deepEqual(await world.anonymous.run('keepers'), ['keeper']);
+  assert.deepEqual(await world.anonymous.run('keepers'), ['keeper', 'platform']);
 });
 
 test('a name used twice, or a command with no access check, fails at load', () => {
