@@ -35,7 +35,7 @@ export default [
     route: 'SearchPosts',
     as: 'ada',
     link: '/news/search?text=corner',
-    shows: 'Tighter corners',
+    shows: 'The safer streets issue',
   },
   { ...postEntry, name: 'Newsletter', shows: 'Three things to know' },
   {

@@ -18,19 +18,29 @@ function relay(request, response, url, delayRequest, delayResponse = delayReques
   const [up, down] = [createLane(delayRequest), createLane(delayResponse)];
   const { method, headers } = request;
   const path = `${url.pathname}${url.search}`;
-  const onward = forward({ host: LOOPBACK, port: url.port, path, method, headers, agent: false });
-  const breakOff = () => down(() => response.destroy());
-
-  request.on('data', (chunk) => up(() => onward.write(chunk)));
-  request.on('end', () => up(() => onward.end()));
-  onward.on('response', (answer) => {
-    down(() => response.writeHead(answer.statusCode, answer.headers).flushHeaders());
-    answer.on('data', (chunk) => down(() => response.write(chunk)));
-    answer.on('end', () => down(() => response.end()));
-    answer.on('error', breakOff);
+  const upstreamRequest = forward({
+    host: LOOPBACK,
+    port: url.port,
+    path,
+    method,
+    headers,
+    agent: false,
   });
-  onward.on('error', breakOff);
-  response.on('close', () => onward.destroy());
+  const abortResponse = () => down(() => response.destroy());
+
+  request.on('data', (chunk) => up(() => upstreamRequest.write(chunk)));
+  request.on('end', () => up(() => upstreamRequest.end()));
+  upstreamRequest.on('response', (upstreamResponse) => {
+    down(() =>
+      response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers).flushHeaders(),
+    );
+    upstreamResponse.on('data', (chunk) => down(() => response.write(chunk)));
+    upstreamResponse.on('end', () => down(() => response.end()));
+    upstreamResponse.on('error', abortResponse);
+  });
+  upstreamRequest.on('error', abortResponse);
+  response.on('close', () => upstreamRequest.destroy());
+  return upstreamRequest;
 }
 
 /**
@@ -38,7 +48,7 @@ function relay(request, response, url, delayRequest, delayResponse = delayReques
  * on each chunk, so it reaches Firestore's streamed listens, which Playwright's routes can't.
  * The app's own files always pass, since a phone has them installed. Nothing leaves the machine.
  */
-export async function createConnection() {
+export async function createConnection({ onDelivered }) {
   const open = new Set();
   const line = { isCut: false, isDropping: false, latency: 0, stall: null, resume: null };
 
@@ -59,7 +69,12 @@ export async function createConnection() {
     response.on('close', () => open.delete(response));
     // A phone sends no preflight, so slowing one would charge the round trip twice.
     if (request.method === 'OPTIONS') return relay(request, response, url, () => line.stall);
-    return relay(request, response, url, crossNetwork, delayResponse);
+
+    const bodyChunks = [];
+    request.on('data', (chunk) => bodyChunks.push(chunk));
+    return relay(request, response, url, crossNetwork, delayResponse).on('finish', () => {
+      onDelivered({ url, method: request.method, body: Buffer.concat(bodyChunks) });
+    });
   });
   await once(server.listen(0, LOOPBACK), 'listening');
 

@@ -1,9 +1,10 @@
 import { visitorUrl } from '../../../dev/stack/addresses.mjs';
 import { announceAirplaneMode, installAirplaneMode } from './airplaneMode.mjs';
-import { STEP_TIMEOUT_MS, PHONE_SCREEN } from './browser.mjs';
+import { PHONE_SCREEN, STEP_TIMEOUT_MS } from './browser.mjs';
 import { installCamera, showToCamera } from './camera.mjs';
 import { createConnection } from './connection.mjs';
 import { watchErrors } from './errors.mjs';
+import { createListenTargetTracker } from './listenTargets.mjs';
 
 const APP_URL = visitorUrl('webExport');
 
@@ -35,7 +36,8 @@ async function createContext(browser, connection, options) {
 
 /** A phone with its own storage, camera and connection, with Lapel installed but not yet open. */
 export async function createPhone({ browser, world }, options = {}) {
-  const connection = await createConnection();
+  const listenTargets = createListenTargetTracker();
+  const connection = await createConnection({ onDelivered: listenTargets.trackRequest });
   const context = await createContext(browser, connection, options);
   const errors = watchErrors(context);
   const page = await context.newPage();
@@ -43,7 +45,7 @@ export async function createPhone({ browser, world }, options = {}) {
   async function restart({ link = '/' } = {}) {
     // Without this, a link that differs only by its fragment wouldn't load the app afresh.
     if (link.includes('#')) await page.goto('about:blank');
-    await page.goto(new URL(link, APP_URL).href);
+    await listenTargets.removeTargetsAfter(() => page.goto(new URL(link, APP_URL).href));
   }
 
   async function signIn({ uid }) {
@@ -94,7 +96,7 @@ export async function createPhone({ browser, world }, options = {}) {
 
     async close() {
       errors.allowNetworkErrors();
-      await context.close();
+      await listenTargets.removeTargetsAfter(() => context.close());
       connection.close();
     },
   };
