@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { get } from 'react-hook-form';
-import { firstMessage, plainMessage } from './errorMessages';
+import { createSchemaResolver } from './createSchemaResolver';
+import { firstMessage } from './errorMessages';
 import { useDraftedForm } from './useDraftedForm';
 import { useRequestId } from './useRequestId';
 
 /** react-hook-form's `useForm` on a zod schema, plus a draft on disk and `submit`. */
 export function useSchemaForm({ schema, defaultValues, draftKey = null }) {
-  const resolver = zodResolver(schema, { error: plainMessage });
+  const resolver = createSchemaResolver(schema);
   const { form, clearDraft } = useDraftedForm({ draftKey, defaultValues, resolver });
   const { getRequestId, clearRequestId } = useRequestId(draftKey);
   const [inputs] = useState(() => new Map());
