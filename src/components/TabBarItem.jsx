@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { FADE_MS, radius, space, themedStyles } from '../theme';
@@ -8,14 +9,7 @@ import Touchable from './Touchable';
 
 const useNoBadge = () => 0;
 
-export default function TabBarItem({
-  label,
-  icon,
-  renderIcon,
-  useBadge = useNoBadge,
-  focused,
-  onPress,
-}) {
+function TabBarItem({ index, label, icon, renderIcon, useBadge = useNoBadge, focused, onSelect }) {
   const styles = useStyles();
   const count = useBadge();
   const tone = focused ? 'accent' : 'icon';
@@ -31,7 +25,7 @@ export default function TabBarItem({
       accessibilityHint={count ? `${count} unread` : undefined}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={() => onSelect(index)}
       style={styles.tab}
     >
       <View style={styles.icon}>
@@ -57,6 +51,9 @@ export default function TabBarItem({
     </Touchable>
   );
 }
+
+// Memoized, so that a tab change renders two items and doesn't rerun the other badges' hooks.
+export default memo(TabBarItem);
 
 const useStyles = themedStyles((colors) => ({
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 3, paddingVertical: space.sm },
