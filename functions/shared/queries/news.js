@@ -141,7 +141,7 @@ export const buildAddressSubscriptionsQuery = ({ emailHash, limit }) => ({
   limit,
 });
 
-export const buildPostReadsQuery = ({ orgId, postId }) => ({
+export const buildPostReadCountQuery = ({ orgId, postId }) => ({
   group: POST_READS,
   where: [
     ['orgId', '==', orgId],
