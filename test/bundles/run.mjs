@@ -20,11 +20,10 @@ const SETTINGS = {
 
 const read = (file) => readFileSync(fromRoot(`${FOLDER}/${file}`));
 
-async function exportBundles() {
-  const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+export async function exportBundles(platforms) {
   const args = [
     'export',
-    ...platforms,
+    ...platforms.flatMap((platform) => ['--platform', platform]),
     '--source-maps',
     '--max-workers',
     '2',
@@ -35,10 +34,13 @@ async function exportBundles() {
   if (!ok) throw new Problem(`The app didn't build for phones:\n${output}`);
 }
 
-function checkBundle(platform) {
+export function readBundle(platform) {
   const { bundle } = JSON.parse(read('metadata.json')).fileMetadata[platform];
-  const bytecode = read(bundle);
-  const { sources } = JSON.parse(read(`${bundle}.map`));
+  return { bytecode: read(bundle), sources: JSON.parse(read(`${bundle}.map`)).sources };
+}
+
+function checkBundle(platform) {
+  const { bytecode, sources } = readBundle(platform);
   const faults = [
     ...(bytecode.toString('hex', 0, 8) === HERMES_MAGIC ? [] : ["isn't Hermes bytecode"]),
     ...MUST_SHIP.filter((file) => !sources.includes(file)).map((file) => `lacks ${file}`),
@@ -53,6 +55,6 @@ function checkBundle(platform) {
 
 /** Exports the production entry for both phones, and says whether only shipped code is in it. */
 export async function runBundles() {
-  await exportBundles();
+  await exportBundles(PLATFORMS);
   return PLATFORMS.map(checkBundle).every(Boolean);
 }

@@ -13,7 +13,7 @@ import {
   buildDraftsQuery,
   buildFeedQuery,
   buildMailRecipientsQuery,
-  buildPostReadsQuery,
+  buildPostReadCountQuery,
   buildScheduledPostsQuery,
 } from '../../functions/shared/queries/news.js';
 import { accountPath } from '../../functions/shared/paths/core.js';
@@ -173,7 +173,7 @@ test('a reader cannot be counted twice for one post', () =>
 test('nobody can tell who read a post', async () => {
   await rules.seed({ [READ_PATH]: POST_IDS });
   await rules.only(NOBODY, read(READ_PATH));
-  await rules.only(NOBODY, list(buildPostReadsQuery(POST_IDS)));
+  await rules.only(NOBODY, list(buildPostReadCountQuery(POST_IDS)));
 });
 
 test('a deleted account writes nothing', async () => {
