@@ -21,7 +21,7 @@ export default function TicketCard({ registration, seatLabel, status, children }
       <DashedLine />
       <View style={styles.code}>{children}</View>
       <View style={styles.section}>
-        <Inline gap="md">
+        <Inline gap="md" align="flex-start">
           <Detail label="Attendee" value={registration.attendeeName} />
           <Detail label={seatLabel} value={registration.ticketTypeName} />
           <TicketStatusPill status={status} />
