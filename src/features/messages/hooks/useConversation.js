@@ -7,6 +7,7 @@ import { getConversationIdentity } from '../services/conversationList';
 import {
   BLOCKED,
   getDirectChatRestriction,
+  getMembershipRestriction,
   getRoomRestriction,
   MEMBERSHIP_REQUIRED,
   NOT_IN_GROUP,
@@ -42,7 +43,9 @@ export function useConversation(conversationId, peerProfile) {
 
   function getRestriction() {
     if (kind === 'group') {
-      if (!isRefusal(query.error)) return null;
+      if (!isRefusal(query.error)) {
+        return getMembershipRestriction({ conversation, memberships, now });
+      }
       return isMembershipExpired ? MEMBERSHIP_REQUIRED : NOT_IN_GROUP;
     }
     if (isRoom) {

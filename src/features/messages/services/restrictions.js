@@ -46,13 +46,17 @@ const ACCOUNT_DELETED = {
   hint: "You can't send new messages here.",
 };
 
+export function getMembershipRestriction({ conversation, memberships, now }) {
+  // `orgId` is null while a direct chat's creation is still in the outbox.
+  if (!conversation?.orgId || !memberships) return null;
+  const membership = memberships.find(({ orgId }) => orgId === conversation.orgId);
+  return canChat(membership, now) ? null : MEMBERSHIP_REQUIRED;
+}
+
 /** `refusal` is the answer of `openDirectChat`, which alone knows the other user's standing. */
 export function getDirectChatRestriction({ conversation, memberships, refusal, now }) {
-  // `orgId` is null while the chat's creation is still in the outbox.
-  if (conversation?.orgId && memberships) {
-    const membership = memberships.find(({ orgId }) => orgId === conversation.orgId);
-    if (!canChat(membership, now)) return MEMBERSHIP_REQUIRED;
-  }
+  const membershipRestriction = getMembershipRestriction({ conversation, memberships, now });
+  if (membershipRestriction) return membershipRestriction;
   if (conversation?.memberIds.length === 1) return ACCOUNT_DELETED;
   if (!refusal) return null;
   return {
