@@ -21,6 +21,7 @@ import {
   deleteGroupPhoto,
   removeMember,
 } from './conversationStore.js';
+import { sharesConversation } from './sharedConversations.js';
 
 const MAX_NEW_GROUPS_PER_DAY = 30;
 const GROUP_FULL_MESSAGE = `A group can have at most ${MAX_GROUP_SIZE} people.`;
@@ -56,13 +57,22 @@ async function assertOwnsPhoto(ctx, { photoUrl, orgId }) {
   refuse('invalid', "That photo hasn't been uploaded. Choose it again.", { field: 'photoUrl' });
 }
 
+/** A group reveals its members' profiles, so `uid` can add only a `user` already visible to them. */
+async function isVisibleTo(tx, user, uid) {
+  return user.id === uid || user.directoryVisible || sharesConversation(tx, uid, user.id);
+}
+
 /** Returns the profiles of `userIds`, and refuses if the caller cannot add one of them. */
-async function requireEligibleUsers(tx, { account, now }, { orgId, userIds }) {
+async function requireEligibleUsers(tx, { uid, account, now }, { orgId, userIds }) {
   const users = await tx.getAll(userIds.map(userPath));
   const memberships = await tx.getAll(userIds.map((userId) => membershipPath(orgId, userId)));
   for (const [index, userId] of userIds.entries()) {
-    const isHidden = account.hiddenIds.includes(userId);
-    if (!users[index] || !canChat(memberships[index], now) || isHidden) {
+    const isEligible =
+      Boolean(users[index]) &&
+      canChat(memberships[index], now) &&
+      !account.hiddenIds.includes(userId) &&
+      (await isVisibleTo(tx, users[index], uid));
+    if (!isEligible) {
       refuse('unavailable', "Someone you chose can't be added to groups right now.", { userId });
     }
   }

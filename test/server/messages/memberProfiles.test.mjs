@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { userPath } from '../../../functions/shared/paths/core.js';
-import { openDirectChat, readConversation, sendMessage } from '../message.mjs';
+import { createGroup, openDirectChat, readConversation, sendMessage } from '../message.mjs';
+import { refused } from '../world.mjs';
 import { createChatWorld } from './support.mjs';
 
 /** Ada opens a direct chat with Nia, who is hidden from the directory. */
@@ -20,7 +21,7 @@ async function openChatWithHiddenMember() {
   }
   const updateProfile = (fields) => world.store.update(userPath(nia.uid), fields);
   await world.settle();
-  return { world, ada, nia, conversationId, readCompany, updateProfile };
+  return { world, orgId: organization.orgId, ada, nia, conversationId, readCompany, updateProfile };
 }
 
 test('messaging a hidden member does not reveal their profile', async () => {
@@ -45,4 +46,19 @@ test('joining the directory reveals the profile', async () => {
   const { readCompany, updateProfile } = await openChatWithHiddenMember();
   await updateProfile({ directoryVisible: true });
   assert.equal(await readCompany(), 'Metro Transit');
+});
+
+test('a hidden member cannot be added to a group by someone they never wrote to', async () => {
+  const { orgId, ada, nia } = await openChatWithHiddenMember();
+  await refused(createGroup(ada, { orgId, members: [nia] }), 'unavailable');
+});
+
+test('a hidden member can be added to a group by someone they wrote to', async () => {
+  const { world, orgId, ada, nia, conversationId } = await openChatWithHiddenMember();
+  await sendMessage(world, nia, conversationId, { text: 'Hello' });
+  await world.settle();
+
+  const groupId = await createGroup(ada, { orgId, members: [nia] });
+
+  assert.deepEqual((await readConversation(world, groupId)).memberIds, [ada.uid, nia.uid]);
 });
