@@ -1,10 +1,4 @@
-import { imageLink } from '../../functions/shared/links.js';
-
-/** Keyed by the file name in dev/sample/images. */
-export const coverImageIds = {
-  skyline: 'sample-event-cover-skyline',
-  junction: 'sample-event-cover-junction',
-};
+import { getSampleImagePath } from './images.mjs';
 
 const buildFreeTicket = (quantity, fields) => ({
   id: 'standard',
@@ -20,7 +14,7 @@ const BOATHOUSE = { venueName: 'The Boathouse', address: '3 Cannery Wharf, North
 export const northshoreEvents = {
   'cities-forward': {
     title: 'Cities Forward',
-    coverUrl: imageLink(coverImageIds.skyline),
+    coverUrl: getSampleImagePath('cities-forward-cover'),
     description:
       'Two days of talks and workshops on how mid-sized cities move, house and shade their people.\n\nLunch is included on both days. The hall is step-free, and the main stage is captioned.',
     tags: ['Transport', 'Housing', 'Climate'],
@@ -49,9 +43,9 @@ export const northshoreEvents = {
   },
   'walking-tour': {
     title: 'Safer streets walking tour',
-    coverUrl: imageLink(coverImageIds.junction),
+    coverUrl: getSampleImagePath('walking-tour-cover'),
     description:
-      'Two miles and six rebuilt junctions, with the engineers who rebuilt them. We go in any weather, at a pace that suits wheelchairs.',
+      'Two miles and six rebuilt intersections, with the engineers who rebuilt them. We go in any weather, at a pace that suits wheelchairs.',
     tags: ['Transport', 'Public space', 'Road safety'],
     inDays: 13,
     hours: ['18:00', '20:00'],

@@ -1,9 +1,16 @@
-import { readFileSync } from 'node:fs';
+import { imageLink } from '../../functions/shared/links.js';
 
-const readBase64 = (name) => readFileSync(new URL(`images/${name}.jpg`, import.meta.url), 'base64');
+/** Northshore's uploads. `file` names a JPEG and its thumbnail in dev/sample/images. */
+export const sampleImages = {
+  'northshore-logo': { file: 'northshore-logo', use: 'logo' },
+  'cities-forward-cover': { file: 'skyline', use: 'cover' },
+  'walking-tour-cover': { file: 'junction', use: 'cover' },
+  'housing-issue-cover': { file: 'four-homes', use: 'cover' },
+  'housing-issue-figure': { file: 'four-homes', use: 'post' },
+  'streets-issue-cover': { file: 'junction', use: 'cover' },
+  'waterfront-issue-cover': { file: 'waterfront', use: 'cover' },
+};
 
-/** Returns the `full` and `thumbnail` inputs of the `uploadImage` command. */
-export const readImageFiles = (name) => ({
-  full: readBase64(name),
-  thumbnail: readBase64(`${name}-thumbnail`),
-});
+export const getSampleImageId = (name) => `sample-image-${name}`;
+
+export const getSampleImagePath = (name) => imageLink(getSampleImageId(name));

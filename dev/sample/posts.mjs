@@ -1,4 +1,4 @@
-export const SAMPLE_IMAGE_ID = 'sample-four-homes-on-one-lot';
+import { getSampleImagePath } from './images.mjs';
 
 const HOUSING_ISSUE = `
 The council's infill rules took effect this month. We read all ninety pages so that you can read [our short guide](https://northshore.example/infill) instead.
@@ -13,7 +13,7 @@ The council's infill rules took effect this month. We read all ninety pages so t
 
 > The biggest change to our streets in forty years will come one lot at a time.
 
-![Four homes on the lot that held one](/i/${SAMPLE_IMAGE_ID})
+![Four homes on the lot that held one](${getSampleImagePath('housing-issue-figure')})
 
 ## What changes, lot by lot
 
@@ -37,6 +37,16 @@ Projects of this size rarely carry a planner's fee, so the work will be in patte
 2. **The Stair House**, by Studio Nova: one stair, and windows on both sides.
 3. **Cannery Row**, by Lantern Homes: mass timber on a very narrow lot.
 
+## From the permit desk
+
+Bilal Haddad has reviewed the first forty applications. Most were approved in under three weeks, and nearly all of the rest stalled on the same two drawings: a site plan that shows where the trash carts go, and a section through the shared stair. Bring both to the first meeting and you will save a month.
+
+He also asks us to stop calling these projects small. Forty applications add up to 131 homes, which is more than the city's largest apartment building delivered last year.
+
+## Members in the news
+
+Chloé Martin's schoolyard forest won a state design award. Mei Tanaka published stop-level ridership for every bus route back to 2019, free for anyone to use. And Cora Singh's students have mapped every vacant corner lot within a ten-minute walk of frequent transit. There are 212 of them.
+
 Next month we look at street trees. Send your photos and questions to editor@northshore.example.
 `;
 
@@ -44,7 +54,7 @@ Next month we look at street trees. Send your photos and questions to editor@nor
 export const northshorePosts = {
   'early-bird': {
     title: 'Early-bird tickets close Friday',
-    body: 'Members save $40 on Cities Forward until midnight. Two workshops are nearly full.\n\nIf your employer is paying, register now and forward the receipt.',
+    body: 'Members save $40 on Cities Forward until Friday at midnight. Two workshops are nearly full.\n\nIf your employer is paying, register now and forward the receipt.',
     eventId: 'cities-forward',
     author: 'tomas',
     daysAgo: 0.01,
@@ -53,6 +63,7 @@ export const northshorePosts = {
   'housing-newsletter': {
     type: 'newsletter',
     title: 'The housing issue',
+    coverUrl: getSampleImagePath('housing-issue-cover'),
     body: HOUSING_ISSUE,
     isPublic: true,
     sendEmail: true,
@@ -60,7 +71,7 @@ export const northshorePosts = {
   },
   'board-nominations': {
     title: 'Board nominations are open',
-    body: 'Three seats are up this year. Any member in good standing may stand, and we would especially like to hear from people in their first ten years of practice.\n\nSend 200 words to board@northshore.example by the end of the month.',
+    body: 'Three seats are up this year. Any member in good standing may run, and we would especially like to hear from people in their first ten years of practice.\n\nSend 200 words to board@northshore.example by the end of the month.',
     audience: 'members',
     daysAgo: 3,
   },
@@ -80,7 +91,8 @@ export const northshorePosts = {
   'streets-issue': {
     type: 'newsletter',
     title: 'The safer streets issue',
-    body: 'Six junctions were rebuilt last year, and injuries at them fell by half. We asked the engineers what they would do differently.\n\n## What worked\n\n- Tighter corners, which slowed turning drivers.\n- A seven-second head start for people on foot.\n\nSee them for yourself:\n\n[Safer streets walking tour](/e/northshore/walking-tour)',
+    coverUrl: getSampleImagePath('streets-issue-cover'),
+    body: 'Six intersections were rebuilt last year, and injuries at them fell by half. We asked the engineers what they would do differently.\n\n## What worked\n\n- Tighter corners, which slowed turning drivers.\n- A seven-second head start for people on foot.\n\nSee them for yourself:\n\n[Safer streets walking tour](/e/northshore/walking-tour)',
     daysAgo: 32,
   },
   'new-office': {
@@ -91,6 +103,7 @@ export const northshorePosts = {
   'waterfront-issue': {
     type: 'newsletter',
     title: 'The waterfront issue',
+    coverUrl: getSampleImagePath('waterfront-issue-cover'),
     body: 'The port expects two feet of higher water within the life of its new piers. This issue looks at who is planning for it, and who is paying.\n\n> A seawall is a promise that someone else has to keep.',
     daysAgo: 64,
   },

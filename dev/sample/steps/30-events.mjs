@@ -11,8 +11,7 @@ import {
   writeEvent,
   writeTicketTypes,
 } from '../../../functions/src/events/eventStore.js';
-import { coverImageIds, makersEvents, northshoreEvents } from '../events.mjs';
-import { readImageFiles } from '../images.mjs';
+import { makersEvents, northshoreEvents } from '../events.mjs';
 import { makers, northshore } from '../organizations.mjs';
 
 function buildSchedule({ inDays, days = 1, hours }, timezone, now) {
@@ -45,11 +44,7 @@ function addEvent(writer, { id: orgId, timezone, currency }, [eventId, sample], 
   writeTicketTypes(writer, { orgId, eventId }, ticketTypes);
 }
 
-export default async function addEvents({ store, run, now }) {
-  for (const [name, id] of Object.entries(coverImageIds)) {
-    const files = readImageFiles(name);
-    await run('nora', 'uploadImage', { id, use: 'cover', orgId: northshore.id, ...files });
-  }
+export default async function addEvents({ store, now }) {
   await store.batch((writer) => {
     for (const entry of Object.entries(northshoreEvents)) addEvent(writer, northshore, entry, now);
     for (const entry of Object.entries(makersEvents)) addEvent(writer, makers, entry, now);

@@ -9,10 +9,9 @@ import {
 import { buildAudienceQuery } from '../../../functions/src/news/audience.js';
 import { applyEdit } from '../../../functions/src/news/edits.js';
 import { writePost } from '../../../functions/src/news/postStore.js';
-import { readImageFiles } from '../images.mjs';
 import { makers, northshore } from '../organizations.mjs';
 import { person } from '../people.mjs';
-import { makersPosts, northshorePosts, SAMPLE_IMAGE_ID } from '../posts.mjs';
+import { makersPosts, northshorePosts } from '../posts.mjs';
 
 const REJECTED_RECIPIENT_ID = 'oscar';
 
@@ -62,13 +61,7 @@ function writeDelivery(writer, { orgId, id: postId, sendEmail }, memberships) {
   });
 }
 
-export default async function addNews({ quietStore, run, now }) {
-  await run('nora', 'uploadImage', {
-    id: SAMPLE_IMAGE_ID,
-    use: 'post',
-    orgId: northshore.id,
-    ...readImageFiles('four-homes'),
-  });
+export default async function addNews({ quietStore, now }) {
   const posts = [
     ...Object.entries(northshorePosts).map((entry) => buildPost(northshore, entry, now)),
     ...Object.entries(makersPosts).map((entry) => buildPost(makers, entry, now)),
