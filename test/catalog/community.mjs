@@ -22,7 +22,7 @@ export default [
     as: 'marcus',
     shows: 'The directory is for members',
   },
-  { ...MY_CONTACTS, name: 'My contacts' },
+  { ...MY_CONTACTS, name: 'My contacts', audit: true },
   { ...MY_CONTACTS, name: 'My contacts, none', as: 'victor', shows: 'No contacts yet' },
   { ...MY_CONTACTS, name: 'My contacts, tagged', link: '/community?pane=contacts&tag=transit' },
   {

@@ -29,6 +29,7 @@ export default [
     as: 'victor',
     link: '/',
     shows: 'Find your organization',
+    audit: true,
   },
   {
     name: 'New organization',

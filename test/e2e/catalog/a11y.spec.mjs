@@ -26,6 +26,14 @@ async function auditEntry(page, entry) {
   }
 }
 
+test('axe reports a button that has no name', { tag: '@a11y' }, async ({ page }) => {
+  await page.setContent('<html lang="en"><title>Sample</title><button></button></html>');
+
+  const findings = await findAccessibilityViolations(page);
+
+  expect(findings).toEqual([expect.stringMatching(/^button-name: /)]);
+});
+
 for (const [person, entries] of groupByPerson(auditedEntries)) {
   const title = `axe passes each screen opened as ${person?.uid ?? 'a signed-out user'}`;
 
