@@ -10,7 +10,7 @@ export const directChats = [
     unreadCount: 2,
     messages: [
       ['ada', DAY + HOUR, 'Great to meet you at the mixer. Is the stop-level data public yet?'],
-      ['mei', DAY, 'It went up this week: https://data.metrotransit.example/stops'],
+      ['mei', DAY, 'It went up this week: https://metro.example/stops'],
       ['mei', 32 * MINUTE, 'Coming to our night bus session?'],
       ['ada', 31 * MINUTE, "Yes, it's on my agenda", { replyToIndex: 2 }],
       ['mei', 29 * MINUTE, 'Wrong file, sorry', { isDeleted: true }],

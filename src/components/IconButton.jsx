@@ -17,8 +17,7 @@ export default function IconButton({
   const styles = useStyles();
   return (
     <Touchable
-      label={label}
-      accessibilityHint={badge ? `${badge} unread` : undefined}
+      label={badge ? `${label}, ${badge} unread` : label}
       disabled={disabled}
       style={[styles.button, filled && styles.filled, disabled && styles.disabled, style]}
       {...props}

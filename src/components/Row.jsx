@@ -31,6 +31,9 @@ export default function Row({
     onPressOut: () => setPressed(false),
   };
   const Area = press ? Pressable : View;
+  const sideAreaProps = press && { ...press, accessible: false, tabIndex: -1 };
+  // `label` must contain all of the main area's visible text, which excludes an avatar's initials.
+  const hasLeadingArea = Boolean(label && leading);
 
   return (
     <View
@@ -42,15 +45,23 @@ export default function Row({
         style,
       ]}
     >
+      {hasLeadingArea && (
+        <Area {...sideAreaProps} style={[styles.leading, { paddingLeft: paddingHorizontal }]}>
+          {leading}
+        </Area>
+      )}
       <Area
         {...(press && { ...press, role: 'button', 'aria-label': label })}
         {...props}
         style={[
           styles.main,
-          { paddingLeft: paddingHorizontal, paddingRight: trailing ? space.sm : paddingHorizontal },
+          {
+            paddingLeft: hasLeadingArea ? space.md : paddingHorizontal,
+            paddingRight: trailing ? space.sm : paddingHorizontal,
+          },
         ]}
       >
-        {leading}
+        {!hasLeadingArea && leading}
         <View style={styles.words}>
           <Line variant="rowTitle" tone={titleTone} numberOfLines={lines} content={title} />
           <Line variant="secondary" tone={subtitleTone} numberOfLines={lines} content={subtitle} />
@@ -58,10 +69,7 @@ export default function Row({
       </Area>
       {/* A sibling of the main area, so that a button here is never nested in the row's own. */}
       {trailing ? (
-        <Area
-          {...(press && { ...press, accessible: false, tabIndex: -1 })}
-          style={[styles.trailing, { paddingRight: paddingHorizontal }]}
-        >
+        <Area {...sideAreaProps} style={[styles.trailing, { paddingRight: paddingHorizontal }]}>
           <Line variant="secondary" content={trailing} />
         </Area>
       ) : null}
@@ -91,6 +99,7 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
     paddingVertical: 9,
   },
+  leading: { justifyContent: 'center', paddingVertical: 9 },
   words: { flex: 1, gap: 1 },
   trailing: { maxWidth: '55%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
 }));

@@ -4,6 +4,8 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 import TextInput from './TextInput';
 
+const ICON_INSET = 42;
+
 export default function SearchBar({
   value,
   onChange,
@@ -26,7 +28,7 @@ export default function SearchBar({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
-        style={styles.input}
+        style={[styles.input, Boolean(value) && styles.clearable]}
         {...props}
       />
       {value ? (
@@ -47,7 +49,8 @@ const useStyles = themedStyles((colors) => ({
   lens: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
   input: {
     minHeight: space.target,
-    paddingHorizontal: 42,
+    paddingLeft: ICON_INSET,
+    paddingRight: space.lg,
     paddingVertical: 0,
     borderRadius: radius.pill,
     outlineColor: colors.accent,
@@ -55,5 +58,6 @@ const useStyles = themedStyles((colors) => ({
     fontSize: type.body.fontSize,
     color: colors.text,
   },
+  clearable: { paddingRight: ICON_INSET },
   clear: { position: 'absolute', right: 0 },
 }));

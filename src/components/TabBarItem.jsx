@@ -20,7 +20,6 @@ function TabBarItem({ index, label, icon, renderIcon, useBadge = useNoBadge, foc
   return (
     <Touchable
       role="tab"
-      label={label}
       aria-selected={focused}
       accessibilityHint={count ? `${count} unread` : undefined}
       accessibilityShowsLargeContentViewer
@@ -37,7 +36,7 @@ function TabBarItem({ index, label, icon, renderIcon, useBadge = useNoBadge, foc
             <Icon name={focused ? icon : `${icon}-outline`} tone={tone} />
           )}
         </View>
-        <Badge count={count} size="small" style={styles.badge} />
+        <Badge aria-hidden count={count} size="small" style={styles.badge} />
       </View>
       <Text
         weight={focused ? 'bold' : 'medium'}

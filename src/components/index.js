@@ -7,6 +7,7 @@ export { default as Card } from './Card';
 export { default as Carousel } from './Carousel';
 export { default as Chip } from './Chip';
 export { default as ChipBar } from './ChipBar';
+export { default as ContactMethodRow } from './ContactMethodRow';
 export { default as Cover } from './Cover';
 export { default as DateTile } from './DateTile';
 export { default as Divider } from './Divider';

@@ -113,7 +113,7 @@ test('with no push service, a banner shows for four seconds and the badge stays'
   expect(screen.getByText('Hello')).toBeTruthy();
   await pass(1000);
   expect(screen.queryByText('Hello')).toBeNull();
-  expect(screen.getByHintText('1 unread')).toBeTruthy();
+  expect(screen.getByLabelText('Notifications, 1 unread')).toBeTruthy();
 });
 
 test('a newer banner replaces the last, and dismissing it ends both', async () => {
@@ -123,7 +123,7 @@ test('a newer banner replaces the last, and dismissing it ends both', async () =
   expect(screen.queryByText('First')).toBeNull();
   await press('Dismiss');
   expect(screen.queryByText(/First|Second/)).toBeNull();
-  expect(screen.getByHintText('2 unread')).toBeTruthy();
+  expect(screen.getByLabelText('Notifications, 2 unread')).toBeTruthy();
 });
 
 test('no banner for what came while the app was closed, or is muted', async () => {
@@ -131,14 +131,14 @@ test('no banner for what came while the app was closed, or is muted', async () =
   await arrive('Earlier', { createdAt: Date.now() - DAY });
   await arrive('Muted', { silent: true });
   expect(screen.queryByText(/Earlier|Muted/)).toBeNull();
-  expect(screen.getByHintText('1 unread')).toBeTruthy();
+  expect(screen.getByLabelText('Notifications, 1 unread')).toBeTruthy();
 });
 
 test('the thread in view is read at once, with no banner', async () => {
   const { arrive, written } = await openThread();
   await arrive('Hello', { link: THREAD });
   expect(screen.queryByText('Hello')).toBeNull();
-  expect(screen.queryByHintText(/unread/)).toBeNull();
+  expect(screen.queryByLabelText(/\d unread/)).toBeNull();
   expect(written).toEqual(['users/ada/notificationReads/Hello']);
 });
 

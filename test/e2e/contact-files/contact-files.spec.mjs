@@ -97,7 +97,7 @@ test(
       await expect(page.getByText(/^Row 3 was left out/)).toBeVisible();
       await phone.setOffline(true);
       await page.getByRole('button', { name: /Importing 3 of 4 columns/ }).click();
-      await getButton(page, "Where they work: Don't import").click();
+      await getButton(page, /^Where they work, .*: Don't import$/).click();
       await getButton(page, 'Company').click();
       await getButton(page, 'Done').click();
       await expect(page.getByText('Fjord Housing · soren@fjord.example')).toBeVisible();

@@ -50,7 +50,7 @@ test('a member is viewed, saved and organized', CONTACTS_TAG, async ({ world, op
     await getTextbox(phone, 'Tag name').fill('Mapping');
     await submitSheet(phone, 'Rename everywhere');
     await pressButtons(phone, 'Back');
-    await expect(getButton(phone, 'Edit tags: mentor, Mapping')).toBeVisible();
+    await expect(getButton(phone, 'Edit tags: mentor, Mapping, + Tag')).toBeVisible();
   });
 });
 

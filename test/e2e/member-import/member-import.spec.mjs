@@ -23,7 +23,7 @@ test(
       await expect(getButton(page, 'Choose how to read the dates')).toBeDisabled();
       await page.getByRole('radio', { name: /Day first/ }).click();
       await expect(page.getByText(/^Row 3 \(Jo Park\) was left out/)).toBeVisible();
-      await getButton(page, 'Gold: Choose a tier').click();
+      await getButton(page, /^Gold, .*: Choose a tier$/).click();
       await page.getByRole('button', { name: /^Professional/ }).click();
       await getButton(page, 'Import 1 member').click();
       await expect(page.getByRole('heading', { name: '1 member imported' })).toBeVisible();

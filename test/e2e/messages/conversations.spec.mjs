@@ -31,7 +31,7 @@ test(
     await expect(getMessagesTab(meiPhone)).toContainText('1');
 
     await meiPhone.tab('Messages');
-    await getButton(meiPhone, /^Ada Okafor, 1 unread/).click();
+    await getButton(meiPhone, /^Ada Okafor, .*, 1 unread/).click();
     await chooseFromLongPress(meiPhone, getBubble(meiPhone, 'Cheap tickets'), 'Report');
     await meiPhone.page.getByRole('radio', { name: 'Spam or advertising' }).click();
     await getButton(meiPhone, 'Send report').click();
@@ -73,7 +73,7 @@ test(
 
     await page.getByRole('radio', { name: 'All' }).click();
     await page.getByRole('searchbox', { name: 'Search conversations' }).fill('cafe');
-    await expect(getButton(phone, /^Transit Committee, 1 unread/)).toBeHidden();
+    await expect(getButton(phone, /^Transit Committee, .*, 1 unread/)).toBeHidden();
 
     await chatRow.click();
     await expect(page.getByText('2 unread messages')).toBeVisible();
@@ -105,7 +105,7 @@ test(
     await getButton(phone, 'Back').click();
     await expect.poll(readChatState).toMatchObject({ muted: true, activeAt: null });
     await sendMessage(world, mei, chatId, { text: 'While muted' });
-    await expect(getButton(phone, /^Mei Tanaka, 1 unread, muted/)).toBeVisible();
+    await expect(getButton(phone, /^Mei Tanaka, .*, 1 unread, muted/)).toBeVisible();
 
     await sendMessage(world, mei, groupId, { text: 'In the group' });
     await expect

@@ -28,7 +28,7 @@ test('a member browses the feed', { tag }, async ({ world, openPhone }) => {
   const { page } = phone;
 
   await test.step('an old pinned post and the event rail come first', async () => {
-    await expect(getButton(phone, /^Unread, Post 52, Pinned/)).toBeInViewport();
+    await expect(getPostButton(phone, 'Post 52', /^Pinned.*Unread/)).toBeInViewport();
     await expect(getHeading(phone, 'Coming up')).toBeInViewport();
   });
 
@@ -50,7 +50,7 @@ test('a member browses the feed', { tag }, async ({ world, openPhone }) => {
     expect(await lastCard.boundingBox()).toEqual(previousBox);
 
     await getButton(phone, 'Show 1 new post').click();
-    await expect(getButton(phone, /^Unread, Just in,/)).toBeInViewport();
+    await expect(getPostButton(phone, 'Just in', /Unread/)).toBeInViewport();
   });
 
   await test.step('newsletters are grouped by month', async () => {

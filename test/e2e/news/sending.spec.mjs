@@ -6,7 +6,7 @@ import { createPost } from '../../server/post.mjs';
 import { registerAttendee } from '../../server/ticket.mjs';
 import { expect, test } from '../fixtures.mjs';
 import { getButton, getHeading, getTextbox } from '../support/locators.mjs';
-import { fillPost } from './steps.mjs';
+import { fillPost, getPostButton } from './steps.mjs';
 
 const tag = '@news';
 
@@ -37,7 +37,7 @@ test("staff address one event's registrants", { tag }, async ({ world, openPhone
   });
 
   await test.step('a guest with a ticket reads it, and staff see only a count', async () => {
-    await getButton(guestPhone, /^Unread, Room change,/).click();
+    await getPostButton(guestPhone, 'Room change', /Unread/).click();
     await expect(getHeading(guestPhone, 'Room change')).toBeVisible();
 
     const [{ id: postId }] = await world.store.find({

@@ -4,9 +4,9 @@ import { getButton, getTextbox, getVisibleText } from '../support/locators.mjs';
 
 const PHOTO_PATH = fileURLToPath(new URL('../../server/images/photo.jpg', import.meta.url));
 
-/** A post's row or card, which is named "[Unread, ]title, …". */
-export const getPostButton = (phone, title) =>
-  getButton(phone, new RegExp(`^(Unread, )?${title},`));
+/** A post's row or card. `name` also matches its accessible name, such as /Unread/. */
+export const getPostButton = ({ page }, title, name) =>
+  page.getByRole('button', { name }).filter({ has: page.getByText(title, { exact: true }) });
 
 export const selectFilter = ({ page }, name) =>
   page.getByRole('radio', { name, exact: true }).click();

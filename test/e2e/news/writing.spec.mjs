@@ -46,7 +46,7 @@ test(
 
     await test.step('it can be pinned', async () => {
       await chooseManageAction(staffPhone, 'Pin to top');
-      await expect(getButton(memberPhone, /Doors at six, Pinned/)).toBeVisible();
+      await expect(getPostButton(memberPhone, 'Doors at six', /Pinned/)).toBeVisible();
     });
 
     await test.step('an edit is marked', async () => {

@@ -4,7 +4,7 @@ import { foundOrganization } from '../../server/organization.mjs';
 import { expect, test } from '../fixtures.mjs';
 
 const button = ({ page }, name) => page.getByRole('button', { name, exact: true });
-const bell = (phone) => button(phone, 'Notifications');
+const bell = (phone) => button(phone, /^Notifications(, \d+ unread)?$/);
 const banner = ({ page }) => page.getByRole('status', { name: 'New notification' });
 const registeredUser = ({ page }) => page.evaluate(() => window.lapelDev.push.registeredUserId());
 const pushedTitles = ({ page }) =>

@@ -69,5 +69,5 @@ export default function AgendaList({ agenda, agendaNavigation }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: space.xs, paddingVertical: space.xs },
+  filters: { gap: space.sm, paddingVertical: space.xs },
 });

@@ -11,13 +11,13 @@ const NO_CARD = {
   hint: 'Scan their code, or ask them for their link.',
 };
 
-const SHARING_TITLES = { active: 'They have your card', stopped: "They don't have your card" };
+const SHARING_HINTS = { active: 'They have it', stopped: "They don't have it" };
 
 export default function HeldCardScreen({ route }) {
   const { contactId } = route.params;
   const contact = useContact(contactId);
   const holder = useDocument(getHolderPath(useUid(), contactId)).data;
-  const sharingTitle = SHARING_TITLES[holder?.status];
+  const sharingHint = SHARING_HINTS[holder?.status];
   const cardQuery = { ...contact, data: contact.data && contact.data.card };
 
   return (
@@ -25,11 +25,12 @@ export default function HeldCardScreen({ route }) {
       <QueryView query={cardQuery} empty={NO_CARD} skeleton={<Skeleton shape="card" count={1} />}>
         {(card) => <CardDetails card={card} />}
       </QueryView>
-      {sharingTitle && (
+      {sharingHint && (
         <Card divided>
           <MenuRow
             icon="swap-horizontal"
-            title={sharingTitle}
+            title="Your card"
+            hint={sharingHint}
             trailing={<SharingButton holder={holder} />}
           />
         </Card>

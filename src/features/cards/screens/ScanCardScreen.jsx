@@ -40,7 +40,7 @@ export default function ScanCardScreen({ navigation }) {
           <CodeScanner
             paused={isPaused}
             torch={isTorchOn && !isPaused}
-            hint={notice ? null : "Point at a business card's QR code."}
+            hint={notice ? null : "Point at a business card's QR code"}
             reason="Lapel uses the camera to scan business cards."
             denied={<ScannerControls notice={notice} actions={inputActions} />}
             onCode={handleCode}

@@ -1,4 +1,3 @@
-import { formatArrivalTime } from '@lapel/functions/shared/checkin/admission';
 import { formatListTime } from '@lapel/functions/shared/format';
 import { Button } from '../../../components';
 import { TicketStatusPill } from '../../tickets';
@@ -18,13 +17,13 @@ export default function CheckInRow({ item: seat, timezone, now, onCheckIn, onUnd
         />
       );
     }
-    const arrivalTime = formatArrivalTime(seat.checkedInAt, { timezone, now });
+    const arrivalTime = formatListTime(seat.checkedInAt, now, { timezone });
     return (
       <Button
         size="small"
         kind="neutral"
         icon="checkmark"
-        title={formatListTime(seat.checkedInAt, now, { timezone })}
+        title={arrivalTime}
         label={`Undo ${formatSeat(seat)}, checked in ${arrivalTime}`}
         onPress={() => onUndo(seat)}
       />

@@ -23,11 +23,12 @@ function assignField(mapping, columnIndex, field) {
 
 function ColumnRow({ title, samples, field, onPress }) {
   const fieldLabel = (field ?? SKIP_OPTION).label;
+  const subtitle = samples.slice(0, 3).join(', ').slice(0, 120);
   return (
     <Row
       title={title}
-      subtitle={samples.slice(0, 3).join(', ').slice(0, 120)}
-      label={`${title}: ${fieldLabel}`}
+      subtitle={subtitle}
+      label={`${title}, ${subtitle}: ${fieldLabel}`}
       trailing={
         <Inline gap="xs" align="center" style={styles.field}>
           <Pill label={fieldLabel} tone={field ? 'accent' : 'neutral'} />

@@ -29,7 +29,7 @@ export default function FileSettings({ importFile, summary, fields }) {
           trailing={
             <Button
               title="Change"
-              label="Choose another file"
+              label="Change file"
               kind="neutral"
               size="small"
               busy={isPicking}

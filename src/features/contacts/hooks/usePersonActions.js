@@ -31,7 +31,6 @@ export function usePersonActions(person) {
   }
 
   return {
-    openUrl,
     shareVCard,
     openChat: () => navigation.navigate('DirectChat', { userId: id, name, photoUrl }),
     startCall: () => openOneOf(phones, 'Call', getCallUrl),

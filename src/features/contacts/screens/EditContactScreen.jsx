@@ -51,7 +51,7 @@ function ContactForm({ contact }) {
     >
       {contact?.card ? (
         <Notice
-          icon="card-outline"
+          icon="id-card-outline"
           title={contact.name}
           message="Their card keeps their name, job and details up to date. Only you see what you add here."
         />

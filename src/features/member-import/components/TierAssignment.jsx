@@ -7,11 +7,12 @@ import { Card, Icon, Inline, Notice, Pill, Row, Section } from '../../../compone
 function TierRow({ group, onPress }) {
   const title = group.name || 'No tier in the file';
   const tierName = group.tier?.name ?? 'Choose a tier';
+  const subtitle = countOf(group.memberCount, 'member');
   return (
     <Row
       title={title}
-      subtitle={countOf(group.memberCount, 'member')}
-      label={`${title}: ${tierName}`}
+      subtitle={subtitle}
+      label={`${title}, ${subtitle}: ${tierName}`}
       trailing={
         <Inline gap="xs" align="center" style={styles.tier}>
           <Pill label={tierName} tone={group.tier ? 'accent' : 'warning'} />

@@ -33,9 +33,9 @@ export default function ConversationRow({ item, now }) {
   const hasUnread = unreadCount > 0;
   const labelParts = [
     identity.name,
+    subtitle.prefix + subtitle.text,
     hasUnread && `${unreadCount} unread`,
     isMuted && 'muted',
-    subtitle.prefix + subtitle.text,
     time,
   ];
 

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Picture, Touchable } from '../../../components';
 import { themedStyles } from '../../../theme';
 import { ScaledCardFace } from '../../cards';
@@ -13,8 +13,10 @@ export default function MessageAttachment({ message, ...pressProps }) {
   const styles = useStyles();
   if (message.card) {
     return (
-      <Touchable label={`Open ${message.card.name}'s business card`} {...pressProps}>
-        <ScaledCardFace card={message.card} maxWidth={ATTACHMENT_WIDTH} />
+      <Touchable {...pressProps}>
+        <View role="img" aria-label={`Open ${message.card.name}'s business card`}>
+          <ScaledCardFace card={message.card} maxWidth={ATTACHMENT_WIDTH} />
+        </View>
       </Touchable>
     );
   }

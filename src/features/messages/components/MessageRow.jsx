@@ -111,11 +111,12 @@ function SenderAvatar({ message }) {
   if (!senderId) return <View style={styles.avatarTarget}>{avatar}</View>;
   return (
     <Touchable
-      label={`View ${senderName}'s profile`}
       onPress={() => navigation.navigate('Contact', { contactId: senderId })}
       style={styles.avatarTarget}
     >
-      {avatar}
+      <View role="img" aria-label={`View ${senderName}'s profile`}>
+        {avatar}
+      </View>
     </Touchable>
   );
 }

@@ -1,9 +1,8 @@
-import { listCardUrls, listContactMethods } from '@lapel/functions/shared/cards/card';
+import { listCardUrls } from '@lapel/functions/shared/cards/card';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-import { Button, MenuRow, Sheet, toast } from '../../../components';
-import { useDevice, useUid } from '../../../data';
-import { CardFace } from '../../cards';
+import { Button, Sheet, toast } from '../../../components';
+import { useUid } from '../../../data';
+import { CardDetails } from '../../cards';
 import { useContact, useContactActions } from '../../contacts';
 import { restoreCard } from '../services/cardSnapshot';
 
@@ -23,26 +22,6 @@ export default function SharedCardSheet({ message, onClose }) {
     >
       {card && <CardDetails card={card} />}
     </Sheet>
-  );
-}
-
-function CardDetails({ card }) {
-  const { links } = useDevice();
-  return (
-    <>
-      <CardFace card={card} />
-      <View>
-        {listContactMethods(card).map(({ icon, label, text, url }) => (
-          <MenuRow
-            key={url}
-            icon={icon}
-            title={text}
-            hint={label}
-            onPress={() => links.open(url).catch(toast.error)}
-          />
-        ))}
-      </View>
-    </>
   );
 }
 

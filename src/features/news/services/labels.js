@@ -7,17 +7,6 @@ export function formatRowSubtitle(post, now) {
   return `${POST_TYPE_LABELS[post.type]} · ${formatRelative(post.publishedAt, now)}`;
 }
 
-export function formatAccessibilityLabel({ post, isUnread, now }) {
-  const parts = [
-    isUnread && 'Unread',
-    post.title,
-    post.pinned && 'Pinned',
-    POST_TYPE_LABELS[post.type],
-    formatRelative(post.publishedAt, now),
-  ];
-  return parts.filter(Boolean).join(', ');
-}
-
 export function formatDeliverySummary({ isNotifying, notifiedCount, mailStatus, mailCounts }) {
   if (isNotifying) return 'Sending notifications…';
   const parts = [`${formatCount(notifiedCount)} notified`];

@@ -13,7 +13,7 @@ export default function NotificationRow({ item }) {
     <>
       {heading && <GroupLabel>{heading}</GroupLabel>}
       <Row
-        label={[isUnread && 'Unread', title, body, time].filter(Boolean).join(', ')}
+        label={[isUnread && 'Unread', title, time, body].filter(Boolean).join(', ')}
         leading={<IconTile icon={iconFor(kind)} size={47} tone={isUnread ? 'accent' : 'neutral'} />}
         title={
           <Inline align="baseline">

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Inline, Text, Touchable } from '../../../components';
 import { space } from '../../../theme';
 import { useActiveOrg } from '../hooks/useActiveOrg';
@@ -11,32 +11,33 @@ export default function OrgSwitcher({ subtitle }) {
   const { org } = useActiveOrg();
   if (!org) return null;
 
+  const openPicker = () => navigation.navigate('Organizations');
+
+  // The whole header takes the tap; a screen reader gets the button and `subtitle` separately.
   return (
-    <Touchable
-      label={`${org.name}, switch organization`}
-      onPress={() => navigation.navigate('Organizations')}
-      style={styles.switcher}
-    >
+    <Pressable accessible={false} tabIndex={-1} onPress={openPicker} style={styles.switcher}>
       <OrgLogo org={org} size={38} />
       <View style={styles.shrink}>
-        <Inline gap="xs">
-          <Text
-            variant="section"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={styles.shrink}
-          >
-            {org.name}
-          </Text>
-          <Icon name="chevron-down" size={16} tone="text" />
-        </Inline>
+        <Touchable label={`${org.name}, switch organization`} onPress={openPicker}>
+          <Inline gap="xs">
+            <Text
+              variant="section"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.shrink}
+            >
+              {org.name}
+            </Text>
+            <Icon name="chevron-down" size={16} tone="text" />
+          </Inline>
+        </Touchable>
         {subtitle ? (
           <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-    </Touchable>
+    </Pressable>
   );
 }
 

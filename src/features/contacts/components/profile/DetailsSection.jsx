@@ -1,27 +1,17 @@
 import { getCallUrl, getMailUrl, getWebUrl } from '@lapel/functions/shared/contactUrls';
 import { LINK_KINDS, linkKindOf, shortUrl } from '@lapel/functions/shared/socialLinks';
 import { useNavigation } from '@react-navigation/native';
-import {
-  Card,
-  Icon,
-  IconButton,
-  MenuRow,
-  Row,
-  Section,
-  Text,
-  useCopyText,
-} from '../../../../components';
-import { usePersonActions } from '../../hooks/usePersonActions';
+import { Card, ContactMethodRow, Icon, MenuRow, Row, Section, Text } from '../../../../components';
 
 const describePhone = (value) => ({
-  value,
+  text: value,
   label: 'Phone',
   icon: 'call-outline',
   url: getCallUrl(value),
 });
 
 const describeEmail = (value) => ({
-  value,
+  text: value,
   label: 'Email',
   icon: 'mail-outline',
   url: getMailUrl(value),
@@ -34,8 +24,6 @@ function describeLink(value) {
 
 export default function DetailsSection({ person, hasCard, isEditable }) {
   const navigation = useNavigation();
-  const { openUrl } = usePersonActions(person);
-  const copyText = useCopyText();
   const details = [
     ...person.phones.map(describePhone),
     ...person.emails.map(describeEmail),
@@ -48,29 +36,15 @@ export default function DetailsSection({ person, hasCard, isEditable }) {
   return (
     <Section title="Details" action={editAction}>
       <Card divided>
-        {details.map(({ value, text = value, label, icon, url }, index) => (
-          <Row
-            key={index}
-            leading={<Icon name={icon} />}
-            title={<Text>{text}</Text>}
-            subtitle={label}
-            onPress={url ? () => openUrl(url) : undefined}
-            trailing={
-              <IconButton
-                icon="copy-outline"
-                size={18}
-                label={`Copy ${text}`}
-                onPress={() => copyText(value)}
-              />
-            }
-          />
+        {details.map((detail, index) => (
+          <ContactMethodRow key={index} {...detail} />
         ))}
         {details.length === 0 && (
           <MenuRow icon="add" title="Add a phone, email or link" onPress={handleEdit} />
         )}
         {hasCard && (
           <Row
-            leading={<Icon name="card-outline" />}
+            leading={<Icon name="id-card-outline" />}
             title={<Text>Business card</Text>}
             subtitle="Kept up to date by them"
             trailing={<Icon name="chevron-forward" size={18} />}

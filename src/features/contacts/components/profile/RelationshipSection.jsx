@@ -26,7 +26,7 @@ export default function RelationshipSection({ contact }) {
         <FollowUpRow contact={contact} />
         <KeepInTouchRow contact={contact} />
         <Touchable
-          label={tags.length > 0 ? `Edit tags: ${tags.join(', ')}` : 'Add a tag'}
+          label={tags.length > 0 ? `Edit tags: ${tags.join(', ')}, + Tag` : 'Add a tag'}
           onPress={() => setIsEditingTags(true)}
           style={styles.tags}
         >

@@ -6,7 +6,6 @@ import { Avatar, Badge, Card, Cover, Icon, Inline, Text } from '../../../../comp
 import { useNow } from '../../../../data';
 import { space, themedStyles } from '../../../../theme';
 import { useOpenPost } from '../../hooks/useOpenPost';
-import { formatAccessibilityLabel } from '../../services/labels';
 
 function highlightMatches(text, searchText, style) {
   if (!searchText) return text;
@@ -28,11 +27,7 @@ export default function PostCard({ post, isUnread, compact, hasByline = true, se
   const hasCover = !compact && (post.type === 'newsletter' || Boolean(post.coverUrl));
 
   return (
-    <Card
-      padded={false}
-      label={formatAccessibilityLabel({ post, isUnread, now })}
-      onPress={() => openPost(post)}
-    >
+    <Card padded={false} onPress={() => openPost(post)}>
       {hasCover && <Cover id={post.id} path={post.coverUrl} height={144} />}
       <View style={styles.content}>
         <Inline gap="xs">
@@ -40,7 +35,7 @@ export default function PostCard({ post, isUnread, compact, hasByline = true, se
           <Text variant="label" tone="accent" style={styles.fill}>
             {post.pinned ? `Pinned · ${formatPostLabel(post)}` : formatPostLabel(post)}
           </Text>
-          {isUnread && <Badge dot aria-hidden />}
+          {isUnread && <Badge dot accessible={false} />}
         </Inline>
         <Text variant="headline">{highlightMatches(post.title, searchText, styles.match)}</Text>
         {post.excerpt ? (
