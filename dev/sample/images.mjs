@@ -6,7 +6,7 @@ export const sampleImages = {
   'cities-forward-cover': { file: 'skyline', use: 'cover' },
   'walking-tour-cover': { file: 'junction', use: 'cover' },
   'housing-issue-cover': { file: 'four-homes', use: 'cover' },
-  'housing-issue-figure': { file: 'four-homes', use: 'post' },
+  'housing-issue-figure': { file: 'site-plan', use: 'post' },
   'streets-issue-cover': { file: 'junction', use: 'cover' },
   'waterfront-issue-cover': { file: 'waterfront', use: 'cover' },
 };

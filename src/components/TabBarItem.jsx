@@ -56,8 +56,8 @@ export default memo(TabBarItem);
 
 const useStyles = themedStyles((colors) => ({
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 3, paddingVertical: space.sm },
-  icon: { width: 50, height: 32, alignItems: 'center', justifyContent: 'center' },
-  pill: { borderRadius: radius.pill, backgroundColor: colors.accentTint },
+  icon: { width: space.target, height: 32, alignItems: 'center', justifyContent: 'center' },
+  pill: { marginHorizontal: -3, borderRadius: radius.pill, backgroundColor: colors.accentTint },
   badge: { position: 'absolute', top: 0, right: 3 },
   label: { fontSize: 11, lineHeight: 14 },
 }));

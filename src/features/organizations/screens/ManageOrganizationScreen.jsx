@@ -66,7 +66,7 @@ export default function ManageOrganizationScreen({ navigation }) {
           <MenuRow
             icon="time-outline"
             title="Change log"
-            hint="Who changed which membership, and when"
+            hint="Who changed what, and when"
             onPress={openRoute('RosterLog')}
           />
         </Card>

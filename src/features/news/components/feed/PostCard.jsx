@@ -4,7 +4,7 @@ import { hasSearchWord } from '@lapel/functions/shared/news/search';
 import { Text as Span, View } from 'react-native';
 import { Avatar, Badge, Card, Cover, Icon, Inline, Text } from '../../../../components';
 import { useNow } from '../../../../data';
-import { space, themedStyles } from '../../../../theme';
+import { fonts, space, themedStyles } from '../../../../theme';
 import { useOpenPost } from '../../hooks/useOpenPost';
 
 function highlightMatches(text, searchText, style) {
@@ -70,5 +70,5 @@ const useStyles = themedStyles((colors) => ({
   excerpt: { fontSize: 14, lineHeight: 20 },
   byline: { marginTop: 6 },
   author: { flexShrink: 1 },
-  match: { color: colors.text, backgroundColor: colors.warningTint },
+  match: { color: colors.accent, fontFamily: fonts.bold },
 }));
