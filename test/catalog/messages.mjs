@@ -22,7 +22,7 @@ export default [
   {
     name: 'Messages, none',
     route: 'Messages',
-    as: 'aylin',
+    as: 'gus',
     link: '/messages',
     shows: 'No messages yet',
   },

@@ -60,8 +60,8 @@ test(
     await sendMessage(world, mei, groupId, { text: 'Minutes attached' });
     const phone = await openPhone(ada, { link: '/messages' });
     const { page } = phone;
-    const chatRow = getButton(phone, /^Mei Tanaka, 2 unread, The café at noon/);
-    const groupRow = getButton(phone, /^Transit Committee, 1 unread, Mei: Minutes attached/);
+    const chatRow = getButton(phone, /^Mei Tanaka, The café at noon.*, 2 unread/);
+    const groupRow = getButton(phone, /^Transit Committee, Mei: Minutes attached.*, 1 unread/);
 
     await expect(getMessagesTab(phone)).toContainText('3');
     await page.getByRole('radio', { name: 'Groups' }).click();
