@@ -148,7 +148,7 @@ test(
     await expect(page.getByRole('group', { name: /^Duplicate/ })).toContainText('Bob Reyes');
     await mergeAsRobert();
 
-    await getButton(page, 'Keep Jo Park separate').click();
+    await getButton(page, 'Keep separate: Jo Park').click();
     await expect(page.getByText('No duplicates')).toBeVisible();
     await expect.poll(() => world.store.get(getDuplicateSettingsPath(ada.uid))).not.toBeNull();
 

@@ -47,7 +47,7 @@ export default function DuplicateCard({ item: group, onDismiss }) {
       <Inline wrap gap="sm" justify="flex-end">
         <Button
           title="Keep separate"
-          label={`Keep ${name} separate`}
+          label={`Keep separate: ${name}`}
           kind="neutral"
           size="small"
           onPress={() => onDismiss(group)}
