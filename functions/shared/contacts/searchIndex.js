@@ -11,8 +11,10 @@ const MAX_STALE_DOCUMENTS = 5000;
  */
 export function createSearchIndex() {
   const entriesByWord = new Map();
+  const entriesByInitial = new Map();
   const entriesBySubstring = new Map();
   let documentIdsByContact = new WeakMap();
+  let documentIdsByList = new WeakMap();
   let documentCount = 0;
 
   function addPosting(word, documentId, rank) {
@@ -20,6 +22,8 @@ export function createSearchIndex() {
     if (!entry) {
       entry = { word, documentIds: [], ranks: [] };
       entriesByWord.set(word, entry);
+      if (!entriesByInitial.has(word[0])) entriesByInitial.set(word[0], []);
+      entriesByInitial.get(word[0]).push(entry);
     }
     // Lines arrive in rank order, so the first posting of a document is its best.
     if (entry.documentIds.at(-1) === documentId) return;
@@ -43,6 +47,12 @@ export function createSearchIndex() {
     return documentId;
   }
 
+  /** Cached by the identity of `contacts`, which is the same for every keystroke of a search. */
+  function getDocumentIds(contacts) {
+    if (!documentIdsByList.has(contacts)) documentIdsByList.set(contacts, contacts.map(addContact));
+    return documentIdsByList.get(contacts);
+  }
+
   /** Each keystroke narrows the previous one's entries, so only the first scans every word. */
   function findEntries(substring) {
     if (!entriesBySubstring.has(substring)) {
@@ -58,7 +68,8 @@ export function createSearchIndex() {
   /** Returns the best rank of `term` in each document, by document id. */
   function rankDocuments(term) {
     const bestRanks = new Uint8Array(documentCount);
-    for (const { word, documentIds, ranks } of findEntries(term.text)) {
+    const entries = term.allowsInfix ? findEntries(term.text) : entriesByInitial.get(term.text[0]);
+    for (const { word, documentIds, ranks } of entries ?? []) {
       const isPrefix = word.startsWith(term.text);
       if (!isPrefix && !term.allowsInfix) continue;
       for (let index = 0; index < documentIds.length; index += 1) {
@@ -75,7 +86,7 @@ export function createSearchIndex() {
 
     /** Returns the `contacts` that match all `terms`, best rank first and otherwise in input order. */
     searchContacts(contacts, terms) {
-      const documentIds = contacts.map(addContact);
+      const documentIds = getDocumentIds(contacts);
       const ranksByTerm = terms.map(rankDocuments);
       const matchesByRank = Array.from({ length: terms.length * RANKS.infix + 1 }, () => []);
       documentIds.forEach((documentId, index) => {
@@ -89,8 +100,10 @@ export function createSearchIndex() {
     dropStaleDocuments(contactCount) {
       if (documentCount - contactCount <= MAX_STALE_DOCUMENTS) return;
       entriesByWord.clear();
+      entriesByInitial.clear();
       entriesBySubstring.clear();
       documentIdsByContact = new WeakMap();
+      documentIdsByList = new WeakMap();
       documentCount = 0;
     },
   };

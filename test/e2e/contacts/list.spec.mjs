@@ -132,6 +132,7 @@ test('search shows the matched line while typing', CONTACTS_TAG, async ({ world,
     },
     { name: 'Søren Kjær', phones: ['+1 (202) 555-0142'] },
     { name: 'Hanna Müller' },
+    ...Array.from({ length: 7 }, (_item, index) => ({ name: `Ortiz ${index + 1}` })),
   ]);
   const phone = await openPhone(owner, { link: MY_CONTACTS_LINK });
   const searchBox = phone.page.getByRole('searchbox');
@@ -142,6 +143,11 @@ test('search shows the matched line while typing', CONTACTS_TAG, async ({ world,
 
   await searchBox.fill('5550142');
   await expect(rows).toHaveText([/Søren Kjær.*555-0142/]);
+
+  await searchBox.fill('ortiz');
+  await expect(phone.page.getByText('7 results')).toBeVisible();
+  await expect(rows).toHaveCount(7);
+  await expect(getRow(phone, 'Ortiz 7')).toBeVisible();
 
   await searchBox.fill('ferry');
   await expect(phone.page.getByText('No one matches "ferry"')).toBeVisible();

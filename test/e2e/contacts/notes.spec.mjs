@@ -89,6 +89,7 @@ test(
     await test.step('unsent notes are searchable after an offline restart', async () => {
       await phone.restart({ link: MY_CONTACTS_LINK });
       await phone.page.getByRole('searchbox').fill('added');
+      await expect(phone.page.getByText('1 result')).toBeVisible();
       await getRow(phone, 'Added on the phone').click();
       await expect(getRow(phone, 'Waiting to sync')).toHaveCount(2);
     });

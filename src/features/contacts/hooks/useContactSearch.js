@@ -21,7 +21,7 @@ function startIndexing(searchIndex, contacts) {
   return () => clearTimeout(timer);
 }
 
-/** Returns `{ terms, matches }` among `filteredContacts`, or null while `searchText` is empty. */
+/** Returns `{ text, terms, matches }` among `filteredContacts`, or null if `searchText` is empty. */
 export function useContactSearch({ allContacts, filteredContacts }, searchText) {
   const searchIndex = useSearchIndex();
   useEffect(() => startIndexing(searchIndex, allContacts), [searchIndex, allContacts]);
@@ -29,6 +29,7 @@ export function useContactSearch({ allContacts, filteredContacts }, searchText) 
   return useMemo(() => {
     if (!searchText) return null;
     const terms = parseSearchTerms(searchText);
-    return { terms, matches: searchIndex.searchContacts(filteredContacts, terms) };
+    const matches = searchIndex.searchContacts(filteredContacts, terms);
+    return { text: searchText, terms, matches };
   }, [searchIndex, filteredContacts, searchText]);
 }

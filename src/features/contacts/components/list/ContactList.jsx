@@ -1,34 +1,30 @@
 import { countOf } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GroupLabel, QueryList, Text } from '../../../../components';
+import { hasActiveFilters, NO_FILTERS } from '../../services/contactFilters';
 import ContactRow from './ContactRow';
 import { SearchTermsContext } from './ContactRowText';
+import EmptyContactList from './EmptyContactList';
 import JumpIndex from './JumpIndex';
+import TopMatches, { TOP_MATCH_COUNT } from './TopMatches';
 
 const MIN_JUMP_TARGET_COUNT = 6;
-const FIRST_PAGE_SIZE = 20;
-const DRAW_DISTANCE = 250;
 // Pooled rows are off screen, yet render again whenever the items change.
 const RECYCLE_POOL_SIZE = 1;
 
 const getItemType = (item) => (item.isHeader ? 'header' : 'contact');
 
-/** Renders the sections of `list`, or the matches of `search`. A new `contentKey` scrolls to the top. */
-export default function ContactList({ list, search, selection, contentKey, empty }) {
+/** Renders the sections of `list`, or the matches of `search` when it is not null. */
+function ContactList({ list, search, selection, onAdd }) {
   const navigation = useNavigation();
   const listRef = useRef(null);
-  const [scrolledKey, setScrolledKey] = useState(null);
-  const { query, jumpTargets, sortOrder, today } = list;
+  const { query, filters, jumpTargets, sortOrder, today } = list;
+  const items = search ? search.matches.slice(TOP_MATCH_COUNT) : list.items;
+  const contactCount = (search?.matches ?? list.filteredContacts).length;
 
-  // Each keystroke replaces the results, so only those on screen are drawn until the user scrolls.
-  const isTyping = search !== null && scrolledKey !== contentKey;
-  const allItems = search?.matches ?? list.items;
-  const items = isTyping ? allItems.slice(0, FIRST_PAGE_SIZE) : allItems;
-  const hasMore = items.length < allItems.length;
-  const loadMore = () => setScrolledKey(contentKey);
-
+  const contentKey = JSON.stringify([search?.text, sortOrder, filters]);
   useEffect(() => {
     listRef.current.scrollToTop({ animated: false });
   }, [contentKey]);
@@ -40,16 +36,20 @@ export default function ContactList({ list, search, selection, contentKey, empty
 
   const handleJump = (index) => listRef.current.scrollToIndex({ index, animated: false });
 
-  function handleScrollBeginDrag() {
-    Keyboard.dismiss();
-    loadMore();
-  }
-
-  const footer = items.length > 0 && (
+  const isSearchResult = search !== null;
+  const rowProps = { selection, isSearchResult, sortOrder, today, onOpen: handleOpen };
+  const emptyState = (
+    <EmptyContactList
+      hasContacts={list.allContacts.length > 0}
+      isFiltered={hasActiveFilters(filters)}
+      searchText={search?.text}
+      onAdd={onAdd}
+      onClearFilters={() => list.updateFilters(NO_FILTERS)}
+    />
+  );
+  const footer = contactCount > 0 && (
     <Text variant="secondary" align="center">
-      {search
-        ? countOf(allItems.length, 'result')
-        : countOf(list.filteredContacts.length, 'contact')}
+      {countOf(contactCount, search ? 'result' : 'contact')}
     </Text>
   );
   return (
@@ -57,20 +57,14 @@ export default function ContactList({ list, search, selection, contentKey, empty
       <SearchTermsContext value={search?.terms}>
         <QueryList
           ref={listRef}
-          query={{ ...query, data: query.data && items, hasMore, loadMore }}
+          query={{ ...query, data: query.data && items }}
           row={ListItem}
-          rowProps={{
-            selection,
-            isSearchResult: search !== null,
-            sortOrder,
-            today,
-            onOpen: handleOpen,
-          }}
+          rowProps={rowProps}
+          ListHeaderComponent={<TopMatches row={ListItem} rowProps={rowProps} />}
           getItemType={getItemType}
-          drawDistance={isTyping ? 0 : DRAW_DISTANCE}
           maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
-          onScrollBeginDrag={handleScrollBeginDrag}
-          empty={empty}
+          keyboardDismissMode="on-drag"
+          empty={contactCount === 0 ? emptyState : null}
           footer={footer}
         />
       </SearchTermsContext>
@@ -80,6 +74,8 @@ export default function ContactList({ list, search, selection, contentKey, empty
     </View>
   );
 }
+
+export default memo(ContactList);
 
 function ListItem({ item, index, selection, ...rowProps }) {
   if (item.isHeader) return <GroupLabel numberOfLines={1}>{item.title}</GroupLabel>;

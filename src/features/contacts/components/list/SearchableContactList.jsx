@@ -1,31 +1,22 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gutter, SearchBar } from '../../../../components';
 import { space } from '../../../../theme';
 import { useContactSearch } from '../../hooks/useContactSearch';
-import { hasActiveFilters, NO_FILTERS } from '../../services/contactFilters';
 import ContactList from './ContactList';
-import EmptyContactList from './EmptyContactList';
 import FilterBar from './FilterBar';
 import SelectAllToggle from './SelectAllToggle';
+import { LatestSearchContext } from './TopMatches';
 
 /** Holds the search text, so that a keystroke doesn't render the enclosing `Screen`. */
 export default function SearchableContactList({ list, selection, switcher, onAdd }) {
   const [inputText, setInputText] = useState('');
-  const searchText = inputText.trim();
-  const search = useContactSearch(list, searchText);
+  const search = useContactSearch(list, inputText.trim());
+  // A keystroke paints the top matches first. The rows behind the keyboard follow in a later frame.
+  const deferredSearch = useDeferredValue(search);
   const { allContacts, filters, updateFilters, sortOrder, today } = list;
   const hasContacts = allContacts.length > 0;
 
-  const emptyState = (
-    <EmptyContactList
-      hasContacts={hasContacts}
-      isFiltered={hasActiveFilters(filters)}
-      searchText={searchText}
-      onAdd={onAdd}
-      onClearFilters={() => updateFilters(NO_FILTERS)}
-    />
-  );
   return (
     <>
       <Gutter style={styles.controls}>
@@ -53,13 +44,9 @@ export default function SearchableContactList({ list, selection, switcher, onAdd
           </>
         )}
       </Gutter>
-      <ContactList
-        list={list}
-        search={search}
-        selection={selection}
-        contentKey={JSON.stringify([searchText, sortOrder, filters])}
-        empty={emptyState}
-      />
+      <LatestSearchContext value={search}>
+        <ContactList list={list} search={deferredSearch} selection={selection} onAdd={onAdd} />
+      </LatestSearchContext>
     </>
   );
 }
