@@ -1,8 +1,9 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gutter, SearchBar } from '../../../../components';
 import { space } from '../../../../theme';
 import { useContactSearch } from '../../hooks/useContactSearch';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import ContactList from './ContactList';
 import FilterBar from './FilterBar';
 import SelectAllToggle from './SelectAllToggle';
@@ -13,7 +14,7 @@ export default function SearchableContactList({ list, selection, switcher, onAdd
   const [inputText, setInputText] = useState('');
   const search = useContactSearch(list, inputText.trim());
   // A keystroke paints the top matches first. The rows behind the keyboard follow in a later frame.
-  const deferredSearch = useDeferredValue(search);
+  const deferredSearch = useValueAfterPaint(search);
   const { allContacts, filters, updateFilters, sortOrder, today } = list;
   const hasContacts = allContacts.length > 0;
 
