@@ -15,7 +15,7 @@ export default function SearchableContactList({ list, selection, switcher, onAdd
   const search = useContactSearch(list, inputText.trim());
   // A keystroke paints the top matches first. The rows behind the keyboard follow in a later frame.
   const deferredSearch = useValueAfterPaint(search);
-  const { allContacts, filters, updateFilters, sortOrder, today } = list;
+  const { allContacts, filters, updateFilters, today } = list;
   const hasContacts = allContacts.length > 0;
 
   return (
