@@ -14,6 +14,11 @@ const firebase = { regex: '^@?firebase', message: 'Only src/data and functions/s
 const nodeOnly = { regex: '^node:', message: 'This code runs on phones.' };
 const react = { regex: '^@?(react|expo)\\b', message: 'Shared code also runs on the server.' };
 const allIcons = { regex: '^@expo/vector-icons$', message: 'Import Ionicons alone.' };
+const transitions = {
+  regex: '^react$',
+  importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+  message: 'FlashList mutates its state while rendering, so a discarded transition crashes it.',
+};
 
 // Expo's preset declares every browser global, which would let a stray `name` or `window` pass.
 const ON_A_PHONE =
@@ -160,10 +165,10 @@ export default defineConfig([
     languageOptions: { globals: phoneGlobals },
     rules: { 'no-restricted-properties': ['error', ...missingFromHermes, slowOnHermes] },
   },
-  { files: APP, rules: banImports(firebase, nodeOnly, allIcons) },
+  { files: APP, rules: banImports(firebase, nodeOnly, allIcons, transitions) },
   {
     files: ['src/features/**/*.{js,jsx}'],
-    rules: banImports(firebase, nodeOnly, allIcons, wrappedReactNativeApis),
+    rules: banImports(firebase, nodeOnly, allIcons, transitions, wrappedReactNativeApis),
   },
   { files: ['index.js', 'src/data/**/*.{js,jsx}'], rules: banImports(nodeOnly) },
   { files: ['functions/shared/**/*.js'], rules: banImports(firebase, nodeOnly, react) },

@@ -1,5 +1,5 @@
 import { fold, words } from '@lapel/functions/shared/text';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 const NO_ENTRIES = [];
 
@@ -12,13 +12,12 @@ function matchesSearch({ name, company, emails, phones }, searchWords) {
 export function useEntrySelection(entries = NO_ENTRIES) {
   const [searchText, setSearchText] = useState('');
   const [selectedRecords, setSelectedRecords] = useState(() => new Set());
-  const deferredSearchText = useDeferredValue(searchText);
 
   const visibleEntries = useMemo(() => {
-    const searchWords = words(deferredSearchText);
+    const searchWords = words(searchText);
     if (searchWords.length === 0) return entries;
     return entries.filter(({ record }) => matchesSearch(record, searchWords));
-  }, [entries, deferredSearchText]);
+  }, [entries, searchText]);
 
   const isSelected = ({ record }) => selectedRecords.has(record);
   const selectableEntries = visibleEntries.filter(({ status }) => status !== 'unchanged');

@@ -1,5 +1,5 @@
 import { runTaskInSlices } from '@lapel/functions/shared/tasks';
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 const INITIAL_OUTCOME = { createTask: null, data: undefined, error: null };
 
@@ -18,10 +18,8 @@ export function useTask(createTask) {
 
     function handleSettled(data, error) {
       if (signal.aborted) return;
-      startTransition(() => {
-        setOutcome({ createTask, data, error });
-        setProgress(0);
-      });
+      setOutcome({ createTask, data, error });
+      setProgress(0);
     }
     runTaskInSlices(createTask(), { signal, onProgress: setProgress }).then(
       (data) => handleSettled(data, null),

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useDraft, useToday } from '../../../data';
 import { createCollation } from '../services/collation';
 import { filterContacts } from '../services/contactFilters';
@@ -11,8 +11,7 @@ const useCollation = createUserScopedHook(createCollation);
 
 /** The contacts sorted, filtered and split into sections, with the state that controls them. */
 export function useContactList() {
-  // Deferred, so that an edit on a profile paints before the list beneath it is rebuilt.
-  const query = useDeferredValue(useContacts());
+  const query = useContacts();
   const collation = useCollation();
   const today = useToday();
   const [sortOrder, setSortOrder] = useDraft('contacts-sort-order', 'name');

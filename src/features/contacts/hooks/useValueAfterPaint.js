@@ -1,13 +1,13 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /**
- * Returns `value` one frame late. Unlike `useDeferredValue`, the deferred render cannot start early
- * enough to delay the frame that shows the urgent one.
+ * Returns `value` one frame late. It uses no transition, because FlashList mutates its state while
+ * rendering and reads past the end of `data` if React discards that render.
  */
 export function useValueAfterPaint(value) {
   const [deferredValue, setDeferredValue] = useState(value);
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => startTransition(() => setDeferredValue(value)));
+    const frameId = requestAnimationFrame(() => setDeferredValue(value));
     return () => cancelAnimationFrame(frameId);
   }, [value]);
   return deferredValue;
