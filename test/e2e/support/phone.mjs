@@ -34,6 +34,22 @@ async function createContext(browser, connection, options) {
   return context;
 }
 
+/**
+ * Runs in the page. The app paints a record before it saves it, and saves one entry at a time. A
+ * read queues behind the write in progress, so an unchanged key count means no new entry is pending.
+ */
+async function waitForStorageWrites() {
+  const storage = window.lapelDev?.device?.storage;
+  if (!storage) return;
+  let previousKeyCount;
+  let stableReadCount = 0;
+  while (stableReadCount < 10) {
+    const keyCount = (await storage.getAllKeys()).length;
+    stableReadCount = keyCount === previousKeyCount ? stableReadCount + 1 : 0;
+    previousKeyCount = keyCount;
+  }
+}
+
 /** A phone with its own storage, camera and connection, with Lapel installed but not yet open. */
 export async function createPhone({ browser, world }, options = {}) {
   const listenTargets = createListenTargetTracker();
@@ -43,6 +59,7 @@ export async function createPhone({ browser, world }, options = {}) {
   const page = await context.newPage();
 
   async function restart({ link = '/' } = {}) {
+    await page.evaluate(waitForStorageWrites);
     // Without this, a link that differs only by its fragment wouldn't load the app afresh.
     if (link.includes('#')) await page.goto('about:blank');
     await listenTargets.removeTargetsAfter(() => page.goto(new URL(link, APP_URL).href));
