@@ -1,20 +1,28 @@
 import { pickBySeed } from '@lapel/functions/shared/coverArt';
 import { initialsOf } from '@lapel/functions/shared/initials';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { avatarColors } from '../theme';
+import { avatarColors, createStyleGetter } from '../theme';
 import Icon from './Icon';
 import Picture from './Picture';
 import Text from './Text';
 
+const getDiscStyle = createStyleGetter((size, backgroundColor) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  backgroundColor,
+}));
+
+const getInitialsStyle = createStyleGetter((size) => ({
+  fontSize: size * 0.37,
+  lineHeight: size * 0.5,
+}));
+
 /** The photo lies over the initials, which show while it loads and if it never does. */
-export default function Avatar({ id, name, photoUrl, size = 47, style }) {
+function Avatar({ id, name, photoUrl, size = 47, style }) {
   const initials = initialsOf(name ?? '');
-  const disc = {
-    width: size,
-    height: size,
-    borderRadius: size / 2,
-    backgroundColor: pickBySeed(id ?? initials, avatarColors),
-  };
+  const disc = getDiscStyle(size, pickBySeed(id ?? initials, avatarColors));
   return (
     <View aria-hidden style={[styles.avatar, disc, style]}>
       {initials ? (
@@ -22,7 +30,7 @@ export default function Avatar({ id, name, photoUrl, size = 47, style }) {
           weight="semiBold"
           tone="onDark"
           allowFontScaling={false}
-          style={{ fontSize: size * 0.37, lineHeight: size * 0.5 }}
+          style={getInitialsStyle(size)}
         >
           {initials}
         </Text>
@@ -33,6 +41,8 @@ export default function Avatar({ id, name, photoUrl, size = 47, style }) {
     </View>
   );
 }
+
+export default memo(Avatar);
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },

@@ -1,8 +1,10 @@
 import { createContext, useContext, useMemo } from 'react';
 import { View } from 'react-native';
-import { space } from '../theme';
+import { createStyleGetter, space } from '../theme';
 
 const GutterContext = createContext({ paddingHorizontal: space.gutter });
+
+const getPaddingStyle = createStyleGetter((paddingHorizontal) => ({ paddingHorizontal }));
 
 /**
  * The style of a part that runs from edge to edge, such as a row or a carousel. Its content lines
@@ -16,7 +18,7 @@ export default function Gutter({ width = space.gutter, padded = true, style, chi
     [width, padded],
   );
   return (
-    <View style={[padded && { paddingHorizontal: width }, style]} {...props}>
+    <View style={[padded && getPaddingStyle(width), style]} {...props}>
       <GutterContext value={fullBleed}>{children}</GutterContext>
     </View>
   );

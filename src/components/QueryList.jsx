@@ -32,20 +32,22 @@ export default function QueryList({
   const paddingBottom = useContext(EndClearanceContext);
   const { marginHorizontal } = useFullBleed();
   const canLoadMore = query.hasMore && !query.isLoadingMore;
+  const hasTopMargin = state !== 'skeleton' && !header && empty !== null;
+
+  function renderItem({ item, index }) {
+    const row = <ItemRow item={item} index={index} {...rowProps} />;
+    return padded ? <Gutter style={styles.spaced}>{row}</Gutter> : row;
+  }
 
   return (
     <Gutter padded={false} style={[styles.list, { marginHorizontal }]}>
       <FlashList
         data={state === 'ready' ? query.data : NO_ITEMS}
         keyExtractor={keyById}
-        renderItem={({ item, index }) => (
-          <Gutter padded={padded} style={padded && styles.spaced}>
-            <ItemRow item={item} index={index} {...rowProps} />
-          </Gutter>
-        )}
+        renderItem={renderItem}
         ListHeaderComponent={header ? <Gutter style={styles.edge}>{header}</Gutter> : null}
         ListEmptyComponent={
-          <View style={state !== 'skeleton' && !header && styles.message}>
+          <View style={hasTopMargin && styles.message}>
             <QueryFallback state={state} query={query} empty={empty} skeleton={skeleton} />
           </View>
         }

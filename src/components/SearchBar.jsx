@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { fonts, radius, space, themedStyles, type } from '../theme';
 import Icon from './Icon';
@@ -5,6 +6,19 @@ import IconButton from './IconButton';
 import TextInput from './TextInput';
 
 const ICON_INSET = 42;
+
+const ClearButton = memo(function ClearButton({ onChange }) {
+  const styles = useStyles();
+  return (
+    <IconButton
+      icon="close-circle"
+      label="Clear search"
+      size={18}
+      onPress={() => onChange('')}
+      style={styles.clear}
+    />
+  );
+});
 
 export default function SearchBar({
   value,
@@ -31,15 +45,7 @@ export default function SearchBar({
         style={[styles.input, Boolean(value) && styles.clearable]}
         {...props}
       />
-      {value ? (
-        <IconButton
-          icon="close-circle"
-          label="Clear search"
-          size={18}
-          onPress={() => onChange('')}
-          style={styles.clear}
-        />
-      ) : null}
+      {value ? <ClearButton onChange={onChange} /> : null}
     </View>
   );
 }

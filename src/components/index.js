@@ -56,5 +56,6 @@ export { useCopyText } from './useCopyText';
 export { useDialogs } from './useDialogs';
 export { useHardwareBack } from './useHardwareBack';
 export { useStableCallback } from './useStableCallback';
+export { useValueAfterPaint } from './useValueAfterPaint';
 export * from './forms';
 export * from './media';

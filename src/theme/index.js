@@ -4,3 +4,4 @@ export { fontAssets } from './fontAssets';
 export { FADE_MS, fonts, radius, space, type } from './scale';
 export { themedStyles } from './themedStyles';
 export { default as ThemeProvider, useTheme } from './ThemeProvider';
+export { createStyleGetter } from './createStyleGetter';

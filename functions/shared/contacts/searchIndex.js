@@ -12,6 +12,7 @@ const MAX_STALE_DOCUMENTS = 5000;
 export function createSearchIndex() {
   const entriesByWord = new Map();
   const entriesByInitial = new Map();
+  const entriesByCharacter = new Map();
   const entriesBySubstring = new Map();
   let documentIdsByContact = new WeakMap();
   let documentIdsByList = new WeakMap();
@@ -22,8 +23,8 @@ export function createSearchIndex() {
     if (!entry) {
       entry = { word, documentIds: [], ranks: [] };
       entriesByWord.set(word, entry);
-      if (!entriesByInitial.has(word[0])) entriesByInitial.set(word[0], []);
-      entriesByInitial.get(word[0]).push(entry);
+      appendEntry(entriesByInitial, word[0], entry);
+      for (const character of new Set(word)) appendEntry(entriesByCharacter, character, entry);
     }
     // Lines arrive in rank order, so the first posting of a document is its best.
     if (entry.documentIds.at(-1) === documentId) return;
@@ -53,12 +54,18 @@ export function createSearchIndex() {
     return documentIdsByList.get(contacts);
   }
 
-  /** Each keystroke narrows the previous one's entries, so only the first scans every word. */
+  /** Returns the entries that contain the rarest character of `substring`. */
+  function getCandidates(substring) {
+    return [...substring]
+      .map((character) => entriesByCharacter.get(character) ?? [])
+      .reduce((shortest, entries) => (entries.length < shortest.length ? entries : shortest));
+  }
+
+  /** Each keystroke narrows the previous one's entries. */
   function findEntries(substring) {
+    if (substring.length === 1) return getCandidates(substring);
     if (!entriesBySubstring.has(substring)) {
-      const candidates = entriesBySubstring.get(substring.slice(0, -1)) ?? [
-        ...entriesByWord.values(),
-      ];
+      const candidates = entriesBySubstring.get(substring.slice(0, -1)) ?? getCandidates(substring);
       const entries = candidates.filter(({ word }) => word.includes(substring));
       entriesBySubstring.set(substring, entries);
     }
@@ -101,12 +108,18 @@ export function createSearchIndex() {
       if (documentCount - contactCount <= MAX_STALE_DOCUMENTS) return;
       entriesByWord.clear();
       entriesByInitial.clear();
+      entriesByCharacter.clear();
       entriesBySubstring.clear();
       documentIdsByContact = new WeakMap();
       documentIdsByList = new WeakMap();
       documentCount = 0;
     },
   };
+}
+
+function appendEntry(entriesByKey, key, entry) {
+  if (!entriesByKey.has(key)) entriesByKey.set(key, []);
+  entriesByKey.get(key).push(entry);
 }
 
 function sumRanks(ranksByTerm, documentId) {

@@ -6,12 +6,14 @@ import { buildSections, flattenSections } from '../services/contactSections';
 import { createUserScopedHook } from './createUserScopedHook';
 import { useContactFilters } from './useContactFilters';
 import { useContacts } from './useContacts';
+import { useValueWhileFocused } from './useValueWhileFocused';
 
 const useCollation = createUserScopedHook(createCollation);
 
 /** The contacts sorted, filtered and split into sections, with the state that controls them. */
 export function useContactList() {
-  const query = useContacts();
+  // An import changes the contacts many times while its screen covers the list.
+  const query = useValueWhileFocused(useContacts());
   const collation = useCollation();
   const today = useToday();
   const [sortOrder, setSortOrder] = useDraft('contacts-sort-order', 'name');
@@ -32,16 +34,30 @@ export function useContactList() {
     [filteredContacts, sortOrder, collation, today],
   );
 
-  return {
-    query,
-    today,
-    sortOrder,
-    setSortOrder,
-    filters,
-    updateFilters,
-    allContacts,
-    filteredContacts,
-    items,
-    jumpTargets,
-  };
+  return useMemo(
+    () => ({
+      query,
+      today,
+      sortOrder,
+      setSortOrder,
+      filters,
+      updateFilters,
+      allContacts,
+      filteredContacts,
+      items,
+      jumpTargets,
+    }),
+    [
+      query,
+      today,
+      sortOrder,
+      setSortOrder,
+      filters,
+      updateFilters,
+      allContacts,
+      filteredContacts,
+      items,
+      jumpTargets,
+    ],
+  );
 }

@@ -1,15 +1,14 @@
 import { STAGE_LABELS } from '@lapel/functions/shared/contacts/connection';
 import { getDueDate } from '@lapel/functions/shared/contacts/followUps';
-import { roleLine } from '@lapel/functions/shared/profile';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Icon, Inline, Pill, Row, SelectionMark } from '../../../../components';
+import { Avatar, Icon, Inline, Pill } from '../../../../components';
 import { space } from '../../../../theme';
 import { hasUnseenCardUpdate } from '../../services/cardUpdates';
+import { getContactSubtitle } from '../../services/contactSubtitle';
 import { getDueStatus, isFollowUpDue } from '../../services/followUps';
-import { ContactSubtitle, ContactTitle } from './ContactRowText';
+import ContactRowFrame from './ContactRowFrame';
 
-const MAX_PREVIEW_LENGTH = 120;
 const STAGE_TONES = { followUp: 'warning', engaged: 'accent', closed: 'neutral' };
 
 /** Returns the `Pill` props of the most urgent status. The default stage has no pill. */
@@ -20,27 +19,10 @@ function getStatus(contact, today) {
   return { label: STAGE_LABELS[contact.stage], tone: STAGE_TONES[contact.stage] };
 }
 
-function getSubtitle(contact, { sortOrder, today }) {
-  const notePreview = contact.notes[0]?.text.slice(0, MAX_PREVIEW_LENGTH).replace(/\n+/g, ' ');
-  const prefersNote = sortOrder === 'lastNote' || isFollowUpDue(contact, today);
-  if (prefersNote && notePreview) return notePreview;
-  return roleLine(contact) || contact.emails[0] || contact.phones[0] || notePreview;
-}
-
-/** `isSelected` is undefined outside selection mode. */
-function ContactRow({ contact, isSelected, isSearchResult, sortOrder, today, onOpen, onToggle }) {
+function ContactRow({ contact, isSelected, sortOrder, today, onPress, onLongPress }) {
   const { id, name, photoUrl, favorite } = contact;
-  const isSelecting = isSelected !== undefined;
   const status = getStatus(contact, today);
-
-  const leading = (
-    <>
-      {isSelecting && <SelectionMark isSelected={isSelected} />}
-      <Avatar id={id} name={name} photoUrl={photoUrl} />
-    </>
-  );
-  // A search result gives its full width to the matched line.
-  const trailing = !isSearchResult && (favorite || status) && (
+  const trailing = (favorite || status) && (
     <Inline style={styles.trailing}>
       {favorite && <Icon name="star" size={15} tone="accent" />}
       {status && <Pill {...status} />}
@@ -48,22 +30,15 @@ function ContactRow({ contact, isSelected, isSearchResult, sortOrder, today, onO
   );
 
   return (
-    <Row
-      testID="contact-row"
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isSelected}
-      accessibilityHint={favorite ? 'Favorite' : undefined}
-      leading={leading}
-      title={<ContactTitle name={name} />}
-      subtitle={
-        <ContactSubtitle
-          contact={contact}
-          defaultText={getSubtitle(contact, { sortOrder, today })}
-        />
-      }
+    <ContactRowFrame
+      isFavorite={favorite}
+      isSelected={isSelected}
+      avatar={<Avatar id={id} name={name} photoUrl={photoUrl} />}
+      title={name}
+      subtitle={getContactSubtitle(contact, { sortOrder, today })}
       trailing={trailing}
-      onPress={() => (isSelecting ? onToggle(id) : onOpen(id))}
-      onLongPress={() => onToggle(id)}
+      onPress={() => onPress(id)}
+      onLongPress={() => onLongPress(id)}
     />
   );
 }

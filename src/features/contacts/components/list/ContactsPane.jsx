@@ -1,5 +1,5 @@
 import { formatCount } from '@lapel/functions/shared/text';
-import { Screen } from '../../../../components';
+import { Screen, useStableCallback } from '../../../../components';
 import { useContactList } from '../../hooks/useContactList';
 import { useListMenus } from '../../hooks/useListMenus';
 import { useSelection } from '../../hooks/useSelection';
@@ -15,6 +15,7 @@ export default function ContactsPane({ switcher }) {
     onSortOrderChange: list.setSortOrder,
     onStartSelection: () => selection.selectIds([]),
   });
+  const handleAdd = useStableCallback(menus.openAddMenu);
 
   function getScreenProps() {
     if (selection.isSelecting) {
@@ -32,7 +33,7 @@ export default function ContactsPane({ switcher }) {
         { icon: 'swap-vertical', label: 'Sort contacts', onPress: menus.openSortMenu },
         { icon: 'ellipsis-vertical', label: 'More options', onPress: menus.openMoreMenu },
       ],
-      fab: { icon: 'person-add', label: 'Add a contact', onPress: menus.openAddMenu },
+      fab: { icon: 'person-add', label: 'Add a contact', onPress: handleAdd },
     };
   }
 
@@ -42,7 +43,7 @@ export default function ContactsPane({ switcher }) {
         list={list}
         selection={selection}
         switcher={switcher}
-        onAdd={menus.openAddMenu}
+        onAdd={handleAdd}
       />
     </Screen>
   );

@@ -1,13 +1,8 @@
 import { EmptyState } from '../../../../components';
+import { hasActiveFilters, NO_FILTERS } from '../../services/contactFilters';
 
-export default function EmptyContactList({
-  hasContacts,
-  isFiltered,
-  searchText,
-  onAdd,
-  onClearFilters,
-}) {
-  if (!hasContacts) {
+export default function EmptyContactList({ list, searchText, onAdd }) {
+  if (list.allContacts.length === 0) {
     return (
       <EmptyState
         icon="people-outline"
@@ -17,13 +12,13 @@ export default function EmptyContactList({
       />
     );
   }
-  if (isFiltered) {
+  if (hasActiveFilters(list.filters)) {
     return (
       <EmptyState
         icon="funnel-outline"
         title="No one matches these filters"
         hint={searchText ? `Clear them to search everyone for "${searchText}".` : undefined}
-        action={{ title: 'Clear filters', onPress: onClearFilters }}
+        action={{ title: 'Clear filters', onPress: () => list.updateFilters(NO_FILTERS) }}
       />
     );
   }
