@@ -3,7 +3,15 @@ import { countPlanEntries } from '@lapel/functions/shared/contact-files/planImpo
 import { NO_CONTACTS_FOUND } from '@lapel/functions/shared/contact-files/readContactFile';
 import { countOf } from '@lapel/functions/shared/text';
 import { useMemo } from 'react';
-import { Avatar, Button, Pill, QueryList, Row, Screen } from '../../../components';
+import {
+  Avatar,
+  Button,
+  Pill,
+  QueryList,
+  Row,
+  Screen,
+  useValueAfterPaint,
+} from '../../../components';
 import { useImportPlan } from '../hooks/useImportPlan';
 import { formatContactSummary } from '../services/contactLabels';
 import FileSettings from './FileSettings';
@@ -26,6 +34,20 @@ function EntryRow({ item: { record, status, contact } }) {
       title={record.name}
       subtitle={formatContactSummary(record)}
       trailing={<Pill {...STATUS_PILLS[status]} />}
+    />
+  );
+}
+
+/** Mounts the rows a frame after the header, which halves the longest render. */
+function EntryList({ plan, header, empty }) {
+  const hasRows = useValueAfterPaint(true, false);
+  return (
+    <QueryList
+      query={hasRows ? plan : { ...plan, data: [] }}
+      row={EntryRow}
+      keyExtractor={getIndexKey}
+      header={header}
+      empty={hasRows ? empty : null}
     />
   );
 }
@@ -80,13 +102,7 @@ export default function ImportPreview({ title, importFile, onImport }) {
 
   return (
     <Screen title={title} footer={contacts.length > 0 && importButton}>
-      <QueryList
-        query={plan}
-        row={EntryRow}
-        keyExtractor={getIndexKey}
-        header={header}
-        empty={empty}
-      />
+      <EntryList plan={plan} header={header} empty={empty} />
     </Screen>
   );
 }

@@ -8,7 +8,8 @@ import { useDevice, useUid } from '../../../data';
 import { useContactActions } from '../../contacts';
 import { buildImportChanges, buildUndoImportChanges } from '../services/importChanges';
 
-const ENTRIES_PER_WRITE = 200;
+// The Firestore SDK applies a batch in time that is quadratic in its size.
+const ENTRIES_PER_WRITE = 100;
 
 /** Queues plan entries in the outbox. `progress` is null unless a write is under way. */
 export function useImportWriter() {
