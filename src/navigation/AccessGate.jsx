@@ -1,12 +1,9 @@
 import { Fragment } from 'react';
 import { EmptyState, Screen } from '../components';
 import { NoOrganization, useActiveOrg } from '../features/organizations';
-import { routes } from './routes';
-
-const ACCESS = Object.fromEntries(routes.map((route) => [route.name, route.access]));
 
 /** Behind it, a screen can count on the active organization and its membership being loaded. */
-function AccessGate({ needsStaff, children }) {
+export default function AccessGate({ needsStaff, children }) {
   const { orgId, org, isStaff } = useActiveOrg();
 
   if (!orgId) return <NoOrganization />;
@@ -23,10 +20,4 @@ function AccessGate({ needsStaff, children }) {
   }
   // Switching organization starts each screen afresh.
   return <Fragment key={orgId}>{children}</Fragment>;
-}
-
-export function gatedScreen({ route, children }) {
-  const access = ACCESS[route.name];
-  if (access !== 'member' && access !== 'staff') return children;
-  return <AccessGate needsStaff={access === 'staff'}>{children}</AccessGate>;
 }

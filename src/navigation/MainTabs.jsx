@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components';
-import { gatedScreen } from './AccessGate';
+import { renderScreenLayout } from './renderScreenLayout';
 import { tabRoutes } from './routeGroups';
 
 const Tabs = createBottomTabNavigator();
@@ -10,7 +10,11 @@ const renderTabBar = (props) => <TabBar {...props} />;
 
 export default function MainTabs() {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS} screenLayout={gatedScreen}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
+    >
       {tabRoutes.map(({ name, getComponent, tab }) => (
         <Tabs.Screen key={name} name={name} getComponent={getComponent} options={tab} />
       ))}

@@ -1,7 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { gatedScreen } from './AccessGate';
+import { renderScreenLayout } from './renderScreenLayout';
 
 const Stack = createStackNavigator();
 
@@ -9,7 +9,7 @@ export default function RouteStack({ routes }) {
   const isStill = useReducedMotion();
   const options = { headerShown: false, cardStyle: styles.card, ...(isStill && STILL) };
   return (
-    <Stack.Navigator screenOptions={options} screenLayout={gatedScreen}>
+    <Stack.Navigator screenOptions={options} screenLayout={renderScreenLayout}>
       {routes.map(({ name, getComponent, options: routeOptions }) => (
         <Stack.Screen key={name} name={name} getComponent={getComponent} options={routeOptions} />
       ))}

@@ -1,8 +1,8 @@
-import { Segments } from '../../../components';
 import { useDraft } from '../../../data';
 import { ContactsPane } from '../../contacts';
 import { DirectoryPane } from '../../directory';
 import { GroupsPane } from '../../messages';
+import PaneSwitcher from '../components/PaneSwitcher';
 
 const PANES = [
   { value: 'directory', label: 'Directory', Component: DirectoryPane },
@@ -23,10 +23,6 @@ export default function CommunityScreen({ navigation, route }) {
   }
 
   return (
-    <Component
-      switcher={
-        <Segments label="Community" options={PANES} value={value} onChange={handleChange} />
-      }
-    />
+    <Component switcher={<PaneSwitcher options={PANES} value={value} onChange={handleChange} />} />
   );
 }
