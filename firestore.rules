@@ -500,7 +500,8 @@ service cloud.firestore {
       }
 
       allow get: if isOwner(resource.data.reporterId);
-      allow read: if isStaff(resource.data.orgId);
+      // The sender reads no part of a report: in a direct chat, its existence identifies the reporter.
+      allow read: if isStaff(resource.data.orgId) && resource.data.message.senderId != request.auth.uid;
       allow create: if isNewReport(incoming());
     }
 

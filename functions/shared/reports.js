@@ -5,6 +5,9 @@ import { text } from './schemas.js';
 export const MAX_REPORT_DETAILS_LENGTH = 500;
 export const REPORTS_LINK = '/manage/reports';
 
+/** `message.senderId` of a deleted account. Not null, which a `!=` filter never matches. */
+export const DELETED_SENDER_ID = '';
+
 export const REPORT_REASON_LABELS = {
   spam: 'Spam or advertising',
   harassment: 'Harassment or abuse',

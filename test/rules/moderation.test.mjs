@@ -10,10 +10,13 @@ import { createRules, list, NOBODY, ORG } from './support.mjs';
 const rules = await createRules();
 
 test("only the organization's staff list its open reports", () =>
-  rules.only(['staff'], list(buildOpenReportsQuery({ orgId: ORG }))));
+  rules.only(['staff'], list(buildOpenReportsQuery({ orgId: ORG, viewerId: 'staff' }))));
 
 test("only the organization's staff list its resolved reports", () =>
-  rules.only(['staff'], list(buildResolvedReportsQuery({ orgId: ORG }))));
+  rules.only(['staff'], list(buildResolvedReportsQuery({ orgId: ORG, viewerId: 'staff' }))));
+
+test("staff cannot list reports with another user's viewerId", () =>
+  rules.denies('staff', list(buildOpenReportsQuery({ orgId: ORG, viewerId: 'member' }))));
 
 test("only the organization's staff list its muted senders", () =>
   rules.only(['staff'], list(buildOrgMutesQuery({ orgId: ORG }))));

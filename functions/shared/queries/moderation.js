@@ -34,21 +34,24 @@ export const buildReportsResolvedByUserQuery = ({ uid, limit }) => ({
   limit,
 });
 
-export const buildOpenReportsQuery = ({ orgId }) => ({
+/** The rules deny a list that could hold a report about `viewerId`. */
+export const buildOpenReportsQuery = ({ orgId, viewerId }) => ({
   path: REPORTS,
   where: [
     ['orgId', '==', orgId],
     ['status', '==', 'open'],
+    ['message.senderId', '!=', viewerId],
   ],
   orderBy: [['createdAt', 'desc']],
   limit: OPEN_PAGE_SIZE,
 });
 
-export const buildResolvedReportsQuery = ({ orgId }) => ({
+export const buildResolvedReportsQuery = ({ orgId, viewerId }) => ({
   path: REPORTS,
   where: [
     ['orgId', '==', orgId],
     ['status', '==', 'resolved'],
+    ['message.senderId', '!=', viewerId],
   ],
   orderBy: [['resolvedAt', 'desc']],
   limit: PAGE_SIZE,

@@ -1,6 +1,10 @@
 // Reports of messages. The reporter writes one, the server adds its copy, and staff resolve it.
 import { personalData } from './personalData.js';
-import { completeReport, preserveDeletedMessage } from './reportedMessages.js';
+import {
+  completeReport,
+  migrateDeletedSenders,
+  preserveDeletedMessage,
+} from './reportedMessages.js';
 import { resolveReport, unmuteSender } from './staffCommands.js';
 import { notifyStaffOfReport } from './staffNotifications.js';
 
@@ -15,5 +19,6 @@ export const area = {
     'reports/{reportId}': handleReportChange,
     'conversations/{conversationId}/messages/{messageId}': preserveDeletedMessage,
   },
+  sweeps: { migrateDeletedSenders },
   personalData,
 };

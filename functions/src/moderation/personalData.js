@@ -5,6 +5,7 @@ import {
   buildReportsResolvedByUserQuery,
   buildUserMutesQuery,
 } from '../../shared/queries/moderation.js';
+import { DELETED_SENDER_ID } from '../../shared/reports.js';
 import { pathOf } from '../platform/index.js';
 import { deleteReportImage } from './reportedMessages.js';
 
@@ -30,7 +31,7 @@ async function anonymizeSender(ctx, report) {
   await ctx.store.update(pathOf(report), {
     message: {
       ...message,
-      senderId: null,
+      senderId: DELETED_SENDER_ID,
       senderName: '',
       text: redactIdentity(message.text, message.senderName),
       imageUrl: null,

@@ -1,9 +1,15 @@
 import { userPath } from '../../shared/paths/core.js';
 import { getConversationPath, getMessagePath } from '../../shared/paths/messages.js';
 import { getReportPath } from '../../shared/paths/moderation.js';
-import { buildMessageReportsQuery } from '../../shared/queries/moderation.js';
+import {
+  buildMessageReportsQuery,
+  buildReportsAboutUserQuery,
+} from '../../shared/queries/moderation.js';
+import { DELETED_SENDER_ID } from '../../shared/reports.js';
 import { copyImage, deleteImage } from '../images/index.js';
 import { pathOf } from '../platform/index.js';
+
+const MIGRATION_BATCH_SIZE = 200;
 
 /** A copy of a message that was already deleted gives way to one that has its content. */
 const needsCopy = (report, message) =>
@@ -18,7 +24,8 @@ async function writeMessageCopy(tx, { reportPath, conversation, message }) {
   const report = await tx.get(reportPath);
   if (!needsCopy(report, message)) return false;
   const reporter = report.reporterId && (await tx.get(userPath(report.reporterId)));
-  const { senderId, senderName, text, imageUrl, card, sentAt, editedAt, deleted } = message;
+  const { senderName, text, imageUrl, card, sentAt, editedAt, deleted } = message;
+  const senderId = message.senderId ?? DELETED_SENDER_ID;
   tx.update(reportPath, {
     orgId: conversation.orgId,
     status: report.status ?? 'open',
@@ -62,4 +69,13 @@ export async function preserveDeletedMessage({ params, before, after }, ctx) {
 
   const reports = await ctx.store.find(buildMessageReportsQuery(params));
   for (const report of reports) await saveMessageCopy(ctx, { report, message: before });
+}
+
+/** Older reports hold a null `message.senderId`, which would hide them from the staff's lists. */
+export async function migrateDeletedSenders({ store }) {
+  const query = buildReportsAboutUserQuery({ uid: null, limit: MIGRATION_BATCH_SIZE });
+  const reportPaths = await store.findPaths(query);
+  await store.batch((writer) => {
+    for (const path of reportPaths) writer.update(path, { 'message.senderId': DELETED_SENDER_ID });
+  });
 }

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { getRoomId } from '../../../functions/shared/messages/index.js';
 import { getMessagePath, getMutedSenderPath } from '../../../functions/shared/paths/messages.js';
+import { getReportPathById } from '../../../functions/shared/paths/moderation.js';
+import { buildOpenReportsQuery } from '../../../functions/shared/queries/moderation.js';
 import { notificationsCausedBy } from '../../../functions/shared/queries/notifications.js';
 import { createEvent } from '../event.mjs';
 import { upload } from '../images/pictures.mjs';
@@ -153,6 +155,39 @@ test('muteSender', async (context) => {
   });
 });
 
+test('unmuteSender refuses a muted staff member while there is other staff', async () => {
+  const { sender, resolveReport } = await createReport({ role: 'staff' });
+  await resolveReport({ muteSender: true });
+  const input = { orgId, conversationId: roomId, userId: sender.uid };
+  await refused(sender.run('unmuteSender', input), 'ownMute');
+});
+
+describe('the list of open reports', () => {
+  async function isListedFor(viewer, reportId) {
+    const reports = await world.store.find(buildOpenReportsQuery({ orgId, viewerId: viewer.uid }));
+    return reports.some(({ id }) => id === reportId);
+  }
+
+  test('shows a report about a staff member only to other staff', async () => {
+    const { sender, reportId } = await createReport({ role: 'staff' });
+    assert.equal(await isListedFor(sender, reportId), false);
+    assert.equal(await isListedFor(staff, reportId), true);
+  });
+
+  test('keeps a report whose sender has deleted their account', async () => {
+    const { sender, reportId } = await createReport();
+    await deleteAccount(world, sender);
+    assert.equal(await isListedFor(staff, reportId), true);
+  });
+
+  test('includes a report stored with a null senderId after a sweep', async () => {
+    const { reportId } = await createReport();
+    await world.quietStore.update(getReportPathById(reportId), { 'message.senderId': null });
+    await world.sweep();
+    assert.equal(await isListedFor(staff, reportId), true);
+  });
+});
+
 describe('resolveReport refuses', () => {
   test('a member', async () => {
     const { reportId } = await createReport();
@@ -165,9 +200,11 @@ describe('resolveReport refuses', () => {
     await refused(otherOrganization.staff.run('resolveReport', input), 'notFound');
   });
 
-  test('a dismissal by the staff member who sent the message', async () => {
+  test("the message's sender, as if the report did not exist", async () => {
     const { sender, reportId } = await createReport({ role: 'staff' });
-    await refused(sender.run('resolveReport', { orgId, reportId }), 'ownMessage');
+    for (const action of [{}, { removeMessage: true }, { muteSender: true }]) {
+      await refused(sender.run('resolveReport', { orgId, reportId, ...action }), 'notFound');
+    }
   });
 
   test('a reportId that contains a slash', () =>

@@ -20,7 +20,7 @@ export default function ReportCard({ item: { reports }, now, onOpenPhoto }) {
   return (
     <Card role="article">
       <Row
-        leading={<Avatar id={senderId ?? latestReport.id} name={senderName} size={40} />}
+        leading={<Avatar id={senderId || latestReport.id} name={senderName} size={40} />}
         title={senderName}
         subtitle={describeConversation(latestReport)}
         trailing={formatListTime(sentAt, now)}
