@@ -33,11 +33,14 @@ export function createFunctions(services, options = {}) {
   const server = () => (started ??= startServer(services, registry));
 
   async function answerCall({ data, auth, rawRequest: { headers } }) {
+    const { command, input } = data ?? {};
     try {
-      const { command, input } = data ?? {};
       return await server().runCommand({ command, input, uid: auth?.uid, headers });
     } catch (error) {
-      throw error instanceof Unauthenticated ? new HttpsError(error.code, error.message) : error;
+      if (error instanceof Unauthenticated) throw new HttpsError(error.code, error.message);
+      log.error(`Command ${command} failed.`, error);
+      // The client SDK also reports a network failure as `internal`, so `details` marks this one.
+      throw new HttpsError('internal', 'The command failed.', { isServerError: true });
     }
   }
 

@@ -8,6 +8,14 @@ class Outage extends Error {
   }
 }
 
+/** The server received a command and threw. It may succeed later, but may also fail every time. */
+export class ServerError extends Error {
+  constructor(cause) {
+    super('Something went wrong on our side. Try again in a moment.', { cause });
+    this.name = 'ServerError';
+  }
+}
+
 export const OFFLINE = new Outage("You're offline. Connect and try again.");
 
 export const unreachable = (cause) =>

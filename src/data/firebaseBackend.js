@@ -4,7 +4,7 @@ import { initializeAuth, onAuthStateChanged, signInWithCustomToken, signOut } fr
 import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { withoutDates } from './changes';
-import { unreachable } from './errors';
+import { ServerError, unreachable } from './errors';
 import { firestoreAccess } from './firestoreAccess';
 
 const CALL_PATIENCE = 30_000;
@@ -48,7 +48,7 @@ export function createFirebaseBackend({ settings, persistence, configure }) {
       const timeout = CALL_PATIENCE + JSON.stringify(plain).length / CHARACTERS_PER_MS;
       const request = httpsCallable(functions, 'api', { timeout })({ command, input: plain });
       const { data } = await withinTime(request, timeout).catch((error) => {
-        throw unreachable(error);
+        throw error.details?.isServerError ? new ServerError(error) : unreachable(error);
       });
       if (data.refusal) refuse(data.refusal.reason, data.refusal.message, data.refusal.details);
       return data.result ?? null;

@@ -21,7 +21,7 @@ export { useImageUri } from './hooks/useImageUri';
 export { useKeptDocuments } from './hooks/useKeptDocuments';
 export { useCollection, useDocument } from './hooks/useLiveRead';
 export { useNow } from './hooks/useNow';
-export { useOnRefusal, useOutbox } from './hooks/useOutbox';
+export { useHasStalledOperation, useOnRefusal, useOutbox } from './hooks/useOutbox';
 export { usePagedCollection } from './hooks/usePagedCollection';
 export { usePagedCommand } from './hooks/usePagedCommand';
 export { useSyncedCollection } from './hooks/useSyncedCollection';

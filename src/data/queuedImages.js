@@ -3,7 +3,7 @@ import { storageFull } from './errors';
 import { newId } from './newId';
 import { createSignal } from './signal';
 
-const UPLOAD = 'uploadImage';
+export const UPLOAD_COMMAND = 'uploadImage';
 
 /** Photos wait for the outbox as files, and are shown from there until they are uploaded. */
 export async function openQueuedImages({ outbox, files }) {
@@ -11,7 +11,7 @@ export async function openQueuedImages({ outbox, files }) {
   const localUris = new Map();
 
   for (const { command, input, files: names } of outbox.list()) {
-    if (command === UPLOAD) localUris.set(imageLink(input.id), await files.uri(names.full));
+    if (command === UPLOAD_COMMAND) localUris.set(imageLink(input.id), await files.uri(names.full));
   }
 
   function forget(id, names) {
@@ -21,7 +21,7 @@ export async function openQueuedImages({ outbox, files }) {
   }
 
   outbox.onRemoved((operation) => {
-    if (operation.command === UPLOAD) forget(operation.input.id, operation.files);
+    if (operation.command === UPLOAD_COMMAND) forget(operation.input.id, operation.files);
   });
 
   return {
@@ -36,7 +36,13 @@ export async function openQueuedImages({ outbox, files }) {
         localUris.set(imageLink(id), await files.keep(names.full, photo.full));
         await files.keep(names.thumbnail, photo.thumbnail);
         const input = { id, ...use };
-        await outbox.add({ label: 'Photo', command: UPLOAD, input, files: names, changes: [] });
+        await outbox.add({
+          label: 'Photo',
+          command: UPLOAD_COMMAND,
+          input,
+          files: names,
+          changes: [],
+        });
       } catch {
         await forget(id, names);
         throw storageFull();

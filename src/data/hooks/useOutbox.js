@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useData } from '../context';
 
-/** Operations are `{ id, label, text, createdAt, changes, command?, input?, refusal? }`. */
+/** Each operation is `{ id, label, text, createdAt, changes, command?, input?, refusal?, isStalled? }`. */
 export function useOutbox() {
   const { outbox } = useData().parts;
   const operations = useSyncExternalStore(outbox.subscribe, outbox.list);
@@ -15,6 +15,12 @@ export function useOutbox() {
     }),
     [operations, outbox],
   );
+}
+
+export function useHasStalledOperation() {
+  const { outbox } = useData().parts;
+  const getSnapshot = () => outbox.list().some(({ isStalled }) => isStalled);
+  return useSyncExternalStore(outbox.subscribe, getSnapshot);
 }
 
 export function useOnRefusal(handler) {

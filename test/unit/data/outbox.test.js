@@ -146,3 +146,31 @@ test('a denied write is refused with its deniedMessage', async () => {
     message: 'This room is closed.',
   });
 });
+
+test.each([
+  ['a quiet write', (phone) => phone.write(note('a'), { quiet: true }), 0],
+  ['a quiet command', (phone) => phone.enqueue('checkInSeat', {}, { quiet: true }), 1],
+  [
+    'discardOnRefusal',
+    (phone) => phone.enqueue('openDirectChat', {}, { discardOnRefusal: true }),
+    0,
+  ],
+])(
+  'a refusal keeps only what a screen can show: %s',
+  async (_name, addOperation, expectedCount) => {
+    const phone = await launch(memoryStorage());
+    await addOperation(phone);
+    phone.requests[0].reject(denied);
+    await pass();
+    expect(phone.outbox.list()).toHaveLength(expectedCount);
+  },
+);
+
+test('a refused read marker in storage is removed at launch', async () => {
+  const storage = memoryStorage();
+  const marker = { id: 'a', position: 1, changes: note('a'), quiet: true, refusal: {} };
+  storage.items.set('lapel/1/people/ada/outbox/a#0', `1|${JSON.stringify(marker)}`);
+  await launch(storage);
+  await pass();
+  expect(storage.items.size).toBe(0);
+});

@@ -1,7 +1,7 @@
 import { useOutbox } from '../../../data';
 
 // Bookkeeping, such as a read marker, is nothing that a person would miss.
-const wouldBeMissed = ({ quiet, text }) => !quiet || Boolean(text);
+const wouldBeMissed = ({ quiet, text, isStalled }) => !quiet || isStalled || Boolean(text);
 
 /** What signing out would lose. */
 export function useUnsentChanges() {

@@ -1,5 +1,6 @@
 import { NOT_SHARED_MESSAGE } from '@lapel/functions/shared/cards/card';
 import { dateIn } from '@lapel/functions/shared/dates';
+import { getConnectionPath } from '@lapel/functions/shared/paths/contacts';
 import { refuse } from '@lapel/functions/shared/refusal';
 import { useState } from 'react';
 import { newId, useData } from '../../../data';
@@ -51,12 +52,15 @@ export function useCardCapture() {
     const scanId = openScan({ type: 'exchange', contactId: ownerId, isNew: !existing, sendsCard });
     const eventIds = event && { orgId: event.orgId, eventId: event.eventId };
     const input = { token, ownerId, sendsCard, metOn: meeting.metOn, event: eventIds };
+    // An exchange that ran after the contact's deletion would create it again.
+    const orderKey = getConnectionPath(data.uid, ownerId);
+    const options = { label: 'Card exchange', text: name, quiet: true, orderKey };
 
     try {
       // The contact is a separate write, so that it and its notes outlive a refused exchange.
       const [, operation] = await Promise.all([
         recordMeeting(existing, { contactUserId: ownerId, name }, meeting),
-        data.enqueue('exchangeCards', input, { label: 'Card exchange', text: name, quiet: true }),
+        data.enqueue('exchangeCards', input, options),
       ]);
       operation.settled.then((outcome) => updateScan(scanId, { outcome }));
     } catch (error) {

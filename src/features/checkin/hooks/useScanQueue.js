@@ -15,6 +15,7 @@ export function useScanQueue(event) {
       label,
       text: seat && formatSeat(seat),
       preview: seat ? [mergeChange(getSeatPath(orgId, eventId, seat.id), seatChanges)] : [],
+      orderKey: scan.scanId,
       retainPreview: true,
       quiet: true,
     });

@@ -38,7 +38,8 @@ export function useMemberUpload(orgId) {
     const operations = [];
     for (const batch of batches) {
       const label = `Importing ${countOf(batch.length, 'member')}`;
-      operations.push(await data.enqueue('importMembers', { orgId, members: batch }, { label }));
+      const options = { label, orderKey: `importMembers/${orgId}` };
+      operations.push(await data.enqueue('importMembers', { orgId, members: batch }, options));
     }
     return operations;
   }

@@ -71,9 +71,10 @@ export function enqueueDirectChat(data, peer) {
     recentSendTimes: {},
     lastActivityAt: SERVER_TIME,
   };
+  const preview = [createChange(path, expectedConversation)];
   return data.enqueue(
     'openDirectChat',
     { userId: peer.id },
-    { label: 'New chat', quiet: true, preview: [createChange(path, expectedConversation)] },
+    { label: 'New chat', quiet: true, discardOnRefusal: true, preview },
   );
 }

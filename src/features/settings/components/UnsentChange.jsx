@@ -5,10 +5,12 @@ import { useNow } from '../../../data';
 import { radius, themedStyles } from '../../../theme';
 import { useRefusedChange } from '../hooks/useRefusedChange';
 
+const STALLED_MESSAGE = 'Something went wrong on our side. Lapel will keep trying.';
+
 export default function UnsentChange({ item: operation }) {
   const styles = useStyles();
   const now = useNow();
-  const { label = 'A change', text, createdAt, refusal } = operation;
+  const { label = 'A change', text, createdAt, refusal, isStalled } = operation;
   return (
     <Card>
       <Stack gap="sm">
@@ -23,6 +25,7 @@ export default function UnsentChange({ item: operation }) {
           />
         </Inline>
         {refusal && <Text tone="danger">{refusal.message}</Text>}
+        {isStalled && <Text tone="secondary">{STALLED_MESSAGE}</Text>}
         {text ? (
           <View style={styles.kept}>
             <Text selectable numberOfLines={refusal ? undefined : 3}>
@@ -30,8 +33,8 @@ export default function UnsentChange({ item: operation }) {
             </Text>
           </View>
         ) : null}
-        {/* A waiting change may already be on its way, so only a refused one can be taken back. */}
-        {refusal && <Remedies operation={operation} />}
+        {/* A waiting change may already be on its way, so only a failed one can be taken back. */}
+        {(refusal || isStalled) && <Remedies operation={operation} />}
       </Stack>
     </Card>
   );
