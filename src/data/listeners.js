@@ -62,6 +62,8 @@ export function createListeners() {
       };
     },
 
+    drop,
+
     reopen(key) {
       if (!listeners.has(key)) return;
       close(listeners.get(key));

@@ -3,6 +3,8 @@ import { isRefusal } from './errors';
 import { answerLocally } from './localQuery';
 import { changedDocument, applyChanges } from './overlay';
 
+const ID_SEPARATORS = /[^A-Za-z0-9-]+/;
+
 /** A source says what to listen to, and under which `key` the cache and the mirror hold it. */
 export const documentSource = (path) => ({ key: path, version: path, path });
 
@@ -48,6 +50,14 @@ export function createLiveReads({ backend, cache, mirror, listeners }) {
         if (saved) mirror.put(source.key, saved, { keep });
       }
       return listeners.hold(source.key, feedOf(source));
+    },
+
+    /** Removes each mirror entry whose key holds `id`. Open listeners restore what is still readable. */
+    async purge(id) {
+      const keys = mirror.keysStarting('').filter((key) => key.split(ID_SEPARATORS).includes(id));
+      const removals = keys.map(mirror.remove);
+      keys.forEach(listeners.reopen);
+      await Promise.all(removals);
     },
 
     /** Folds acknowledged changes in, since their listener may be slower or not running. */

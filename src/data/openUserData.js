@@ -1,3 +1,4 @@
+import { orgPath } from '@lapel/functions/shared/paths/core';
 import { deliver } from './deliver';
 import { openDisk } from './disk';
 import { openDrafts } from './drafts';
@@ -7,8 +8,8 @@ import { openMirror } from './mirror';
 import { openOutbox } from './outbox';
 import { expectedChanges } from './overlay';
 import { trackPendingChanges } from './pendingChanges';
+import { createPurgeableCollections } from './purgeableCollections';
 import { openQueuedImages } from './queuedImages';
-import { createSyncedCollections } from './syncedCollections';
 
 /** Everything that the phone holds for one person. It works from disk until `run` is called. */
 export async function openUserData({ uid, backend, device, cache }) {
@@ -24,7 +25,7 @@ export async function openUserData({ uid, backend, device, cache }) {
   const images = await openQueuedImages({ outbox, files: device.files });
   const listeners = createListeners();
   const live = createLiveReads({ backend, cache, mirror, listeners });
-  const synced = createSyncedCollections({ backend, cache, disk, listeners });
+  const synced = createPurgeableCollections({ backend, cache, disk, listeners });
   const pending = trackPendingChanges(outbox);
 
   outbox.onDelivered((operation, { isWritten }) => {
@@ -41,6 +42,7 @@ export async function openUserData({ uid, backend, device, cache }) {
     enqueue: (command, input, { preview = [], ...about } = {}) =>
       outbox.add({ ...about, command, input, changes: preview }),
     uploadImage: images.upload,
+    purgeOrganization: (orgId) => Promise.all([live.purge(orgId), synced.purge(orgPath(orgId))]),
 
     // For this folder's hooks.
     parts: { drafts, images, listeners, live, mirror, outbox, pending, synced },

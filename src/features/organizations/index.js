@@ -10,5 +10,6 @@ export { useActiveOrg } from './hooks/useActiveOrg';
 export { useMemberships } from './hooks/useMemberships';
 export { useOrganization } from './hooks/useOrganization';
 export { useRosterCounts } from './hooks/useRosterCounts';
+export { useStaffDataPurge } from './hooks/useStaffDataPurge';
 export { useTiers } from './hooks/useTiers';
 export { buildTierOptions, formatTierPrice } from './services/tiers';

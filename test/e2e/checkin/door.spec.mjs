@@ -1,9 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { formatTime } from '../../../functions/shared/format.js';
 import { getTicketLink } from '../../../functions/shared/tickets/registration.js';
+import { pathOf } from '../../../functions/src/platform/index.js';
 import { readSeat } from '../../server/checkIn.mjs';
 import { expect, test } from '../fixtures.mjs';
 import { expectText, getButton } from '../support/locators.mjs';
-import { createDoor, expectVerdict, getTicketCode, waitForStoredOperations } from './steps.mjs';
+import {
+  countGuestListKeys,
+  createDoor,
+  expectVerdict,
+  getTicketCode,
+  waitForStoredOperations,
+} from './steps.mjs';
 
 test(
   'the QR code of a ticket is green, and a second scan is "Already checked in"',
@@ -129,5 +137,78 @@ test(
     await door.setOffline(false);
     await expectVerdict(door, 'green', 'Checked in: Mei Tanaka, Standard');
     await expectText(door, '1 of 1 in · all synced');
+  },
+);
+
+test(
+  'losing the staff role deletes the guest list and keeps an unsent scan',
+  { tag: '@tickets' },
+  async ({ world, openPhone }) => {
+    const { orgId, staff, member, addAttendee, doorLink } = await createDoor(world);
+    const { ticket } = await addAttendee('Ada Okafor');
+    const volunteer = await member({ role: 'staff' });
+    const setRole = (role) =>
+      staff.run('setMemberRole', { orgId, userId: volunteer.uid, role, changeId: randomUUID() });
+    const door = await openPhone(volunteer, { link: doorLink });
+
+    await test.step('an offline door holds the list and one scan', async () => {
+      await expectText(door, '0 of 1 in · all synced');
+      await expect.poll(() => countGuestListKeys(door)).toBeGreaterThan(0);
+      await door.setOffline(true);
+      await door.showToCamera(getTicketCode(ticket));
+      await expectVerdict(door, 'green', 'Checked in: Ada Okafor, Standard');
+      await door.showToCamera(null);
+    });
+
+    await test.step('back online without the role, only the scan remains', async () => {
+      await setRole('member');
+      await door.setOffline(false);
+      await expectText(door, 'This is for staff');
+      await getButton(door, 'Review').click();
+      await expect(getButton(door, 'Try again')).toBeVisible();
+      await expect.poll(() => countGuestListKeys(door)).toBe(0);
+    });
+
+    await test.step('with the role restored, the scan is sent and the list returns', async () => {
+      await setRole('staff');
+      await getButton(door, 'Try again').click();
+      await expectText(door, 'Everything is sent');
+      await door.openLink(doorLink);
+      await expectText(door, '1 of 1 in · all synced');
+    });
+  },
+);
+
+test(
+  'a scan that fails on the server is reported and does not block the next',
+  { tag: '@tickets' },
+  async ({ world, openPhone }) => {
+    const { staff, addAttendee, doorLink } = await createDoor(world);
+    const { ticket: failingTicket } = await addAttendee('Ada Okafor');
+    const { ticket } = await addAttendee('Mei Tanaka');
+    const seatPath = pathOf(await readSeat(world, failingTicket));
+    // `checkInSeat` throws a TypeError on this value.
+    await world.store.update(seatPath, { undoneScanIds: null });
+    const door = await openPhone(staff, { link: doorLink });
+    door.allowError(/status of 500/);
+
+    await test.step('the second scan reaches the server', async () => {
+      await expectText(door, '0 of 2 in · all synced');
+      await door.showToCamera(getTicketCode(failingTicket));
+      await expectVerdict(door, 'green', 'Checked in: Ada Okafor, Standard');
+      await door.showToCamera(getTicketCode(ticket));
+      await expect.poll(() => readSeat(world, ticket)).toMatchObject({ checkedInBy: staff.uid });
+    });
+
+    await test.step('a toast leads to the first scan', async () => {
+      await getButton(door, 'Review').click();
+      await expectText(door, 'Lapel will keep trying');
+    });
+
+    await test.step('the first scan is sent once the server recovers', async () => {
+      await world.store.update(seatPath, { undoneScanIds: [] });
+      await door.restart({ link: doorLink });
+      await expectText(door, '2 of 2 in · all synced');
+    });
   },
 );

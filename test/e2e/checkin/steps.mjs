@@ -40,3 +40,8 @@ export async function waitForStoredOperations({ page }, expectedCount) {
   }
   await expect.poll(countOperations).toBeGreaterThanOrEqual(expectedCount);
 }
+
+export async function countGuestListKeys({ page }) {
+  const keys = await page.evaluate(() => window.lapelDev.device.storage.getAllKeys());
+  return keys.filter((key) => key.includes('/seats/')).length;
+}

@@ -6,19 +6,23 @@ import { toast } from '../../../components';
 import { useNow, useOnRefusal, useSyncedCollection } from '../../../data';
 import { useOpenLink } from '../../../store';
 import { useEvent, useUpcomingEvents } from '../../events';
-import { useActiveOrg } from '../../organizations';
+import { useActiveOrg, useStaffDataPurge } from '../../organizations';
 import { CHECK_IN_COMMAND, focusedEventIds } from '../services/scanOperations';
 
-/** Mounted once. Reports a scan that is refused after its door screen has closed. */
+/** Mounted once. Downloads and purges guest lists, and reports a scan refused off its screen. */
 export default function CheckInHost() {
   const { isStaff } = useActiveOrg();
   const openLink = useOpenLink();
+  useStaffDataPurge();
 
   const handleRefusal = useCallback(
     ({ command, input, label, text, refusal }) => {
       if (command !== CHECK_IN_COMMAND) return;
-      if ([...focusedEventIds.values()].includes(input.eventId)) return;
-      const link = `${eventLink(input.orgId, input.eventId)}/check-in`;
+      // Former staff can't open the check-in screen, which otherwise shows the refusal.
+      const hasDoorAccess = refusal.reason !== 'forbidden';
+      if (hasDoorAccess && [...focusedEventIds.values()].includes(input.eventId)) return;
+      const doorLink = `${eventLink(input.orgId, input.eventId)}/check-in`;
+      const link = hasDoorAccess ? doorLink : '/unsent';
       toast.show(`${text ?? label}: ${refusal.message}`, {
         action: { title: 'Review', onPress: () => openLink(link) },
       });

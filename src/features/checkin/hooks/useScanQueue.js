@@ -13,7 +13,7 @@ export function useScanQueue(event) {
     const input = { orgId, eventId, ...scan };
     return data.enqueue(command, input, {
       label,
-      text: seat && formatSeat(seat),
+      text: seat ? formatSeat(seat) : 'Unknown ticket',
       preview: seat ? [mergeChange(getSeatPath(orgId, eventId, seat.id), seatChanges)] : [],
       orderKey: scan.scanId,
       retainPreview: true,
