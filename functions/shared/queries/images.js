@@ -7,3 +7,15 @@ export const imagesUploadedBy = ({ uid, limit }) => ({
   where: [['uploaderId', '==', uid]],
   limit,
 });
+
+/** A deleted image has no `createdAt`, so it never matches. */
+export const buildImagesByAgeQuery = ({ createdBefore, startAfter, limit }) => ({
+  path: IMAGES,
+  where: [['createdAt', '<', createdBefore]],
+  orderBy: [
+    ['createdAt', 'asc'],
+    ['__name__', 'asc'],
+  ],
+  startAfter,
+  limit,
+});

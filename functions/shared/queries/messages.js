@@ -94,3 +94,15 @@ export const buildConversationStatesQuery = ({ uid, limit }) => ({
   path: getConversationStatesPath(uid),
   limit,
 });
+
+export const buildGroupsByPhotoQuery = ({ photoUrl }) => ({
+  path: CONVERSATIONS,
+  where: [['photoUrl', '==', photoUrl]],
+  limit: 1,
+});
+
+export const buildMessagesByImageQuery = ({ imageUrl }) => ({
+  group: MESSAGES,
+  where: [['imageUrl', '==', imageUrl]],
+  limit: 1,
+});

@@ -34,6 +34,12 @@ export const buildReportsResolvedByUserQuery = ({ uid, limit }) => ({
   limit,
 });
 
+export const buildReportsByImageQuery = ({ imageUrl }) => ({
+  path: REPORTS,
+  where: [['message.imageUrl', '==', imageUrl]],
+  limit: 1,
+});
+
 /** The rules deny a list that could hold a report about `viewerId`. */
 export const buildOpenReportsQuery = ({ orgId, viewerId }) => ({
   path: REPORTS,
