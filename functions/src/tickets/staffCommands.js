@@ -28,8 +28,8 @@ import {
 } from './registrationStore.js';
 import { buildTicketOrder } from './ticketPayments.js';
 
-// Each issued ticket can mail any address.
-const MAX_ISSUED_PER_DAY = 1000;
+// Each issued ticket can mail any address. The limit is per user and per organization.
+export const MAX_ISSUED_PER_DAY = 1000;
 
 /** The membership of `input.userId`, or else of the account with `attendeeEmail`. Null if none. */
 async function findAttendeeMembership(tx, input) {
@@ -56,6 +56,7 @@ export const issueTicket = command({
   async run(input, ctx) {
     const { registrationId, orgId, eventId, ticketTypeId, quantity } = input;
     const { store, org, now } = ctx;
+    await limit(ctx, { key: `issueTicketBy/${ctx.uid}`, max: MAX_ISSUED_PER_DAY, per: DAY });
     await limit(ctx, { key: `issueTicket/${orgId}`, max: MAX_ISSUED_PER_DAY, per: DAY });
     await expireHolds(ctx, { orgId, eventId });
 

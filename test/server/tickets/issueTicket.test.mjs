@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY } from '../../../functions/shared/dates.js';
+import { rateHitsPath } from '../../../functions/shared/paths/platform.js';
+import { hashOf } from '../../../functions/src/platform/index.js';
+import { MAX_ISSUED_PER_DAY } from '../../../functions/src/tickets/staffCommands.js';
 import { buildRegistrationInput, readRegistration } from '../ticket.mjs';
 import { refused } from '../world.mjs';
 import { createPaidSale, PRICE, readSoldCount } from './support.mjs';
@@ -77,4 +81,16 @@ test('a member cannot issue a ticket', async () => {
     ada.run('issueTicket', buildRegistrationInput(ada, event, { source: 'complimentary' })),
     'forbidden',
   );
+});
+
+test("tickets issued for other organizations count toward a user's daily limit", async () => {
+  const sale = await createPaidSale();
+  const hitsPath = rateHitsPath(hashOf(`${DAY}:issueTicketBy/${sale.organization.staff.uid}`));
+  const expiresAt = new Date(Number(sale.world.now) + DAY);
+  await sale.world.quietStore.batch((writer) => {
+    for (let index = 0; index < MAX_ISSUED_PER_DAY; index += 1) {
+      writer.set(`${hitsPath}/${index}`, { expiresAt });
+    }
+  });
+  await refused(issueTicket(sale), 'rateLimited');
 });
