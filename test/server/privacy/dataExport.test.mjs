@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+import { getNotePath } from '../../../functions/shared/paths/contacts.js';
 import { blockPath } from '../../../functions/shared/paths/core.js';
 import { MAX_EXPORTS_PER_DAY } from '../../../functions/src/privacy/dataExport.js';
 import { createCardOwner, scanCard } from '../card.mjs';
@@ -47,6 +49,22 @@ test('the card holders do not disclose who has blocked the user', async () => {
 
   const ownerExport = await owner.run('exportPersonalData');
   assert.deepEqual(JSON.parse(ownerExport.text).cards.holders, []);
+});
+
+test('an export of over 32 MB is returned compressed and whole', async () => {
+  const author = await world.person();
+  // Notes above the rules' length limit reach the size in few writes.
+  const expectedTexts = Array(36).fill('x'.repeat(900_000));
+  for (const [index, noteText] of expectedTexts.entries()) {
+    await world.quietStore.set(getNotePath(author.uid, `note-${index}`), { text: noteText });
+  }
+
+  const { gzipBase64 } = await author.run('exportPersonalData');
+  const { contacts } = JSON.parse(gunzipSync(Buffer.from(gzipBase64, 'base64')));
+  assert.deepEqual(
+    contacts.notes.map((note) => note.text),
+    expectedTexts,
+  );
 });
 
 test('a signed-out caller is refused', () =>

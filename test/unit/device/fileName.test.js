@@ -7,6 +7,7 @@ test.each([
   ['<script>\nAda.vcf', 'script Ada.vcf'],
   ['../../Members 2027/28.csv', 'Members 2027 28.csv'],
   ['???.png', 'Lapel.png'],
+  ['Lapel data.json.gz', 'Lapel data.json.gz'],
 ])('%j is saved as %j', (name, expected) => {
   expect(safeFileName(name)).toBe(expected);
 });
