@@ -8,8 +8,8 @@ import { openMirror } from './mirror';
 import { openOutbox } from './outbox';
 import { expectedChanges } from './overlay';
 import { trackPendingChanges } from './pendingChanges';
-import { createPurgeableCollections } from './purgeableCollections';
 import { openQueuedImages } from './queuedImages';
+import { createSyncedCollections } from './syncedCollections';
 
 /** Everything that the phone holds for one person. It works from disk until `run` is called. */
 export async function openUserData({ uid, backend, device, cache }) {
@@ -25,7 +25,7 @@ export async function openUserData({ uid, backend, device, cache }) {
   const images = await openQueuedImages({ outbox, files: device.files });
   const listeners = createListeners();
   const live = createLiveReads({ backend, cache, mirror, listeners });
-  const synced = createPurgeableCollections({ backend, cache, disk, listeners });
+  const synced = createSyncedCollections({ backend, cache, disk, listeners });
   const pending = trackPendingChanges(outbox);
 
   outbox.onDelivered((operation, { isWritten }) => {

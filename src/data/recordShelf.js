@@ -3,13 +3,25 @@ import { parseStoredJson } from './parseStoredJson';
 const RECORDS_PER_PAGE = 200;
 const CURSOR = 'cursor';
 
+const getKeyPrefix = (path) => `synced/${path}/`;
+
+/** Deletes every stored collection below `documentPath`. */
+export async function deleteRecordShelves(disk, documentPath) {
+  // Writes are ordered, so an empty one waits for those in progress.
+  await disk.tryWrite([]);
+  const keyPrefix = getKeyPrefix(documentPath);
+  const names = [...(await disk.read(keyPrefix)).keys()];
+  await disk.tryWrite(names.map((name) => [keyPrefix + name, null]));
+}
+
 /** A whole collection on disk, in pages, so that one change rewrites only its own page. */
 export async function openRecordShelf(disk, path) {
-  const folder = `synced/${path}/`;
-  const stored = await disk.read(folder);
+  const keyPrefix = getKeyPrefix(path);
+  const stored = await disk.read(keyPrefix);
   const pages = [];
   const pageOf = new Map();
   const unsaved = new Set();
+  let isClosed = false;
   let cursor = stored.has(CURSOR) ? JSON.parse(stored.get(CURSOR)) : undefined;
 
   for (let index = 0; stored.has(String(index)); index += 1) {
@@ -49,15 +61,21 @@ export async function openRecordShelf(disk, path) {
 
     /** The cursor is saved after the data, so an interruption rereads and never skips. */
     async save(nextCursor = cursor) {
+      if (isClosed) return;
       cursor = nextCursor;
       const indexes = [...unsaved];
       unsaved.clear();
-      const entryOf = (index) => [folder + index, JSON.stringify([...pages[index].values()])];
+      const entryOf = (index) => [keyPrefix + index, JSON.stringify([...pages[index].values()])];
       if (!(await disk.tryWrite(indexes.map(entryOf)))) {
         indexes.forEach((index) => unsaved.add(index));
-      } else if (unsaved.size === 0 && nextCursor !== undefined) {
-        await disk.tryWrite([[folder + CURSOR, JSON.stringify(nextCursor)]]);
+      } else if (!isClosed && unsaved.size === 0 && nextCursor !== undefined) {
+        await disk.tryWrite([[keyPrefix + CURSOR, JSON.stringify(nextCursor)]]);
       }
+    },
+
+    /** Stops all writes, including the cursor of a save in progress. */
+    close() {
+      isClosed = true;
     },
   };
 }

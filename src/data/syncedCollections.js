@@ -1,6 +1,6 @@
 import { changedSince } from '@lapel/functions/shared/queries/sync';
 import { changedRecord } from './overlay';
-import { openRecordShelf } from './recordShelf';
+import { deleteRecordShelves, openRecordShelf } from './recordShelf';
 
 export const syncedKey = (path) => `synced:${path}`;
 
@@ -76,9 +76,25 @@ export function createSyncedCollections({ backend, cache, disk, listeners }) {
     publish(path);
   }
 
+  async function closeShelf(path) {
+    await openings.get(path);
+    if (!openings.delete(path)) return;
+    listeners.drop(syncedKey(path));
+    shelves.get(path).close();
+    shelves.delete(path);
+    cache.setQueryData([syncedKey(path)], {});
+  }
+
   return {
     /** From here on the collection is followed until the person's data is closed. */
     follow: openShelf,
     absorb,
+
+    /** Removes every collection below `documentPath` from memory and disk, followed or not. */
+    async purge(documentPath) {
+      const paths = [...openings.keys()].filter((path) => path.startsWith(`${documentPath}/`));
+      await Promise.all(paths.map(closeShelf));
+      await deleteRecordShelves(disk, documentPath);
+    },
   };
 }

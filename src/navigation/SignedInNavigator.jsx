@@ -4,7 +4,7 @@ import { useSignOutOnDeletion } from '../features/auth';
 import { CardHost } from '../features/cards';
 import { CheckInHost } from '../features/checkin';
 import { NotificationHost } from '../features/notifications';
-import { useMemberships } from '../features/organizations';
+import { useMemberships, useStaffDataPurge } from '../features/organizations';
 import { useProfile } from '../features/profile';
 import { useActiveOrgId } from '../store';
 import MainTabs from './MainTabs';
@@ -12,6 +12,7 @@ import { setupRoutes, stackRoutes } from './routeGroups';
 import RouteStack from './RouteStack';
 import { useLinkOpener } from './useLinkOpener';
 import { useRefusalToasts } from './useRefusalToasts';
+import { useStalledChangeToast } from './useStalledChangeToast';
 
 const MAIN_ROUTES = [{ name: 'Tabs', getComponent: () => MainTabs }, ...stackRoutes];
 
@@ -24,6 +25,8 @@ function MainNavigator() {
   );
   useLinkOpener({ isSignedIn: true, isWaiting: isLoading, switchOrg });
   useRefusalToasts();
+  useStalledChangeToast();
+  useStaffDataPurge();
 
   return (
     <>

@@ -6,14 +6,13 @@ import { toast } from '../../../components';
 import { useNow, useOnRefusal, useSyncedCollection } from '../../../data';
 import { useOpenLink } from '../../../store';
 import { useEvent, useUpcomingEvents } from '../../events';
-import { useActiveOrg, useStaffDataPurge } from '../../organizations';
+import { useActiveOrg } from '../../organizations';
 import { CHECK_IN_COMMAND, focusedEventIds } from '../services/scanOperations';
 
-/** Mounted once. Downloads and purges guest lists, and reports a scan refused off its screen. */
+/** Mounted once. Downloads guest lists, and reports a scan refused off its screen. */
 export default function CheckInHost() {
   const { isStaff } = useActiveOrg();
   const openLink = useOpenLink();
-  useStaffDataPurge();
 
   const handleRefusal = useCallback(
     ({ command, input, label, text, refusal }) => {

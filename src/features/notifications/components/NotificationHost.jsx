@@ -1,7 +1,6 @@
 import { useBanner } from '../hooks/useBanner';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';
-import { useStalledChangeToast } from '../hooks/useStalledChangeToast';
 import { useTappedPush } from '../hooks/useTappedPush';
 import { useTimeZoneSync } from '../hooks/useTimeZoneSync';
 import NotificationBanner from './NotificationBanner';
@@ -9,7 +8,6 @@ import NotificationBanner from './NotificationBanner';
 /** Mounted once, above the navigator, while someone is signed in. */
 export default function NotificationHost() {
   usePushRegistration();
-  useStalledChangeToast();
   useTappedPush();
   useTimeZoneSync();
   const { notification, dismiss } = useBanner();

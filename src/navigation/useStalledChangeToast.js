@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { toast } from '../../../components';
-import { useHasStalledOperation } from '../../../data';
-import { useOpenLink } from '../../../store';
+import { toast } from '../components';
+import { useHasStalledOperation } from '../data';
+import { useOpenLink } from '../store';
 
 /** Shows one toast when the outbox stalls, and one at each launch until it recovers. */
 export function useStalledChangeToast() {
