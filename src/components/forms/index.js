@@ -16,4 +16,5 @@ export { default as TagField } from './TagField';
 export { default as TextField } from './TextField';
 export { default as TimeField } from './TimeField';
 export { default as TimeZoneField } from './TimeZoneField';
+export { useParsedText } from './useParsedText';
 export { useSchemaForm } from './useSchemaForm';

@@ -164,3 +164,23 @@ test(
     });
   },
 );
+
+test('the exact pin takes a map link only if it has coordinates', async ({ world, openPhone }) => {
+  const organization = await foundOrganization(world);
+  await createEvent(world, organization, { title: 'Zoning clinic', draft: true });
+  const { page } = await openPhone(organization.staff, { link: '/events' });
+  await page.getByRole('tab', { name: 'Drafts' }).click();
+  await getButton(page, /Zoning clinic/).click();
+  await getButton(page, 'Edit event').click();
+  await getButton(page, 'Set an exact pin').click();
+
+  await getTextbox(page, 'Exact pin').fill('https://maps.example/short');
+  await getButton(page, 'Save draft').click();
+  await expect(page.getByText("We can't find a pin in that.")).toBeVisible();
+
+  await getTextbox(page, 'Exact pin').fill('https://maps.example/?ll=47.6114,-122.3493');
+  await getButton(page, 'Save draft').click();
+  await expect
+    .poll(() => world.store.list(buildDraftEventsQuery({ orgId: organization.orgId })))
+    .toMatchObject([{ lat: 47.6114, lng: -122.3493 }]);
+});

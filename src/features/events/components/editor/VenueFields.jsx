@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, FormField, Inline, NumberField, Section, Stack } from '../../../../components';
+import { Button, FormField, Section, Stack } from '../../../../components';
+import PinField from './PinField';
 
 export default function VenueFields({ form }) {
-  const [showsCoordinates, setShowsCoordinates] = useState(
-    () => form.getValues('lat') !== null || form.getValues('lng') !== null,
-  );
+  const [showsCoordinates, setShowsCoordinates] = useState(() => form.getValues('lat') !== null);
 
   return (
     <Section title="Where">
@@ -38,28 +37,15 @@ export default function VenueFields({ form }) {
           )}
         </Stack>
         {showsCoordinates && (
-          <Inline gap="lg" align="flex-start">
-            <FormField
-              form={form}
-              name="lat"
-              as={NumberField}
-              label="Latitude"
-              placeholder="47.6114"
-              decimal
-              signed
-              style={styles.coordinate}
-            />
-            <FormField
-              form={form}
-              name="lng"
-              as={NumberField}
-              label="Longitude"
-              placeholder="-122.3493"
-              decimal
-              signed
-              style={styles.coordinate}
-            />
-          </Inline>
+          <FormField
+            form={form}
+            name="lat"
+            as={PinField}
+            control={form.control}
+            label="Exact pin"
+            placeholder="Map link or coordinates"
+            hint="Optional. Paste it from your maps app."
+          />
         )}
       </Stack>
     </Section>
@@ -68,5 +54,4 @@ export default function VenueFields({ form }) {
 
 const styles = StyleSheet.create({
   pinButton: { alignSelf: 'flex-start' },
-  coordinate: { flex: 1 },
 });
