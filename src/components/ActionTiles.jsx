@@ -1,5 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
-import { radius, space, themedStyles } from '../theme';
+import { View } from 'react-native';
+import { radius, space, themedStyles, useTheme } from '../theme';
 import Icon from './Icon';
 import Spinner from './Spinner';
 import Text from './Text';
@@ -8,9 +8,9 @@ import Touchable from './Touchable';
 const MIN_TILE_WIDTH = 72;
 
 /** Falsy entries are skipped, so an action can be written as `canCall && { … }`. */
-export default function ActionTiles({ actions }) {
+export default function ActionTiles({ actions, maxFontScale = 2 }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useTheme().fontScale, maxFontScale);
   return (
     <View style={styles.tiles}>
       {actions.filter(Boolean).map(({ icon, title, label = title, busy, disabled, onPress }) => (
@@ -30,7 +30,13 @@ export default function ActionTiles({ actions }) {
           ) : (
             <Icon name={icon} tone="accent" />
           )}
-          <Text variant="caption" weight="medium" tone="text" align="center">
+          <Text
+            variant="caption"
+            weight="medium"
+            tone="text"
+            align="center"
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {title}
           </Text>
         </Touchable>

@@ -1,9 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, tones, useTheme } from '../theme';
+import { space, tones, useTheme } from '../theme';
 import Icon from './Icon';
 import Spinner from './Spinner';
 import Text from './Text';
 import Touchable from './Touchable';
+
+const HEIGHT = 50;
+// Buttons are pinned in footers, where wrapped titles would leave no room above the keyboard.
+const MAX_FONT_SCALE = 1.6;
 
 const KINDS = {
   primary: { ink: 'onAccent', ground: 'accent' },
@@ -45,6 +49,7 @@ export default function Button({
           variant={isSmall ? 'secondary' : 'body'}
           weight="medium"
           tone={ink}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >
           {title}
@@ -58,14 +63,14 @@ const styles = StyleSheet.create({
   target: { minHeight: space.target, minWidth: space.target, justifyContent: 'center' },
   disabled: { opacity: 0.45 },
   pill: {
-    minHeight: 50,
+    minHeight: HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
-    borderRadius: radius.pill,
+    borderRadius: HEIGHT / 2,
   },
   small: { minHeight: 32, gap: space.xs, paddingHorizontal: space.md },
   title: { flexShrink: 1, textAlign: 'center' },

@@ -38,6 +38,7 @@ const useStyles = themedStyles((colors) => ({
     minWidth: space.target,
     maxWidth: 280,
     justifyContent: 'center',
+    paddingVertical: space.xs,
   },
   chip: {
     flexDirection: 'row',

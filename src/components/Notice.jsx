@@ -22,10 +22,26 @@ export default function Notice({
   message = children,
   isAnnounced = tone === 'danger',
 }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { ink, ground } = tones[tone];
   const spokenParts = [title, message].filter((part) => part && typeof part === 'string');
   useAnnouncement(isAnnounced && spokenParts.join('. '));
+  const actionButton = action && (
+    <Touchable
+      label={action.label}
+      onPress={action.onPress}
+      style={[styles.action, !isLargeText && styles.sideAction]}
+    >
+      <Text
+        weight="semiBold"
+        tone={ink}
+        align={isLargeText ? 'left' : 'center'}
+        style={styles.message}
+      >
+        {action.title}
+      </Text>
+    </Touchable>
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -35,14 +51,9 @@ export default function Notice({
       <View style={styles.words}>
         {title ? <Text variant="rowTitle">{title}</Text> : null}
         {message ? <Text style={styles.message}>{message}</Text> : null}
+        {isLargeText && actionButton}
       </View>
-      {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text weight="semiBold" tone={ink} align="center" style={styles.message}>
-            {action.title}
-          </Text>
-        </Touchable>
-      )}
+      {!isLargeText && actionButton}
     </View>
   );
 }
@@ -57,10 +68,6 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2, paddingVertical: space.md },
   message: { fontSize: 14, lineHeight: 19 },
-  action: {
-    minHeight: space.target,
-    minWidth: space.target,
-    maxWidth: '35%',
-    justifyContent: 'center',
-  },
+  action: { minHeight: space.target, minWidth: space.target, justifyContent: 'center' },
+  sideAction: { maxWidth: '35%' },
 });

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { space, useTheme } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
 export default function ScreenHeader({ title, actions, onBack, children }) {
+  const { fontScale } = useTheme();
   if (!title && !actions && !onBack && !children) return null;
   return (
     <View style={[styles.header, onBack && styles.withBack]}>
@@ -11,7 +12,12 @@ export default function ScreenHeader({ title, actions, onBack, children }) {
       <View style={styles.middle}>
         {children ??
           (title ? (
-            <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={fontScale > 1 ? 2 : 1}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
           ) : null)}
@@ -32,5 +38,5 @@ const styles = StyleSheet.create({
     paddingRight: 6,
   },
   withBack: { paddingLeft: 6 },
-  middle: { flex: 1, paddingHorizontal: space.sm },
+  middle: { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

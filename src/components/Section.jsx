@@ -1,6 +1,6 @@
 import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { space, useTheme } from '../theme';
 import { useFullBleed } from './Gutter';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -8,10 +8,16 @@ import Touchable from './Touchable';
 /** `action` is `{ title, label, onPress }`, or any element to show opposite the title. */
 export default function Section({ title, action, style, children }) {
   const fullBleed = useFullBleed();
+  const { isLargeText } = useTheme();
   return (
     <View style={[styles.section, style]}>
-      <View style={[styles.heading, fullBleed]}>
-        <Text role="heading" aria-level={2} variant="section" style={styles.title}>
+      <View style={[styles.heading, isLargeText && styles.wrappingHeading, fullBleed]}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="section"
+          style={isLargeText ? styles.wrappingTitle : styles.title}
+        >
           {title}
         </Text>
         {isValidElement(action) ? action : action && <SectionLink {...action} />}
@@ -35,7 +41,9 @@ const styles = StyleSheet.create({
   // The heading is as tall as a thumb for its link's sake, which is more air than it needs above.
   section: { marginTop: -space.sm },
   heading: { minHeight: space.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wrappingHeading: { flexWrap: 'wrap', rowGap: 0, paddingVertical: space.sm },
   title: { flex: 1 },
+  wrappingTitle: { flexGrow: 1, maxWidth: '100%' },
   link: {
     minHeight: space.target,
     minWidth: space.target,

@@ -2,11 +2,13 @@
 export { default as ActionTiles } from './ActionTiles';
 export { default as Avatar } from './Avatar';
 export { default as Badge } from './Badge';
+export { default as BulletIcon } from './BulletIcon';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
 export { default as Carousel } from './Carousel';
 export { default as Chip } from './Chip';
 export { default as ChipBar } from './ChipBar';
+export { default as Columns } from './Columns';
 export { default as ContactMethodRow } from './ContactMethodRow';
 export { default as Cover } from './Cover';
 export { default as DateTile } from './DateTile';

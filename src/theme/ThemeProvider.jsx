@@ -1,16 +1,27 @@
-import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, useContext, useMemo } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { darkColors, lightColors } from './colors';
 
-const LIGHT = { colors: lightColors, isDark: false };
-const DARK = { colors: darkColors, isDark: true };
+// Equals the `maxFontSizeMultiplier` of Text and TextInput.
+const MAX_FONT_SCALE = 2;
+// Above this scale, two texts no longer fit side by side on a narrow phone.
+const LARGE_TEXT_THRESHOLD = 1.4;
 
-const ThemeContext = createContext(LIGHT);
+const buildTheme = (isDark, fontScale) => ({
+  colors: isDark ? darkColors : lightColors,
+  isDark,
+  fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+  isLargeText: fontScale > LARGE_TEXT_THRESHOLD,
+});
+
+const ThemeContext = createContext(buildTheme(false, 1));
 
 export const useTheme = () => useContext(ThemeContext);
 
 export default function ThemeProvider({ choice = 'system', children }) {
   const systemScheme = useColorScheme();
-  const scheme = choice === 'system' ? systemScheme : choice;
-  return <ThemeContext value={scheme === 'dark' ? DARK : LIGHT}>{children}</ThemeContext>;
+  const { fontScale } = useWindowDimensions();
+  const isDark = (choice === 'system' ? systemScheme : choice) === 'dark';
+  const theme = useMemo(() => buildTheme(isDark, fontScale), [isDark, fontScale]);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

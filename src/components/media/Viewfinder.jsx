@@ -57,7 +57,12 @@ export default function Viewfinder({ hint, isSweeping }) {
       </View>
       {isSweeping && side > 0 && <SweepLine span={side - 2 * RADIUS} />}
       {hint ? (
-        <Text tone="onDark" align="center" style={[styles.hint, { top: (height + side) / 2 }]}>
+        <Text
+          tone="onDark"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={[styles.hint, { top: (height + side) / 2 }]}
+        >
           {hint}
         </Text>
       ) : null}

@@ -44,6 +44,7 @@ export default function SheetPanel({ title, onClose, footer, scroll = true, tall
                 role={title ? 'heading' : undefined}
                 variant="headline"
                 numberOfLines={2}
+                maxFontSizeMultiplier={1.7}
                 style={styles.title}
               >
                 {title}

@@ -2,9 +2,9 @@ import { formatSpeakerNames } from '@lapel/functions/shared/events/agendaView';
 import { isInProgress } from '@lapel/functions/shared/events/status';
 import { formatDate, formatTime } from '@lapel/functions/shared/format';
 import { joinLabels } from '@lapel/functions/shared/text';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { Button, GroupLabel, Pill, Text, Touchable, useFullBleed } from '../../../components';
-import { radius, space, themedStyles } from '../../../theme';
+import { radius, space, themedStyles, useTheme } from '../../../theme';
 import StarButton from './StarButton';
 
 const TIME_COLUMN_WIDTH = 62;
@@ -14,7 +14,7 @@ export default function SessionRow({ item, event, now, stars, agendaNavigation }
   const { timezone } = event;
   const styles = useStyles();
   const fullBleed = useFullBleed();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, isLargeText } = useTheme();
   const isCurrent = event.status === 'published' && isInProgress(session, now);
   const startTime = formatTime(session.startAt, { timezone });
   const endTime = formatTime(session.endAt, { timezone });
@@ -23,16 +23,22 @@ export default function SessionRow({ item, event, now, stars, agendaNavigation }
   return (
     <View>
       {date && <GroupLabel>{formatDate(date, { style: 'full' })}</GroupLabel>}
-      <View style={[styles.row, fullBleed]}>
-        <View style={[styles.times, { width: TIME_COLUMN_WIDTH * Math.min(fontScale, 2) }]}>
+      <View style={[styles.session, !isLargeText && styles.row, fullBleed]}>
+        <View
+          style={
+            isLargeText
+              ? styles.timeLine
+              : [styles.timeColumn, { width: TIME_COLUMN_WIDTH * fontScale }]
+          }
+        >
           <Text variant="secondary" weight="semiBold" tone={isCurrent ? 'accent' : 'text'}>
             {startTime}
           </Text>
-          <Text variant="caption">{endTime}</Text>
+          <Text variant="caption">{isLargeText ? `– ${endTime}` : endTime}</Text>
           {isCurrent && <Pill label="Now" />}
         </View>
-        <View style={[styles.card, isCurrent && styles.currentCard]}>
-          <View style={styles.content}>
+        <View style={[styles.card, !isLargeText && styles.fill, isCurrent && styles.currentCard]}>
+          <View style={styles.fill}>
             <Touchable
               onPress={() => agendaNavigation.openSession(session.id)}
               style={styles.summary}
@@ -63,10 +69,11 @@ export default function SessionRow({ item, event, now, stars, agendaNavigation }
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
-  times: { gap: 2, paddingTop: space.md },
+  session: { gap: space.sm, paddingVertical: space.xs },
+  row: { flexDirection: 'row' },
+  timeColumn: { gap: 2, paddingTop: space.md },
+  timeLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   card: {
-    flex: 1,
     flexDirection: 'row',
     borderWidth: 1,
     borderColor: colors.border,
@@ -74,7 +81,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   currentCard: { borderColor: colors.accent },
-  content: { flex: 1 },
+  fill: { flex: 1 },
   summary: {
     flexGrow: 1,
     minHeight: space.target,

@@ -33,10 +33,10 @@ export default function PresentationScreen({ route }) {
     <Screen
       header={
         <View>
-          <Text role="heading" variant="rowTitle" numberOfLines={1}>
+          <Text role="heading" variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {getHost(url)}
           </Text>
         </View>

@@ -4,12 +4,11 @@ import {
 } from '@lapel/functions/shared/events/agenda';
 import { getScheduleFields } from '@lapel/functions/shared/events/schema';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import {
+  Columns,
   DateField,
   FallbackScreen,
   FormField,
-  Inline,
   Screen,
   Stack,
   SubmitButton,
@@ -69,14 +68,13 @@ function SessionForm({ event, sessions, speakers, session }) {
           max={endDate}
           timezone={timezone}
         />
-        <Inline gap="lg" align="flex-start">
+        <Columns gap="lg">
           <FormField
             form={form}
             name="startTime"
             as={TimeField}
             label="Start time"
             onChange={handleStartChange}
-            style={styles.time}
           />
           <FormField
             form={form}
@@ -84,9 +82,8 @@ function SessionForm({ event, sessions, speakers, session }) {
             as={TimeField}
             label="End time"
             onChange={() => form.trigger('endTime')}
-            style={styles.time}
           />
-        </Inline>
+        </Columns>
         <FormField form={form} name="room" label="Room" placeholder="Optional" />
         <FormField
           form={form}
@@ -128,7 +125,3 @@ export default function SessionEditorScreen({ route }) {
   const session = agenda.data.sessions.find(({ id }) => id === route.params.sessionId);
   return <SessionForm {...agenda.data} session={session} />;
 }
-
-const styles = StyleSheet.create({
-  time: { flex: 1 },
-});

@@ -1,28 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { Button, Inline } from '../../../components';
+import { useTheme } from '../../../theme';
+
+const MIN_BUTTON_WIDTH = 144;
 
 export default function CardShortcuts() {
   const navigation = useNavigation();
+  const { fontScale } = useTheme();
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
   return (
     <Inline gap={10} wrap>
       <Button
         title="Share my card"
         icon="qr-code"
-        style={styles.button}
+        style={buttonStyle}
         onPress={() => navigation.navigate('MyCard')}
       />
       <Button
         kind="tinted"
         title="Scan a card"
         icon="scan-outline"
-        style={styles.button}
+        style={buttonStyle}
         onPress={() => navigation.navigate('ScanCard')}
       />
     </Inline>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexBasis: 150 },
-});

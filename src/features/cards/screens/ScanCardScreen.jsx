@@ -58,7 +58,8 @@ function ScannerControls({ notice, actions }) {
   return (
     <Stack>
       {notice && <Notice tone="warning" message={notice.message} action={notice.action} />}
-      <ActionTiles actions={actions} />
+      {/* A second row of tiles would cover the viewfinder's hint. */}
+      <ActionTiles actions={actions} maxFontScale={1.4} />
     </Stack>
   );
 }

@@ -28,10 +28,19 @@ export default function DoorStatus({ event, guestList }) {
   return (
     <Stack gap="sm" style={styles.status}>
       <Inline gap="xs">
-        <Text variant="secondary" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {event.title}
         </Text>
-        <Text variant="secondary" style={styles.summary}>{`· ${summary}`}</Text>
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={1.3}
+          style={styles.summary}
+        >{`· ${summary}`}</Text>
       </Inline>
       <ProgressBar value={arrivedCount} max={soldCount} label="Checked in" />
       {windowError && <Notice tone="neutral" icon="time-outline" message={windowError.message} />}

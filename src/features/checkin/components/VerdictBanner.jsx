@@ -2,6 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Stack, Text, Touchable } from '../../../components';
 import { radius, space, useTheme } from '../../../theme';
 
+// The banner overlays the camera and cannot scroll.
+const MAX_FONT_SCALE = 1.4;
+
 const APPEARANCES = {
   admitted: { background: 'admitted', foreground: 'onDark', icon: 'checkmark-circle' },
   unverified: { background: 'gold', foreground: 'ink', icon: 'help-circle' },
@@ -17,18 +20,24 @@ export default function VerdictBanner({ verdict, onUndo, onDismiss }) {
     <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={48} tone={foreground} />
       <Stack fill gap={2}>
-        <Text variant="headline" weight="bold" tone={foreground} numberOfLines={5}>
+        <Text
+          variant="headline"
+          weight="bold"
+          tone={foreground}
+          numberOfLines={5}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {verdict.title}
         </Text>
         {verdict.detail ? (
-          <Text tone={foreground} numberOfLines={4}>
+          <Text tone={foreground} numberOfLines={4} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {verdict.detail}
           </Text>
         ) : null}
       </Stack>
       {verdict.scan ? (
         <Touchable onPress={onUndo} style={styles.undo}>
-          <Text variant="rowTitle" tone={foreground}>
+          <Text variant="rowTitle" tone={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             Undo
           </Text>
         </Touchable>

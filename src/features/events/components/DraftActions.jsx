@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { Button, Inline, toast } from '../../../components';
+import { Button, Columns, toast } from '../../../components';
 import { useCommand } from '../../../data';
 import { useConfirmPublish } from '../hooks/useConfirmPublish';
 import { useOpenEventRoute } from '../hooks/useOpenEventRoute';
@@ -18,25 +17,14 @@ export default function DraftActions({ event }) {
   }
 
   return (
-    <Inline>
-      <Button
-        kind="tinted"
-        title="Edit"
-        label="Edit event"
-        onPress={openEditor}
-        style={styles.button}
-      />
+    <Columns>
+      <Button kind="tinted" title="Edit" label="Edit event" onPress={openEditor} />
       <Button
         title="Publish"
         disabled={event.ticketQuantity === 0}
         busy={publishCommand.isBusy}
         onPress={() => publishEvent().catch(toast.error)}
-        style={styles.button}
       />
-    </Inline>
+    </Columns>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,16 +1,18 @@
 import { StyleSheet } from 'react-native';
 import { Card, Cover, Stack, Text } from '../../../components';
-import { space } from '../../../theme';
+import { space, useTheme } from '../../../theme';
 import { useOpenEvent } from '../hooks/useOpenEvent';
 import { formatStart } from '../services/labels';
 
 const TILE_WIDTH = 232;
+const LARGE_TEXT_TILE_WIDTH = 296;
 
 /** A card of a horizontal rail. With `isFullWidth` it fills its container instead. */
 export default function EventTile({ event, caption, now, isFullWidth }) {
   const openEvent = useOpenEvent();
+  const width = useTheme().isLargeText ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH;
   return (
-    <Card padded={false} onPress={() => openEvent(event)} style={!isFullWidth && styles.tile}>
+    <Card padded={false} onPress={() => openEvent(event)} style={!isFullWidth && { width }}>
       <Cover id={event.id} path={event.coverUrl} height={isFullWidth ? 104 : 76} />
       <Stack gap={2} style={styles.text}>
         <Text variant="label" tone="accent" numberOfLines={2}>
@@ -28,6 +30,5 @@ export default function EventTile({ event, caption, now, isFullWidth }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: TILE_WIDTH },
   text: { paddingHorizontal: space.md, paddingVertical: 10 },
 });

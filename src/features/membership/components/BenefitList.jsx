@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { Icon, Inline, Stack, Text } from '../../../components';
+import { BulletIcon, Inline, Stack, Text } from '../../../components';
 
 export default function BenefitList({ benefits }) {
   return (
     <Stack>
       {benefits.map((benefit, index) => (
         <Inline key={index} gap="md" align="flex-start">
-          <Icon name="checkmark-circle" size={20} tone="accent" />
+          <BulletIcon name="checkmark-circle" size={20} tone="accent" />
           <Text style={styles.benefit}>{benefit}</Text>
         </Inline>
       ))}

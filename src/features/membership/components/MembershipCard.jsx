@@ -3,7 +3,7 @@ import { formatDate } from '@lapel/functions/shared/format';
 import { View } from 'react-native';
 import { Inline, Stack, Text } from '../../../components';
 import { useNow } from '../../../data';
-import { radius, space, themedStyles } from '../../../theme';
+import { radius, space, themedStyles, useTheme } from '../../../theme';
 import { OrgLogo } from '../../organizations';
 import { getCardBand } from '../services/labels';
 import MembershipQr from './MembershipQr';
@@ -13,6 +13,7 @@ const LONG_NAME_LENGTH = 30;
 
 export default function MembershipCard({ org, membership, status }) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const now = useNow();
   const band = getCardBand({ membership, status, timezone: org.timezone, now });
   const { name, tier, memberNumber, expiryDate } = membership;
@@ -25,19 +26,24 @@ export default function MembershipCard({ org, membership, status }) {
       style={[styles.card, { backgroundColor: coverPalette(org.id).ground }]}
     >
       <View style={styles.face}>
-        <Inline gap={10}>
+        <Inline gap={10} wrap={isLargeText}>
           <View style={styles.logoFrame}>
             <OrgLogo org={org} size={30} />
           </View>
           <Text variant="rowTitle" tone="onDark" numberOfLines={2} style={styles.orgName}>
             {org.name}
           </Text>
-          <Text variant="label" tone="onDark" align="right" numberOfLines={2} style={styles.tier}>
+          <Text
+            variant="label"
+            tone="onDark"
+            numberOfLines={2}
+            style={isLargeText ? styles.tierLine : styles.tier}
+          >
             {tier}
           </Text>
         </Inline>
-        <Inline gap="md" align="flex-end" style={styles.details}>
-          <Stack fill>
+        <Stack style={isLargeText ? styles.stackedDetails : styles.details}>
+          <Stack fill={!isLargeText}>
             <Text variant={nameVariant} weight="semiBold" tone="onDark">
               {name}
             </Text>
@@ -47,7 +53,7 @@ export default function MembershipCard({ org, membership, status }) {
             </View>
           </Stack>
           {status !== 'pending' && <MembershipQr membership={membership} />}
-        </Inline>
+        </Stack>
       </View>
       {band && (
         <Text
@@ -81,8 +87,10 @@ const useStyles = themedStyles((colors) => ({
   face: { gap: space.lg, padding: CARD_PADDING },
   logoFrame: { padding: 1.5, borderRadius: 10, backgroundColor: colors.white },
   orgName: { flex: 1 },
-  tier: { maxWidth: '40%' },
-  details: { minHeight: 100 },
+  tier: { maxWidth: '42%', textAlign: 'right' },
+  tierLine: { width: '100%' },
+  details: { minHeight: 100, flexDirection: 'row', alignItems: 'flex-end' },
+  stackedDetails: { alignItems: 'flex-start' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
   band: { paddingHorizontal: CARD_PADDING, paddingVertical: space.sm },
   warning: { backgroundColor: colors.gold },

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, Inline, Row, Text, useDialogs } from '../../../components';
 import { useData, useDraft } from '../../../data';
+import { useTheme } from '../../../theme';
 import { formatPreview } from '../services/conversationList';
 import {
   buildMuteOption,
@@ -26,11 +27,17 @@ export default function ConversationRow({ item, now }) {
   const navigation = useNavigation();
   const data = useData();
   const { choose } = useDialogs();
+  const { isLargeText } = useTheme();
   const [draftText] = useDraft(getTextDraftKey(conversationId), '');
 
   const subtitle = buildSubtitle({ item, draftText: draftText.trim(), uid: data.uid });
   const time = preview ? formatListTime(preview.sentAt, now) : '';
   const hasUnread = unreadCount > 0;
+  const timeText = (
+    <Text variant="caption" tone={hasUnread && !isMuted ? 'accent' : 'secondary'}>
+      {time}
+    </Text>
+  );
   const labelParts = [
     identity.name,
     subtitle.prefix + subtitle.text,
@@ -55,18 +62,19 @@ export default function ConversationRow({ item, now }) {
       leading={<ConversationAvatar identity={identity} />}
       title={identity.name}
       subtitle={
-        <Text variant="secondary" numberOfLines={1}>
-          <Text variant="secondary" weight="medium" tone={subtitle.tone}>
-            {subtitle.prefix}
+        <>
+          <Text variant="secondary" numberOfLines={1}>
+            <Text variant="secondary" weight="medium" tone={subtitle.tone}>
+              {subtitle.prefix}
+            </Text>
+            {subtitle.text}
           </Text>
-          {subtitle.text}
-        </Text>
+          {isLargeText && timeText}
+        </>
       }
       trailing={
         <View style={styles.status}>
-          <Text variant="caption" tone={hasUnread && !isMuted ? 'accent' : 'secondary'}>
-            {time}
-          </Text>
+          {!isLargeText && timeText}
           <Inline gap="xs">
             {isMuted && <Icon name="notifications-off" size={16} tone="secondary" />}
             <Badge count={unreadCount} />

@@ -4,7 +4,7 @@ import { REPORT_REASON_LABELS } from '@lapel/functions/shared/reports';
 import { joinLabels } from '@lapel/functions/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Icon, Inline, Row, Stack, Text } from '../../../components';
+import { Avatar, BulletIcon, Card, Inline, Row, Stack, Text } from '../../../components';
 import { describeConversation, describeResolution } from '../services/labels';
 import ReportActions from './ReportActions';
 import ReportedMessage from './ReportedMessage';
@@ -68,7 +68,7 @@ function listMessageVersions(reports) {
 function DetailLine({ icon, tone, title, subtitle, details }) {
   return (
     <Inline gap={10} align="flex-start">
-      <Icon name={icon} size={18} tone={tone} />
+      <BulletIcon name={icon} size={18} tone={tone} />
       <Stack gap={1} fill>
         <Text weight="medium">{title}</Text>
         {details ? <Text selectable>{details}</Text> : null}

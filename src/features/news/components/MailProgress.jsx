@@ -14,8 +14,10 @@ import {
   toast,
 } from '../../../components';
 import { useCommand, usePagedCollection } from '../../../data';
+import { useTheme } from '../../../theme';
 
 const FAILURE_PAGE_SIZE = 25;
+const MIN_STATISTIC_WIDTH = 80;
 const ZERO_COUNTS = { queued: 0, sent: 0, failed: 0, unsubscribed: 0 };
 const FAILURE_LABELS = {
   rejected: 'Their mail server refused it',
@@ -23,8 +25,9 @@ const FAILURE_LABELS = {
 };
 
 function Statistic({ label, count, tone }) {
+  const { fontScale } = useTheme();
   return (
-    <Stack accessible fill gap={0}>
+    <Stack accessible gap={0} style={{ flexGrow: 1, flexBasis: MIN_STATISTIC_WIDTH * fontScale }}>
       <Text variant="title" tone={tone}>
         {formatCount(count)}
       </Text>
@@ -85,7 +88,7 @@ export default function MailProgress({ post, delivery }) {
               max={queued + sent + failed}
               label="Email progress"
             />
-            <Inline align="flex-start">
+            <Inline wrap align="flex-start">
               <Statistic label="Sent" count={sent} />
               <Statistic label="Failed" count={failed} tone={failed > 0 ? 'danger' : 'text'} />
               <Statistic label="Unsubscribed" count={unsubscribed} />

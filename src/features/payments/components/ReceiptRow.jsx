@@ -2,12 +2,14 @@ import { formatDate } from '@lapel/functions/shared/format';
 import { formatPaymentTotal } from '@lapel/functions/shared/payments';
 import { useNavigation } from '@react-navigation/native';
 import { IconTile, Row, Stack, Text } from '../../../components';
+import { useTheme } from '../../../theme';
 import PaymentStatusPill from './PaymentStatusPill';
 
 const PURPOSE_ICONS = { ticket: 'ticket-outline', renewal: 'card-outline' };
 
 export default function ReceiptRow({ item: payment }) {
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const { id, description, purpose, paidAt, timezone, orgName } = payment;
   return (
     <Row
@@ -16,7 +18,7 @@ export default function ReceiptRow({ item: payment }) {
       subtitle={`${formatDate(paidAt, { timezone })} · ${orgName}`}
       lines={2}
       trailing={
-        <Stack align="flex-end" gap={2}>
+        <Stack align={isLargeText ? 'flex-start' : 'flex-end'} gap={2}>
           <Text variant="rowTitle">{formatPaymentTotal(payment)}</Text>
           <PaymentStatusPill payment={payment} />
         </Stack>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Inline, Section, Stack, Text } from '../../../components';
+import { BulletIcon, Card, Inline, Section, Stack, Text } from '../../../components';
 
 /** A titled card with one line for each string of `facts`. */
 export default function FactList({ title, facts, icon, tone }) {
@@ -9,7 +9,7 @@ export default function FactList({ title, facts, icon, tone }) {
         <Stack gap="md">
           {facts.map((fact) => (
             <Inline key={fact} gap="md" align="flex-start">
-              <Icon name={icon} size={19} tone={tone} />
+              <BulletIcon name={icon} size={19} tone={tone} />
               <Text style={styles.fact}>{fact}</Text>
             </Inline>
           ))}

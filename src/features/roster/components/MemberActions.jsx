@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Button, Card, Inline, MenuRow, Notice } from '../../../components';
+import { Button, Card, Columns, MenuRow, Notice } from '../../../components';
 import { useMemberActions } from '../hooks/useMemberActions';
 
 export default function MemberActions({ member }) {
@@ -19,21 +18,19 @@ export default function MemberActions({ member }) {
   }
   if (!approved) {
     return (
-      <Inline>
+      <Columns>
         <Button
           kind="danger"
           title={guest ? 'Remove' : 'Decline'}
           disabled={isBusy}
           onPress={cancelMember}
-          style={styles.half}
         />
         <Button
           title={guest ? 'Approve to join' : 'Approve'}
           disabled={isBusy}
           onPress={approveMember}
-          style={styles.half}
         />
-      </Inline>
+      </Columns>
     );
   }
   return (
@@ -65,7 +62,3 @@ export default function MemberActions({ member }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flex: 1 },
-});

@@ -4,11 +4,13 @@ import { roleLine } from '@lapel/functions/shared/profile';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Inline, Pill, Stack, Text } from '../../../components';
 import { useCommandQuery, useNow } from '../../../data';
+import { useTheme } from '../../../theme';
 import { StatusPill, useActiveOrg } from '../../organizations';
 import { describeMember } from '../services/labels';
 
 export default function MemberSummary({ member }) {
   const { org } = useActiveOrg();
+  const { isLargeText } = useTheme();
   const status = statusOf({ membership: member, timezone: org.timezone, now: useNow() });
   const { userId, name, photoUrl, guest, role, startDate, expiryDate } = member;
   const profileInput = status === 'cancelled' ? null : { userId };
@@ -46,7 +48,12 @@ export default function MemberSummary({ member }) {
       <Card>
         <Inline wrap gap="md" align="flex-start">
           {facts.map(({ label, value }) => (
-            <Stack key={label} accessible gap={2} style={styles.fact}>
+            <Stack
+              key={label}
+              accessible
+              gap={2}
+              style={isLargeText ? styles.fullWidthFact : styles.fact}
+            >
               <Text variant="label">{label}</Text>
               <Text selectable weight="medium">
                 {value}
@@ -61,4 +68,5 @@ export default function MemberSummary({ member }) {
 
 const styles = StyleSheet.create({
   fact: { flexBasis: '40%', flexGrow: 1 },
+  fullWidthFact: { width: '100%' },
 });

@@ -1,5 +1,6 @@
 import { roleLine } from '@lapel/functions/shared/profile';
 import { Inline, Pill, Stack, Text } from '../../../components';
+import { useTheme } from '../../../theme';
 import { useAccount } from '../../auth';
 import { useProfile } from '../../profile';
 import MyAvatar from './MyAvatar';
@@ -7,14 +8,16 @@ import MyAvatar from './MyAvatar';
 export default function ProfileHeader() {
   const { data: profile } = useProfile();
   const { data: account } = useAccount();
+  const { isLargeText } = useTheme();
   if (!profile) return null;
 
   const role = roleLine(profile);
+  const Identity = isLargeText ? Stack : Inline;
   return (
     <Stack gap="md">
-      <Inline gap="lg">
+      <Identity gap="lg">
         <MyAvatar size={72} />
-        <Stack gap={2} fill>
+        <Stack gap={2} fill={!isLargeText}>
           <Text variant="headline">{profile.name}</Text>
           {role ? (
             <Text tone="secondary" numberOfLines={2}>
@@ -23,7 +26,7 @@ export default function ProfileHeader() {
           ) : null}
           {account && <Text variant="secondary">{account.email}</Text>}
         </Stack>
-      </Inline>
+      </Identity>
       {profile.headline ? <Text>{profile.headline}</Text> : null}
       <Inline gap={6} wrap>
         {profile.interests.map((interest) => (

@@ -9,6 +9,8 @@ import TicketStatusPill from './TicketStatusPill';
 /** The frame of a ticket. `children` is its QR code, or the reason that it has none. */
 export default function TicketCard({ registration, seatLabel, status, children }) {
   const { eventId, coverUrl, eventTitle, startAt, timezone, venueName } = registration;
+  const { isLargeText } = useTheme();
+  const Details = isLargeText ? Stack : Inline;
   return (
     <Card padded={false}>
       <Cover id={eventId} path={coverUrl} height={72} />
@@ -21,21 +23,22 @@ export default function TicketCard({ registration, seatLabel, status, children }
       <DashedLine />
       <View style={styles.code}>{children}</View>
       <View style={styles.section}>
-        <Inline gap="md" align="flex-start">
+        <Details gap="md" align="flex-start">
           <Detail label="Attendee" value={registration.attendeeName} />
           <Detail label={seatLabel} value={registration.ticketTypeName} />
           <TicketStatusPill status={status} />
-        </Inline>
+        </Details>
       </View>
     </Card>
   );
 }
 
 function Detail({ label, value }) {
+  const { isLargeText } = useTheme();
   return (
-    <Stack fill gap={1}>
+    <Stack fill={!isLargeText} gap={1}>
       <Text variant="secondary">{label}</Text>
-      <Text variant="rowTitle" numberOfLines={2}>
+      <Text variant="rowTitle" numberOfLines={isLargeText ? undefined : 2}>
         {value}
       </Text>
     </Stack>

@@ -1,13 +1,12 @@
 import { MAX_NOTE_LENGTH } from '@lapel/functions/shared/contacts/note';
 import { dateIn, instantAt, timeIn } from '@lapel/functions/shared/dates';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   Button,
+  Columns,
   DateField,
   FormError,
   FormField,
-  Inline,
   Segments,
   Sheet,
   Stack,
@@ -58,10 +57,10 @@ export default function EditNoteSheet({ contact, note, onClosed }) {
   const footer = (
     <>
       <FormError form={form} />
-      <Inline>
-        <Button {...secondaryButtonProps} style={styles.button} />
-        <Button title="Save" busy={form.isSubmitting} onPress={handleSave} style={styles.button} />
-      </Inline>
+      <Columns>
+        <Button {...secondaryButtonProps} />
+        <Button title="Save" busy={form.isSubmitting} onPress={handleSave} />
+      </Columns>
     </>
   );
   return (
@@ -86,7 +85,3 @@ export default function EditNoteSheet({ contact, note, onClosed }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

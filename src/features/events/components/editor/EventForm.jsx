@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
+  Columns,
   FormError,
-  Inline,
   MenuRow,
   Notice,
   Screen,
@@ -35,14 +34,13 @@ export default function EventForm({ stored, defaultValues, isOutdated, onReload 
       ) : (
         <FormError form={form} />
       )}
-      <Inline>
+      <Columns>
         <Button
           kind={isDraft ? 'tinted' : 'primary'}
           title={isDraft ? 'Save draft' : 'Save changes'}
           busy={runningAction === 'save'}
           disabled={hasConflict}
           onPress={editor.saveEvent}
-          style={styles.button}
         />
         {isDraft && (
           <Button
@@ -50,10 +48,9 @@ export default function EventForm({ stored, defaultValues, isOutdated, onReload 
             busy={runningAction === 'publish'}
             disabled={hasConflict}
             onPress={editor.publishEvent}
-            style={styles.button}
           />
         )}
-      </Inline>
+      </Columns>
     </>
   );
 
@@ -104,7 +101,3 @@ export default function EventForm({ stored, defaultValues, isOutdated, onReload 
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,10 +1,9 @@
 import { instantAt } from '@lapel/functions/shared/dates';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import {
+  Columns,
   DateField,
   FormField,
-  Inline,
   Section,
   Stack,
   TimeField,
@@ -43,7 +42,7 @@ export default function ScheduleFields({ form, isDraft }) {
   return (
     <Section title="When">
       <Stack gap="xl">
-        <Inline gap="lg" align="flex-start">
+        <Columns gap="lg">
           <FormField
             form={form}
             name="startDate"
@@ -51,7 +50,6 @@ export default function ScheduleFields({ form, isDraft }) {
             label="Start date"
             timezone={timezone}
             onChange={(value) => handleStartChange({ startDate: value })}
-            style={styles.date}
           />
           <FormField
             form={form}
@@ -59,10 +57,9 @@ export default function ScheduleFields({ form, isDraft }) {
             as={TimeField}
             label="Start time"
             onChange={(value) => handleStartChange({ startTime: value })}
-            style={styles.time}
           />
-        </Inline>
-        <Inline gap="lg" align="flex-start">
+        </Columns>
+        <Columns gap="lg">
           <FormField
             form={form}
             name="endDate"
@@ -70,7 +67,6 @@ export default function ScheduleFields({ form, isDraft }) {
             label="End date"
             timezone={timezone}
             onChange={validateEnd}
-            style={styles.date}
           />
           <FormField
             form={form}
@@ -78,9 +74,8 @@ export default function ScheduleFields({ form, isDraft }) {
             as={TimeField}
             label="End time"
             onChange={validateEnd}
-            style={styles.time}
           />
-        </Inline>
+        </Columns>
         <FormField
           form={form}
           name="timezone"
@@ -93,8 +88,3 @@ export default function ScheduleFields({ form, isDraft }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flex: 4 },
-  time: { flex: 3 },
-});

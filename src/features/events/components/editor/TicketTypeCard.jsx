@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
   Card,
+  Columns,
   DateField,
   FormField,
   IconButton,
@@ -41,7 +42,7 @@ export default function TicketTypeCard({ form, index, currency, soldCount, onRem
             style={styles.remove}
           />
         </Inline>
-        <Inline gap="lg" align="flex-start">
+        <Columns gap="lg">
           <FormField
             form={form}
             name={`${path}.price`}
@@ -50,7 +51,6 @@ export default function TicketTypeCard({ form, index, currency, soldCount, onRem
             currency={currency}
             hint={price === 0 ? 'Free' : undefined}
             selectTextOnFocus
-            style={styles.field}
           />
           <FormField
             form={form}
@@ -59,10 +59,9 @@ export default function TicketTypeCard({ form, index, currency, soldCount, onRem
             label="Quantity"
             hint={soldCount > 0 ? `${formatCount(soldCount)} taken` : undefined}
             selectTextOnFocus
-            style={styles.field}
           />
-        </Inline>
-        <Inline gap="lg" align="flex-start">
+        </Columns>
+        <Columns gap="lg">
           <FormField
             form={form}
             name={`${path}.salesEndDate`}
@@ -72,7 +71,6 @@ export default function TicketTypeCard({ form, index, currency, soldCount, onRem
             max={endDate}
             timezone={timezone}
             clearable
-            style={styles.field}
           />
           {salesEndDate ? (
             <FormField
@@ -80,10 +78,9 @@ export default function TicketTypeCard({ form, index, currency, soldCount, onRem
               name={`${path}.salesEndTime`}
               as={TimeField}
               label="Sales end time"
-              style={styles.field}
             />
           ) : null}
-        </Inline>
+        </Columns>
       </Stack>
       <FormField
         form={form}

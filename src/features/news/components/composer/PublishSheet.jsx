@@ -4,9 +4,9 @@ import { formatPeopleCount } from '@lapel/functions/shared/text';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
+  Columns,
   DateField,
   Field,
-  Inline,
   Notice,
   Segments,
   Sheet,
@@ -29,22 +29,16 @@ function ScheduleFields({ org, schedule, error, onChange }) {
   const zoneName = zoneAbbreviation(timezone, instantAt({ ...schedule, timezone }));
   return (
     <Field error={error} hint={`In the organization's time zone (${zoneName}).`}>
-      <Inline gap="lg" align="flex-start">
+      <Columns gap="lg">
         <DateField
           label="Date"
           value={schedule.date}
           min={today}
           timezone={timezone}
           onChange={(date) => onChange({ date })}
-          style={styles.fill}
         />
-        <TimeField
-          label="Time"
-          value={schedule.time}
-          onChange={(time) => onChange({ time })}
-          style={styles.fill}
-        />
-      </Inline>
+        <TimeField label="Time" value={schedule.time} onChange={(time) => onChange({ time })} />
+      </Columns>
     </Field>
   );
 }
@@ -147,7 +141,6 @@ export default function PublishSheet({ visible, postId, post, postEdit, onClose 
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   // Aligns with the text of the row above, past its icon.
   testButton: { alignSelf: 'flex-start', marginLeft: 52 },
 });

@@ -1,7 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, IconButton, Inline, useDialogs } from '../../../../components';
-import { fonts, radius, themedStyles } from '../../../../theme';
+import { fonts, radius, themedStyles, useTheme } from '../../../../theme';
 import EditorInput from './EditorInput';
+
+const MIN_CELL_WIDTH = 104;
 
 const replaceAt = (items, index, item) => [
   ...items.slice(0, index),
@@ -12,6 +14,7 @@ const replaceAt = (items, index, item) => [
 /** Edits a table as a grid. The first of `block.rows` is the header. */
 export default function TableBlock({ block, editor }) {
   const styles = useStyles();
+  const { fontScale } = useTheme();
   const { choose } = useDialogs();
   const { rows } = block;
   const setRows = (nextRows) => editor.updateEmbed(block.id, { rows: nextRows });
@@ -48,6 +51,7 @@ export default function TableBlock({ block, editor }) {
           }
           style={[
             styles.cell,
+            { width: MIN_CELL_WIDTH * fontScale },
             rowIndex === 0 && styles.headerCell,
             columnIndex > 0 && styles.innerCell,
           ]}
@@ -101,7 +105,7 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row' },
   headerRow: { backgroundColor: colors.field },
   bodyRow: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
-  cell: { width: 104, flexGrow: 1, paddingHorizontal: 10, paddingTop: 11, paddingBottom: 11 },
+  cell: { flexGrow: 1, paddingHorizontal: 10, paddingTop: 11, paddingBottom: 11 },
   headerCell: { fontFamily: fonts.semiBold },
   innerCell: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: colors.border },
 }));

@@ -2,9 +2,9 @@ import { formatRelative } from '@lapel/functions/shared/format';
 import { formatPostLabel } from '@lapel/functions/shared/news/post';
 import { hasSearchWord } from '@lapel/functions/shared/news/search';
 import { Text as Span, View } from 'react-native';
-import { Avatar, Badge, Card, Cover, Icon, Inline, Text } from '../../../../components';
+import { Avatar, Badge, Card, Cover, Icon, Inline, Stack, Text } from '../../../../components';
 import { useNow } from '../../../../data';
-import { fonts, space, themedStyles } from '../../../../theme';
+import { fonts, space, themedStyles, useTheme } from '../../../../theme';
 import { useOpenPost } from '../../hooks/useOpenPost';
 
 function highlightMatches(text, searchText, style) {
@@ -22,9 +22,12 @@ function highlightMatches(text, searchText, style) {
 /** A `compact` card omits the cover. Words that match `searchText` are highlighted. */
 export default function PostCard({ post, isUnread, compact, hasByline = true, searchText }) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const openPost = useOpenPost();
   const now = useNow();
   const hasCover = !compact && (post.type === 'newsletter' || Boolean(post.coverUrl));
+  const time = formatRelative(post.publishedAt, now);
+  const Byline = isLargeText ? Stack : Inline;
 
   return (
     <Card padded={false} onPress={() => openPost(post)}>
@@ -51,12 +54,12 @@ export default function PostCard({ post, isUnread, compact, hasByline = true, se
               photoUrl={post.authorPhotoUrl}
               size={22}
             />
-            <Inline gap={0} fill>
+            <Byline gap={0} fill>
               <Text variant="secondary" numberOfLines={1} style={styles.author}>
                 {post.authorName}
               </Text>
-              <Text variant="secondary">{` · ${formatRelative(post.publishedAt, now)}`}</Text>
-            </Inline>
+              <Text variant="secondary">{isLargeText ? time : ` · ${time}`}</Text>
+            </Byline>
           </Inline>
         )}
       </View>

@@ -3,12 +3,13 @@ import { useMemo } from 'react';
 import { Platform, ScrollView, StyleSheet, Text as Span, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 import { Divider, Text } from '../../../../components';
-import { fonts, radius, space, themedStyles } from '../../../../theme';
+import { fonts, radius, space, themedStyles, useTheme } from '../../../../theme';
 import { EventCard } from '../../../events';
 import PostFigure from './PostFigure';
 import PostLink from './PostLink';
 
 const MAJOR_HEADING_TYPES = ['heading1', 'heading2'];
+const MIN_CELL_WIDTH = 104;
 
 /** Returns the `Text` props for a run of text. `ancestors` starts with the nearest AST node. */
 function getTextProps(ancestors, styles) {
@@ -36,7 +37,9 @@ function getListMarker(item, list) {
 }
 
 /** A rule is `(node, children, ancestors) => element`, keyed by markdown-it's token type. */
-function createRenderRules(styles) {
+function createRenderRules(styles, fontScale) {
+  // A fixed basis makes cells wrap inside the horizontal scroll view and keeps columns aligned.
+  const cellStyle = [styles.tableCell, { width: MIN_CELL_WIDTH * fontScale }];
   const renderView = (node, children, style, role) => (
     <View key={node.key} role={role} style={style}>
       {children}
@@ -86,8 +89,8 @@ function createRenderRules(styles) {
     tbody: (node, children) => renderView(node, children, undefined, 'rowgroup'),
     tr: (node, children) =>
       renderView(node, children, [styles.tableRow, node.index > 0 && styles.tableRule], 'row'),
-    th: (node, children) => renderView(node, children, styles.tableCell, 'columnheader'),
-    td: (node, children) => renderView(node, children, styles.tableCell, 'cell'),
+    th: (node, children) => renderView(node, children, cellStyle, 'columnheader'),
+    td: (node, children) => renderView(node, children, cellStyle, 'cell'),
     hr: (node) => <Divider key={node.key} style={styles.divider} />,
     fence: (node) => (
       <Text key={node.key} selectable style={[styles.code, styles.codeBlock]}>
@@ -119,7 +122,8 @@ function createRenderRules(styles) {
 
 export default function PostBody({ body }) {
   const styles = useStyles();
-  const rules = useMemo(() => createRenderRules(styles), [styles]);
+  const { fontScale } = useTheme();
+  const rules = useMemo(() => createRenderRules(styles, fontScale), [styles, fontScale]);
   return (
     <Markdown markdownit={postParser} rules={rules}>
       {body}
@@ -147,8 +151,7 @@ const useStyles = themedStyles((colors) => ({
   tableHead: { backgroundColor: colors.field },
   tableRow: { flexDirection: 'row' },
   tableRule: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
-  // A fixed basis makes cells wrap inside the horizontal scroll view and keeps columns aligned.
-  tableCell: { width: 104, flexGrow: 1, paddingHorizontal: 10, paddingVertical: 9 },
+  tableCell: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 9 },
   divider: { marginVertical: space.sm },
   bold: { fontFamily: fonts.bold },
   italic: { fontFamily: fonts.italic },
