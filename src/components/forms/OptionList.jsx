@@ -4,6 +4,7 @@ import { space } from '../../theme';
 import EmptyState from '../EmptyState';
 import Gutter from '../Gutter';
 import Icon from '../Icon';
+import RadioMark from '../RadioMark';
 import Row from '../Row';
 import SearchBar from '../SearchBar';
 import Text from '../Text';
@@ -56,7 +57,7 @@ function Option({ option, isChosen, onPick }) {
       }
       subtitle={option.hint}
       lines={2}
-      trailing={isChosen && <Icon name="checkmark" tone="accent" />}
+      trailing={<RadioMark isSelected={isChosen} />}
       onPress={() => onPick(option.value)}
     />
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Icon from '../Icon';
 import MenuRow from '../MenuRow';
+import RadioMark from '../RadioMark';
 import Sheet from '../Sheet';
 import Text from '../Text';
 
@@ -31,7 +31,7 @@ export default function ChoiceSheet({
             hint={option.hint}
             danger={option.danger}
             accessibilityHint={option.value === value ? 'Current choice' : undefined}
-            trailing={option.value === value && <Icon name="checkmark" tone="accent" />}
+            trailing={value !== undefined && <RadioMark isSelected={option.value === value} />}
             onPress={() => onAnswer(option.value)}
           />
         ))}

@@ -21,7 +21,7 @@ export function useTierAssignment(fileMembers) {
     const tierId = await choose({
       title: name ? `Tier for "${name}"` : 'Tier for people without one',
       options: buildTierOptions(orgTiers, org.currency),
-      value: tier?.id,
+      value: tier?.id ?? null,
     });
     if (tierId) setChoices((previous) => ({ ...previous, [key]: tierId }));
   }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { IconTile, Inline, Row, SelectionMark, Skeleton, Text } from '../../../components';
+import { IconTile, Inline, RadioMark, Row, Skeleton, Text } from '../../../components';
 import { useMembershipStatus } from '../hooks/useMembershipStatus';
 import { useOrganization } from '../hooks/useOrganization';
 import { membershipLine } from '../services/wording';
@@ -37,7 +37,7 @@ export default function MembershipRow({ membership, isActive, onPress }) {
           <Text variant="secondary">{membershipLine(membership)}</Text>
         </Inline>
       }
-      trailing={<SelectionMark isSelected={isActive} />}
+      trailing={<RadioMark isSelected={isActive} />}
       onPress={onPress}
     />
   );
