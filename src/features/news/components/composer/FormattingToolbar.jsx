@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Carousel, IconButton, Text, Touchable } from '../../../../components';
 import { space } from '../../../../theme';
 import { EventPickerSheet } from '../../../events';
@@ -16,6 +16,13 @@ const BLANK_TABLE = {
   ],
 };
 
+/** Returns the gap at which the window's edge cuts a button in half, to show that the bar scrolls. */
+function getButtonGap(windowWidth) {
+  const availableWidth = windowWidth - space.sm - space.target / 2;
+  const wholeButtonCount = Math.floor(availableWidth / space.target);
+  return availableWidth / wholeButtonCount - space.target;
+}
+
 /** Ionicons has no text-formatting icons, so these buttons show a `glyph`. */
 function GlyphButton({ glyph, weight = 'bold', label, onPress }) {
   return (
@@ -29,6 +36,7 @@ function GlyphButton({ glyph, weight = 'bold', label, onPress }) {
 
 export default function FormattingToolbar({ orgId, editor }) {
   const { formatText, addEmbed } = editor;
+  const gap = getButtonGap(useWindowDimensions().width);
   const pickImage = usePostImagePicker({
     orgId,
     onPicked: (path) => addEmbed({ type: 'figure', path, caption: '' }),
@@ -48,7 +56,7 @@ export default function FormattingToolbar({ orgId, editor }) {
         role="toolbar"
         aria-label="Formatting"
         style={styles.toolbar}
-        contentContainerStyle={styles.buttons}
+        contentContainerStyle={[styles.buttons, { gap }]}
       >
         <IconButton
           icon="arrow-undo-outline"
