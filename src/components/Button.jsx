@@ -16,6 +16,8 @@ const KINDS = {
   danger: tones.danger,
   plain: { ink: 'accent' },
 };
+// Dimming makes these titles unreadable, and a disabled title may say what is missing.
+const GRAY_WHEN_DISABLED = ['primary', 'danger'];
 
 export default function Button({
   title,
@@ -29,14 +31,15 @@ export default function Button({
   ...props
 }) {
   const { colors } = useTheme();
-  const { ink, ground } = KINDS[kind];
+  const isGray = disabled && GRAY_WHEN_DISABLED.includes(kind);
+  const { ink, ground } = KINDS[isGray ? 'neutral' : kind];
   const isSmall = size === 'small';
   return (
     <Touchable
       label={label}
       aria-busy={Boolean(busy)}
       disabled={Boolean(disabled || busy)}
-      style={[styles.target, disabled && styles.disabled, style]}
+      style={[styles.target, disabled && !isGray && styles.disabled, style]}
       {...props}
     >
       <View style={[styles.pill, isSmall && styles.small, { backgroundColor: colors[ground] }]}>
