@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.dialog,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

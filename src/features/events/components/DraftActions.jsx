@@ -1,4 +1,5 @@
-import { Button, Columns, toast } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Button, Inline, toast } from '../../../components';
 import { useCommand } from '../../../data';
 import { useConfirmPublish } from '../hooks/useConfirmPublish';
 import { useOpenEventRoute } from '../hooks/useOpenEventRoute';
@@ -17,14 +18,25 @@ export default function DraftActions({ event }) {
   }
 
   return (
-    <Columns>
-      <Button kind="tinted" title="Edit" label="Edit event" onPress={openEditor} />
+    <Inline>
+      <Button
+        kind="tinted"
+        title="Edit"
+        label="Edit event"
+        onPress={openEditor}
+        style={styles.button}
+      />
       <Button
         title="Publish"
         disabled={event.ticketQuantity === 0}
         busy={publishCommand.isBusy}
         onPress={() => publishEvent().catch(toast.error)}
+        style={styles.button}
       />
-    </Columns>
+    </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -1,11 +1,11 @@
-import { View } from 'react-native';
 import { Card, Icon, Inline, Pill, RadioMark, Stack, Text } from '../../../components';
-import { space, themedStyles } from '../../../theme';
+import { space, themedStyles, useTheme } from '../../../theme';
 import { formatTierPrice } from '../../organizations';
 import { parseBenefits } from '../services/labels';
 
 export default function TierOption({ tier, currency, isCurrent, isSelected, disabled, onSelect }) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const benefits = parseBenefits(tier.benefits);
   return (
     <Card
@@ -19,7 +19,7 @@ export default function TierOption({ tier, currency, isCurrent, isSelected, disa
         {tier.earlyMessage ? <Icon name="time-outline" /> : <RadioMark isSelected={isSelected} />}
         <Stack fill gap="xs">
           <Inline wrap justify="space-between">
-            <Inline style={styles.shrink}>
+            <Inline wrap style={styles.shrink}>
               <Text variant="rowTitle" style={styles.shrink}>
                 {tier.name}
               </Text>
@@ -29,13 +29,13 @@ export default function TierOption({ tier, currency, isCurrent, isSelected, disa
               {formatTierPrice(tier, currency)}
             </Text>
           </Inline>
-          <View>
+          <Stack gap={isLargeText ? 'sm' : 0}>
             {benefits.map((benefit, index) => (
               <Text key={index} variant="secondary">
                 {benefit}
               </Text>
             ))}
-          </View>
+          </Stack>
           {tier.earlyMessage && (
             <Text variant="secondary" tone="warning" style={styles.earlyMessage}>
               {tier.earlyMessage}

@@ -1,6 +1,6 @@
 import { formatOfferTerm } from '@lapel/functions/shared/member-import/labels';
 import { StyleSheet } from 'react-native';
-import { Button, Columns, Pill, Text } from '../../../components';
+import { Button, Inline, Pill, Text } from '../../../components';
 import { useMemberOffers, useOfferResponses } from '../hooks/useMemberOffers';
 import OrgCard from './OrgCard';
 
@@ -18,24 +18,27 @@ export default function MemberOffers({ fallback = null }) {
           ? `Membership ${offer.memberNumber} is waiting for you.`
           : 'Your membership is waiting for you.'}
       </Text>
-      <Columns style={styles.buttons}>
+      <Inline gap="sm" style={styles.buttons}>
         <Button
           title="Decline"
           label={`Decline membership of ${offer.org.name}`}
           kind="neutral"
+          style={styles.button}
           onPress={() => declineOffer(offer)}
         />
         <Button
           title="Accept"
           label={`Accept membership of ${offer.org.name}`}
           busy={acceptingOrgId === offer.org.id}
+          style={styles.button}
           onPress={() => acceptOffer(offer)}
         />
-      </Columns>
+      </Inline>
     </OrgCard>
   ));
 }
 
 const styles = StyleSheet.create({
   buttons: { alignSelf: 'stretch' },
+  button: { flex: 1 },
 });

@@ -14,7 +14,7 @@ export default function UnsentChange({ item: operation }) {
   return (
     <Card>
       <Stack gap="sm">
-        <Inline align="flex-start">
+        <Inline wrap align="flex-start">
           <View style={styles.title}>
             <Text variant="rowTitle">{label}</Text>
             <Text variant="secondary">{formatRelative(createdAt, now)}</Text>
@@ -54,6 +54,6 @@ function Remedies({ operation }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexBasis: '50%' },
   kept: { padding: 12, borderRadius: radius.control, backgroundColor: colors.field },
 }));

@@ -1,12 +1,13 @@
 import { MAX_NOTE_LENGTH } from '@lapel/functions/shared/contacts/note';
 import { dateIn, instantAt, timeIn } from '@lapel/functions/shared/dates';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
-  Columns,
   DateField,
   FormError,
   FormField,
+  Inline,
   Segments,
   Sheet,
   Stack,
@@ -57,10 +58,10 @@ export default function EditNoteSheet({ contact, note, onClosed }) {
   const footer = (
     <>
       <FormError form={form} />
-      <Columns>
-        <Button {...secondaryButtonProps} />
-        <Button title="Save" busy={form.isSubmitting} onPress={handleSave} />
-      </Columns>
+      <Inline>
+        <Button {...secondaryButtonProps} style={styles.button} />
+        <Button title="Save" busy={form.isSubmitting} onPress={handleSave} style={styles.button} />
+      </Inline>
     </>
   );
   return (
@@ -85,3 +86,7 @@ export default function EditNoteSheet({ contact, note, onClosed }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

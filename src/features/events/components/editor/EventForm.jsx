@@ -1,8 +1,9 @@
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
-  Columns,
   FormError,
+  Inline,
   MenuRow,
   Notice,
   Screen,
@@ -34,13 +35,14 @@ export default function EventForm({ stored, defaultValues, isOutdated, onReload 
       ) : (
         <FormError form={form} />
       )}
-      <Columns>
+      <Inline>
         <Button
           kind={isDraft ? 'tinted' : 'primary'}
           title={isDraft ? 'Save draft' : 'Save changes'}
           busy={runningAction === 'save'}
           disabled={hasConflict}
           onPress={editor.saveEvent}
+          style={styles.button}
         />
         {isDraft && (
           <Button
@@ -48,9 +50,10 @@ export default function EventForm({ stored, defaultValues, isOutdated, onReload 
             busy={runningAction === 'publish'}
             disabled={hasConflict}
             onPress={editor.publishEvent}
+            style={styles.button}
           />
         )}
-      </Columns>
+      </Inline>
     </>
   );
 
@@ -101,3 +104,7 @@ export default function EventForm({ stored, defaultValues, isOutdated, onReload 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -3,7 +3,7 @@ import { POST_TYPE_LABELS } from '@lapel/functions/shared/news/post';
 import { membershipPath } from '@lapel/functions/shared/paths/core';
 import { joinLabels } from '@lapel/functions/shared/text';
 import { StyleSheet } from 'react-native';
-import { Button, Columns, Cover, Sheet, Text, toast, useDialogs } from '../../../../components';
+import { Button, Cover, Inline, Sheet, Text, toast, useDialogs } from '../../../../components';
 import { useDocument, useNow } from '../../../../data';
 import { radius } from '../../../../theme';
 import { useAudienceLabel } from '../../hooks/useAudienceLabel';
@@ -61,10 +61,10 @@ export default function ConflictSheet({ visible, post, postEdit, onClose }) {
 
   const footer = (
     <>
-      <Columns>
-        <Button kind="tinted" title="Use theirs" onPress={keepStoredVersion} />
-        <Button kind="tinted" title="Use mine" onPress={keepLocalVersion} />
-      </Columns>
+      <Inline>
+        <Button kind="tinted" title="Use theirs" onPress={keepStoredVersion} style={styles.fill} />
+        <Button kind="tinted" title="Use mine" onPress={keepLocalVersion} style={styles.fill} />
+      </Inline>
       <Button title="Keep both" onPress={keepBothVersions} />
     </>
   );
@@ -77,5 +77,6 @@ export default function ConflictSheet({ visible, post, postEdit, onClose }) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   cover: { borderRadius: radius.card },
 });
