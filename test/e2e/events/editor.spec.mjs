@@ -181,6 +181,6 @@ test('the exact pin takes a map link only if it has coordinates', async ({ world
   await getTextbox(page, 'Exact pin').fill('https://maps.example/?ll=47.6114,-122.3493');
   await getButton(page, 'Save draft').click();
   await expect
-    .poll(() => world.store.list(buildDraftEventsQuery({ orgId: organization.orgId })))
+    .poll(() => world.store.find(buildDraftEventsQuery({ orgId: organization.orgId })))
     .toMatchObject([{ lat: 47.6114, lng: -122.3493 }]);
 });
