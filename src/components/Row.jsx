@@ -1,6 +1,6 @@
-import { isValidElement, useState } from 'react';
+import { Fragment, isValidElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { space, themedStyles } from '../theme';
+import { space, themedStyles, useTheme } from '../theme';
 import { useFullBleed } from './Gutter';
 import Text from './Text';
 
@@ -22,6 +22,7 @@ export default function Row({
 }) {
   const styles = useStyles();
   const { marginHorizontal, paddingHorizontal } = useFullBleed();
+  const { isLargeText } = useTheme();
   const [isPressed, setPressed] = useState(false);
   const press = (onPress || onLongPress) && {
     disabled,
@@ -33,7 +34,14 @@ export default function Row({
   const Area = press ? Pressable : View;
   const sideAreaProps = press && { ...press, accessible: false, tabIndex: -1 };
   // `label` must contain all of the main area's visible text, which excludes an avatar's initials.
-  const hasLeadingArea = Boolean(label && leading);
+  const hasLeadingArea = Boolean((label || isLargeText) && leading);
+  const paddingLeft = hasLeadingArea ? space.md : paddingHorizontal;
+  const maxLines = isLargeText ? lines * 2 : lines;
+  // With large text, a `trailing` wider than a switch wraps beneath the title.
+  const Body = isLargeText ? View : Fragment;
+  const bodyProps = isLargeText && {
+    style: [styles.wrappingBody, { paddingLeft, paddingRight: paddingHorizontal }],
+  };
 
   return (
     <View
@@ -50,29 +58,41 @@ export default function Row({
           {leading}
         </Area>
       )}
-      <Area
-        {...(press && { ...press, role: 'button', 'aria-label': label })}
-        {...props}
-        style={[
-          styles.main,
-          {
-            paddingLeft: hasLeadingArea ? space.md : paddingHorizontal,
-            paddingRight: trailing ? space.sm : paddingHorizontal,
-          },
-        ]}
-      >
-        {!hasLeadingArea && leading}
-        <View style={styles.words}>
-          <Line variant="rowTitle" tone={titleTone} numberOfLines={lines} content={title} />
-          <Line variant="secondary" tone={subtitleTone} numberOfLines={lines} content={subtitle} />
-        </View>
-      </Area>
-      {/* A sibling of the main area, so that a button here is never nested in the row's own. */}
-      {trailing ? (
-        <Area {...sideAreaProps} style={[styles.trailing, { paddingRight: paddingHorizontal }]}>
-          <Line variant="secondary" content={trailing} />
+      <Body {...bodyProps}>
+        <Area
+          {...(press && { ...press, role: 'button', 'aria-label': label })}
+          {...props}
+          style={[
+            styles.main,
+            isLargeText
+              ? styles.wrappingMain
+              : { paddingLeft, paddingRight: trailing ? space.sm : paddingHorizontal },
+          ]}
+        >
+          {!hasLeadingArea && leading}
+          <View style={styles.words}>
+            <Line variant="rowTitle" tone={titleTone} numberOfLines={maxLines} content={title} />
+            <Line
+              variant="secondary"
+              tone={subtitleTone}
+              numberOfLines={maxLines}
+              content={subtitle}
+            />
+          </View>
         </Area>
-      ) : null}
+        {/* A sibling of the main area, so that a button here is never nested in the row's own. */}
+        {trailing ? (
+          <Area
+            {...sideAreaProps}
+            style={[
+              styles.trailing,
+              isLargeText ? styles.wrappingTrailing : { paddingRight: paddingHorizontal },
+            ]}
+          >
+            <Line variant="secondary" content={trailing} />
+          </Area>
+        ) : null}
+      </Body>
     </View>
   );
 }
@@ -99,7 +119,17 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
     paddingVertical: 9,
   },
-  leading: { justifyContent: 'center', paddingVertical: 9 },
+  leading: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 9 },
   words: { flex: 1, gap: 1 },
   trailing: { maxWidth: '55%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrappingBody: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.sm,
+    paddingVertical: space.xs,
+  },
+  wrappingMain: { flexBasis: '70%', paddingVertical: space.xs },
+  wrappingTrailing: { maxWidth: '100%', paddingVertical: space.xs },
 }));

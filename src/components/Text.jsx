@@ -16,7 +16,7 @@ export default function Text({ variant = 'body', tone, weight, align, style, ...
   const color = colors[tone ?? (SECONDARY_VARIANTS.includes(variant) ? 'secondary' : 'text')];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === 'hero' ? 1.6 : 2}
       style={[getTextStyle(variant, color, weight, align), style]}
       {...props}
     />

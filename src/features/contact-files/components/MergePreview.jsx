@@ -4,6 +4,7 @@ import { roleLine } from '@lapel/functions/shared/profile';
 import { countOf } from '@lapel/functions/shared/text';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Icon, Inline, Pill, Stack, Text } from '../../../components';
+import { useTheme } from '../../../theme';
 
 /** Returns the `{ icon, text }` lines under the merged contact's name. */
 function listDetails({ primary, fields, movedNotes, overflowNotes }) {
@@ -25,6 +26,8 @@ function listDetails({ primary, fields, movedNotes, overflowNotes }) {
 export default function MergePreview({ plan }) {
   const { primary, fields } = plan;
   const position = roleLine(fields);
+  const { isLargeText } = useTheme();
+  const stagePill = <Pill label={STAGE_LABELS[fields.stage]} />;
   return (
     <Card role="group" aria-label="Merged contact">
       <Stack gap="md">
@@ -33,8 +36,9 @@ export default function MergePreview({ plan }) {
           <Stack fill gap={1}>
             <Text variant="rowTitle">{fields.name}</Text>
             {position ? <Text variant="secondary">{position}</Text> : null}
+            {isLargeText && stagePill}
           </Stack>
-          <Pill label={STAGE_LABELS[fields.stage]} />
+          {!isLargeText && stagePill}
         </Inline>
         {listDetails(plan).map(({ icon, text }, index) => (
           <Inline key={index} gap="md" align="center">

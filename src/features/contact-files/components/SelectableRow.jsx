@@ -1,9 +1,10 @@
-import { Row, SelectionMark } from '../../../components';
+import { RadioMark, Row, SelectionMark } from '../../../components';
 import { useDevice } from '../../../data';
 
-/** A Row with a check mark. `role` is 'checkbox' or 'radio'. */
+/** A Row with a check mark or a radio dot. `role` is 'checkbox' or 'radio'. */
 export default function SelectableRow({ isSelected, onPress, ...props }) {
   const { haptics } = useDevice();
+  const Mark = props.role === 'radio' ? RadioMark : SelectionMark;
 
   function handlePress() {
     haptics.select();
@@ -13,7 +14,7 @@ export default function SelectableRow({ isSelected, onPress, ...props }) {
   return (
     <Row
       aria-checked={isSelected}
-      trailing={<SelectionMark isSelected={isSelected} />}
+      trailing={<Mark isSelected={isSelected} />}
       onPress={handlePress}
       {...props}
     />

@@ -1,6 +1,7 @@
 import { buildSnippet, findMatchedLine } from '@lapel/functions/shared/contacts/searchSnippet';
 import { createContext, useContext } from 'react';
 import { Avatar, Text, useStableCallback } from '../../../../components';
+import { useTheme } from '../../../../theme';
 import { getContactSubtitle } from '../../services/contactSubtitle';
 import ContactRowFrame from './ContactRowFrame';
 
@@ -46,8 +47,9 @@ function ResultAvatar() {
 
 function ResultTitle() {
   const { contact, terms } = useContext(ResultContext);
+  const { isLargeText } = useTheme();
   return (
-    <Text variant="rowTitle" align="left" numberOfLines={1}>
+    <Text variant="rowTitle" align="left" numberOfLines={isLargeText ? 2 : 1}>
       {renderSnippet(contact.name, terms, 'rowTitle')}
     </Text>
   );
@@ -55,13 +57,14 @@ function ResultTitle() {
 
 function ResultSubtitle() {
   const { contact, terms, sortOrder, today } = useContext(ResultContext);
+  const { isLargeText } = useTheme();
   const line = findMatchedLine(contact, terms);
   const content = line
     ? renderSnippet(line.text, terms, 'secondary')
     : getContactSubtitle(contact, { sortOrder, today });
   if (!content) return null;
   return (
-    <Text variant="secondary" align="left" numberOfLines={1}>
+    <Text variant="secondary" align="left" numberOfLines={isLargeText ? 2 : 1}>
       {MATCH_PREFIXES[line?.field]}
       {content}
     </Text>
