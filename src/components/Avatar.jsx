@@ -24,7 +24,7 @@ function Avatar({ id, name, photoUrl, size = 47, style }) {
   const initials = initialsOf(name ?? '');
   const disc = getDiscStyle(size, pickBySeed(id ?? initials, avatarColors));
   return (
-    <View aria-hidden style={[styles.avatar, disc, style]}>
+    <View aria-hidden style={[styles.avatar, disc, Boolean(photoUrl) && styles.clipped, style]}>
       {initials ? (
         <Text
           weight="semiBold"
@@ -45,5 +45,6 @@ function Avatar({ id, name, photoUrl, size = 47, style }) {
 export default memo(Avatar);
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  avatar: { alignItems: 'center', justifyContent: 'center' },
+  clipped: { overflow: 'hidden' },
 });

@@ -3,54 +3,13 @@ import { countPlanEntries } from '@lapel/functions/shared/contact-files/planImpo
 import { NO_CONTACTS_FOUND } from '@lapel/functions/shared/contact-files/readContactFile';
 import { countOf } from '@lapel/functions/shared/text';
 import { useMemo } from 'react';
-import {
-  Avatar,
-  Button,
-  Pill,
-  QueryList,
-  Row,
-  Screen,
-  useValueAfterPaint,
-} from '../../../components';
+import { Button, Screen } from '../../../components';
 import { useImportPlan } from '../hooks/useImportPlan';
-import { formatContactSummary } from '../services/contactLabels';
 import FileSettings from './FileSettings';
 import PlanCounts from './PlanCounts';
+import PlanEntryList from './PlanEntryList';
 import ProblemsNotice from './ProblemsNotice';
 import TaskProgress from './TaskProgress';
-
-const STATUS_PILLS = {
-  new: { label: 'New', tone: 'accent' },
-  updated: { label: 'More details', tone: 'warning' },
-  unchanged: { label: 'Saved', tone: 'neutral' },
-};
-
-const getIndexKey = (_entry, index) => String(index);
-
-function EntryRow({ item: { record, status, contact } }) {
-  return (
-    <Row
-      leading={<Avatar id={contact.id} name={record.name} photoUrl={contact.photoUrl} />}
-      title={record.name}
-      subtitle={formatContactSummary(record)}
-      trailing={<Pill {...STATUS_PILLS[status]} />}
-    />
-  );
-}
-
-/** Mounts the rows a frame after the header, which halves the longest render. */
-function EntryList({ plan, header, empty }) {
-  const hasRows = useValueAfterPaint(true, false);
-  return (
-    <QueryList
-      query={hasRows ? plan : { ...plan, data: [] }}
-      row={EntryRow}
-      keyExtractor={getIndexKey}
-      header={header}
-      empty={hasRows ? empty : null}
-    />
-  );
-}
 
 export default function ImportPreview({ title, importFile, onImport }) {
   const { contacts, problems, columns } = importFile.result;
@@ -102,7 +61,7 @@ export default function ImportPreview({ title, importFile, onImport }) {
 
   return (
     <Screen title={title} footer={contacts.length > 0 && importButton}>
-      <EntryList plan={plan} header={header} empty={empty} />
+      <PlanEntryList plan={plan} header={header} empty={empty} />
     </Screen>
   );
 }

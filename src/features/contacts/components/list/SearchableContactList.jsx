@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Gutter, SearchBar, useValueAfterPaint } from '../../../../components';
-import { space, themedStyles } from '../../../../theme';
-import { useContactRowProps } from '../../hooks/useContactRowProps';
+import { space } from '../../../../theme';
 import { useContactSearch } from '../../hooks/useContactSearch';
-import ContactList from './ContactList';
+import ContactListLayers from './ContactListLayers';
 import FilterBar from './FilterBar';
-import SearchResultList from './SearchResultList';
 import SelectAllToggle from './SelectAllToggle';
 import { LatestSearchContext } from './TopMatches';
 
@@ -15,12 +13,10 @@ import { LatestSearchContext } from './TopMatches';
  * The rows behind the keyboard follow in the next frame.
  */
 export default function SearchableContactList({ list, selection, switcher, onAdd }) {
-  const styles = useStyles();
   const [inputText, setInputText] = useState('');
   const [isInputFocused, setInputFocused] = useState(false);
   const search = useContactSearch(list, inputText.trim());
   const deferredSearch = useValueAfterPaint(search);
-  const rowProps = useContactRowProps(list, selection);
   const { allContacts, filteredContacts, filters, updateFilters, today } = list;
   // After the text is cleared, the results stay for the frame in which the contact list mounts.
   const visibleSearch = search ?? deferredSearch;
@@ -51,29 +47,20 @@ export default function SearchableContactList({ list, selection, switcher, onAdd
           </>
         )}
       </Gutter>
-      <View style={styles.lists}>
-        {!deferredSearch && <ContactList list={list} rowProps={rowProps} onAdd={onAdd} />}
-        {/* Mounted hidden while the keyboard opens, so that the first keystroke only updates rows. */}
-        {(isInputFocused || visibleSearch) && (
-          <View style={visibleSearch ? styles.results : styles.hidden}>
-            <LatestSearchContext value={visibleSearch ?? { terms: [], matches: filteredContacts }}>
-              <SearchResultList
-                list={list}
-                search={deferredSearch}
-                rowProps={rowProps}
-                onAdd={onAdd}
-              />
-            </LatestSearchContext>
-          </View>
-        )}
-      </View>
+      <LatestSearchContext value={visibleSearch ?? { terms: [], matches: filteredContacts }}>
+        <ContactListLayers
+          list={list}
+          search={deferredSearch}
+          selection={selection}
+          isInputFocused={isInputFocused}
+          isSearching={visibleSearch !== null}
+          onAdd={onAdd}
+        />
+      </LatestSearchContext>
     </>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   controls: { gap: space.sm, paddingVertical: space.xs },
-  lists: { flex: 1 },
-  results: { ...StyleSheet.absoluteFill, backgroundColor: colors.page },
-  hidden: { display: 'none' },
-}));
+});
