@@ -152,6 +152,10 @@ test('search shows the matched line while typing', CONTACTS_TAG, async ({ world,
   await searchBox.fill('ferry');
   await expect(phone.page.getByText('No one matches "ferry"')).toBeVisible();
 
+  await pressButtons(phone, 'Clear search');
+  await expect(phone.page.getByText('No one matches "ferry"')).toBeHidden();
+  await expect(getRow(phone, 'Hanna Müller')).toBeVisible();
+
   await searchBox.fill('pilot metro night');
   await expect(rows).toHaveText([/Álvaro Núñez.*Runs the night-bus pilot/]);
   await rows.click();

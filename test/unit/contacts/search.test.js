@@ -95,6 +95,19 @@ describe('a reused index', () => {
   const originalContact = createContact('Mei', { notes: ['Ferries'] });
   const editedContact = createContact('Mei', { notes: ['Festival'] });
 
+  test('finds the same digits as a scan, after every keystroke', () => {
+    const anyDigits = fc.stringMatching(/^[0-3]{1,6}$/);
+    forAll(fc.tuple(fc.uniqueArray(anyDigits), anyDigits), ([names, searchText]) => {
+      const contacts = names.map((name) => createContact(name));
+      const searchIndex = createSearchIndex();
+      for (let length = 1; length <= searchText.length; length += 1) {
+        const prefix = searchText.slice(0, length);
+        const expectedNames = names.filter((name) => name.includes(prefix)).sort();
+        expect(findNames(prefix, contacts, searchIndex).sort()).toEqual(expectedNames);
+      }
+    });
+  });
+
   test('finds the new text of an edited contact', () => {
     const searchIndex = createSearchIndex();
     findNames('fe', [originalContact], searchIndex);

@@ -29,11 +29,6 @@ export function useContactList() {
     [allContacts, filters, today],
   );
 
-  const { items, jumpTargets } = useMemo(
-    () => flattenSections(buildSections(filteredContacts, { sortOrder, collation, today })),
-    [filteredContacts, sortOrder, collation, today],
-  );
-
   return useMemo(
     () => ({
       query,
@@ -44,8 +39,7 @@ export function useContactList() {
       updateFilters,
       allContacts,
       filteredContacts,
-      items,
-      jumpTargets,
+      ...flattenSections(buildSections(filteredContacts, { sortOrder, collation, today })),
     }),
     [
       query,
@@ -56,8 +50,7 @@ export function useContactList() {
       updateFilters,
       allContacts,
       filteredContacts,
-      items,
-      jumpTargets,
+      collation,
     ],
   );
 }
