@@ -3,6 +3,7 @@ import { extractDigits, fold } from '../text.js';
 
 const APOSTROPHE = /['’]/g;
 const SEPARATOR = /[^ \p{L}\p{M}\p{N}]/gu;
+const NOT_LATIN_LETTER = /[^a-z]/;
 const COUNTRY_CODE_LENGTHS = [1, 2, 3];
 const MIN_INFIX_LENGTH = 4;
 
@@ -13,15 +14,15 @@ const linesByContact = new WeakMap();
 export const normalizeText = (text) => fold(text).replace(APOSTROPHE, '').replace(SEPARATOR, ' ');
 
 /**
- * Splits `searchText` into terms. A short Latin term matches only at the start of a word; digits and
- * other scripts, some of which have no word separators, match anywhere.
+ * A short Latin term matches only at the start of a word. Digits and other scripts, some of which
+ * have no word separators, match anywhere.
  */
+export const allowsInfix = (text) => text.length >= MIN_INFIX_LENGTH || NOT_LATIN_LETTER.test(text);
+
+/** Splits `searchText` into distinct `{ text, allowsInfix }` terms. */
 export function parseSearchTerms(searchText) {
   const words = new Set(normalizeText(searchText).split(' ').filter(Boolean));
-  return [...words].map((word) => ({
-    text: word,
-    allowsInfix: word.length >= MIN_INFIX_LENGTH || /[^a-z]/.test(word),
-  }));
+  return [...words].map((word) => ({ text: word, allowsInfix: allowsInfix(word) }));
 }
 
 /** An international number is also indexed in national form, with a trunk 0 for its country code. */

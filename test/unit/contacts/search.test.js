@@ -83,6 +83,16 @@ describe('searchContacts', () => {
     expect(findNames('park', contacts)).toEqual(['Jo Park', 'Detail', 'Note', 'Infix']);
   });
 
+  test('ranks a one-character term like a longer one', () => {
+    const contacts = [
+      createContact('Infix', { company: 'Route 17' }),
+      createContact('Note', { company: 'Route 17', notes: ['Bus 7'] }),
+      createContact('Detail', { company: '7 Bridges' }),
+      createContact('Studio 7'),
+    ];
+    expect(findNames('7', contacts)).toEqual(['Studio 7', 'Detail', 'Note', 'Infix']);
+  });
+
   test('any note is found by its own text', () => {
     forAll(fc.string({ unit: 'grapheme', maxLength: 30 }), (suffix) => {
       const text = `x ${suffix}`;
@@ -104,6 +114,24 @@ describe('a reused index', () => {
         const prefix = searchText.slice(0, length);
         const expectedNames = names.filter((name) => name.includes(prefix)).sort();
         expect(findNames(prefix, contacts, searchIndex).sort()).toEqual(expectedNames);
+      }
+    });
+  });
+
+  test('finds the same words as a scan, while contacts are added', () => {
+    const anyText = fc.string({ unit: fc.constantFrom(...'ab1я𠀀 '), maxLength: 7 });
+    forAll(fc.tuple(fc.array(anyText), anyText), ([notes, searchText]) => {
+      const terms = parseSearchTerms(searchText);
+      fc.pre(terms.length > 0);
+      const matchesTerms = (note) =>
+        terms.every(({ text, allowsInfix }) =>
+          ` ${note}`.includes(allowsInfix ? text : ` ${text}`),
+        );
+
+      const searchIndex = createSearchIndex();
+      for (const note of notes) {
+        const names = findNames(searchText, [createContact('Mei', { notes: [note] })], searchIndex);
+        expect(names).toEqual(matchesTerms(note) ? ['Mei'] : []);
       }
     });
   });
