@@ -10,3 +10,8 @@
 #root div[style*='z-index: -1']:has(> [aria-hidden='true']) {
   visibility: hidden;
 }
+
+/* A hidden layer of My contacts is only transparent. In a browser it would still take keyboard focus. */
+#root [data-testid='list-layer'][aria-hidden='true'] {
+  visibility: hidden;
+}

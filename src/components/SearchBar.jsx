@@ -4,6 +4,7 @@ import { fonts, radius, space, themedStyles, type } from '../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import TextInput from './TextInput';
+import { useValueAfterPaint } from './useValueAfterPaint';
 
 const ICON_INSET = 42;
 
@@ -29,6 +30,8 @@ export default function SearchBar({
   ...props
 }) {
   const styles = useStyles();
+  // The first keystroke paints its results before the button mounts.
+  const isClearable = useValueAfterPaint(Boolean(value));
   return (
     <View style={[styles.bar, style]}>
       <Icon name="search" size={18} style={styles.lens} />
@@ -42,10 +45,10 @@ export default function SearchBar({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
-        style={[styles.input, Boolean(value) && styles.clearable]}
+        style={[styles.input, isClearable && styles.clearable]}
         {...props}
       />
-      {value ? <ClearButton onChange={onChange} /> : null}
+      {isClearable && <ClearButton onChange={onChange} />}
     </View>
   );
 }

@@ -21,13 +21,13 @@ function startIndexing(searchIndex, contacts) {
   return () => clearTimeout(timer);
 }
 
-/** Returns `{ text, terms, matches }` among `filteredContacts`, or null if `searchText` is empty. */
+/** Returns `{ text, terms, matches }` among `filteredContacts`, all of which match an empty text. */
 export function useContactSearch({ allContacts, filteredContacts }, searchText) {
   const searchIndex = useSearchIndex();
   useEffect(() => startIndexing(searchIndex, allContacts), [searchIndex, allContacts]);
 
   return useMemo(() => {
-    if (!searchText) return null;
+    if (!searchText) return { text: '', terms: [], matches: filteredContacts };
     const terms = parseSearchTerms(searchText);
     const matches = searchIndex.searchContacts(filteredContacts, terms);
     return { text: searchText, terms, matches };

@@ -1,17 +1,17 @@
 import { countOf } from '@lapel/functions/shared/text';
 import { memo, useEffect, useRef } from 'react';
-import { GroupLabel, QueryList, Text } from '../../../../components';
+import { GroupLabel, Text } from '../../../../components';
+import ContactQueryList from './ContactQueryList';
 import ContactRow from './ContactRow';
 import EmptyContactList from './EmptyContactList';
 import JumpIndex from './JumpIndex';
+import ListLayer from './ListLayer';
 
 const MIN_JUMP_TARGET_COUNT = 6;
-// Pooled rows are off screen, yet render again whenever the items change.
-const RECYCLE_POOL_SIZE = 1;
 
 const getItemType = (item) => (item.isHeader ? 'header' : 'contact');
 
-function ContactList({ list, rowProps, onAdd }) {
+function ContactList({ list, isHidden, rowProps, onAdd }) {
   const listRef = useRef(null);
   const { query, items, filteredContacts, filters, jumpTargets, sortOrder } = list;
 
@@ -27,22 +27,20 @@ function ContactList({ list, rowProps, onAdd }) {
     </Text>
   );
   return (
-    <>
-      <QueryList
+    <ListLayer isHidden={isHidden}>
+      <ContactQueryList
         ref={listRef}
         query={{ ...query, data: query.data && items }}
         row={ListItem}
         rowProps={rowProps}
         getItemType={getItemType}
-        maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
-        keyboardDismissMode="on-drag"
         empty={<EmptyContactList list={list} onAdd={onAdd} />}
         footer={footer}
       />
       {jumpTargets.length >= MIN_JUMP_TARGET_COUNT && (
         <JumpIndex targets={jumpTargets} onJump={handleJump} />
       )}
-    </>
+    </ListLayer>
   );
 }
 

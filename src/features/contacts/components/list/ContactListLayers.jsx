@@ -1,33 +1,38 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { themedStyles } from '../../../../theme';
+import { useValueAfterPaint } from '../../../../components';
 import { useContactRowProps } from '../../hooks/useContactRowProps';
 import ContactList from './ContactList';
-import SearchResultList from './SearchResultList';
+import { LatestSearchContext } from './searchContexts';
+import SearchResults from './SearchResults';
 
 /**
- * The contact list, and the search results that cover it. The results mount hidden when the input
- * is focused, so that the first keystroke only updates their rows.
+ * The contact list, and the search results that cover it. The results mount when the input is
+ * focused and the list stays mounted, so neither the first keystroke nor clearing mounts a list.
  */
-function ContactListLayers({ list, search, selection, isInputFocused, isSearching, onAdd }) {
-  const styles = useStyles();
+export default function ContactListLayers({ list, search, selection, isInputFocused, onAdd }) {
   const rowProps = useContactRowProps(list, selection);
+  const deferredSearch = useValueAfterPaint(search);
+  const isSearching = search.text !== '';
+  const isListCovered = isSearching && deferredSearch.text !== '';
+
   return (
     <View style={styles.container}>
-      {!search && <ContactList list={list} rowProps={rowProps} onAdd={onAdd} />}
+      <ContactList list={list} isHidden={isListCovered} rowProps={rowProps} onAdd={onAdd} />
       {(isInputFocused || isSearching) && (
-        <View style={isSearching ? styles.results : styles.hidden}>
-          <SearchResultList list={list} search={search} rowProps={rowProps} onAdd={onAdd} />
-        </View>
+        <LatestSearchContext value={search}>
+          <SearchResults
+            list={list}
+            deferredSearch={deferredSearch}
+            isHidden={!isSearching}
+            rowProps={rowProps}
+            onAdd={onAdd}
+          />
+        </LatestSearchContext>
       )}
     </View>
   );
 }
 
-export default memo(ContactListLayers);
-
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { flex: 1 },
-  results: { ...StyleSheet.absoluteFill, backgroundColor: colors.page },
-  hidden: { display: 'none' },
-}));
+});

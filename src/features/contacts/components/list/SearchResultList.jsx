@@ -1,46 +1,60 @@
 import { countOf } from '@lapel/functions/shared/text';
-import { memo, useEffect, useRef } from 'react';
-import { QueryList, Text } from '../../../../components';
+import { memo, useContext, useEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Text } from '../../../../components';
+import ContactQueryList from './ContactQueryList';
 import EmptyContactList from './EmptyContactList';
+import FirstResultPage from './FirstResultPage';
+import { DeferredSearchContext } from './searchContexts';
 import SearchResultRow from './SearchResultRow';
-import TopMatches, { TOP_MATCH_COUNT } from './TopMatches';
 
-// Each keystroke renders every mounted row, so only about two are kept beyond the viewport.
-const DRAW_DISTANCE = 120;
-const RECYCLE_POOL_SIZE = 1;
+// Both are minimums, so that the first page always overflows the list and can be scrolled.
+const ROW_HEIGHT = 65;
+const CONTROLS_HEIGHT = 200;
 
 const getIndexKey = (_contact, index) => String(index);
 
-/** Lists the matches of `search` that follow `TopMatches`. `search` is null before a keystroke. */
-function SearchResultList({ list, search, rowProps, onAdd }) {
+/**
+ * The first page of results is the list's header. The list's items are the remaining matches of
+ * `scrolledSearch`, which is null until the results are scrolled.
+ */
+function SearchResultList({ list, scrolledSearch, unmatchedText, rowProps, onScroll, onAdd }) {
   const listRef = useRef(null);
-  const { text, terms, matches = [] } = search ?? {};
+  const pageSize = Math.ceil((useWindowDimensions().height - CONTROLS_HEIGHT) / ROW_HEIGHT);
+  const { terms, matches = [] } = scrolledSearch ?? {};
+  const isScrolled = scrolledSearch !== null;
 
   useEffect(() => {
-    listRef.current.scrollToTop({ animated: false });
-  }, [text, list.filters]);
+    if (!isScrolled) listRef.current.scrollToTop({ animated: false });
+  }, [isScrolled]);
 
-  const isEmpty = search !== null && matches.length === 0;
-  const footer = matches.length > 0 && (
-    <Text variant="secondary" align="center">
-      {countOf(matches.length, 'result')}
-    </Text>
-  );
   return (
-    <QueryList
+    <ContactQueryList
       ref={listRef}
-      query={{ data: matches.slice(TOP_MATCH_COUNT) }}
+      query={{ data: matches.slice(pageSize) }}
       row={SearchResultRow}
       rowProps={{ ...rowProps, terms }}
       keyExtractor={getIndexKey}
-      ListHeaderComponent={<TopMatches rowProps={rowProps} />}
-      drawDistance={DRAW_DISTANCE}
-      maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
-      keyboardDismissMode="on-drag"
-      empty={isEmpty ? <EmptyContactList list={list} searchText={text} onAdd={onAdd} /> : null}
-      footer={footer}
+      ListHeaderComponent={<FirstResultPage pageSize={pageSize} rowProps={rowProps} />}
+      onScroll={onScroll}
+      empty={
+        unmatchedText ? (
+          <EmptyContactList list={list} searchText={unmatchedText} onAdd={onAdd} />
+        ) : null
+      }
+      footer={<ResultCount />}
     />
   );
 }
 
 export default memo(SearchResultList);
+
+function ResultCount() {
+  const { matches } = useContext(DeferredSearchContext);
+  if (matches.length === 0) return null;
+  return (
+    <Text variant="secondary" align="center">
+      {countOf(matches.length, 'result')}
+    </Text>
+  );
+}

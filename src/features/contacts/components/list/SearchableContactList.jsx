@@ -1,31 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gutter, SearchBar, useValueAfterPaint } from '../../../../components';
+import { Gutter, SearchBar } from '../../../../components';
 import { space } from '../../../../theme';
 import { useContactSearch } from '../../hooks/useContactSearch';
 import ContactListLayers from './ContactListLayers';
 import FilterBar from './FilterBar';
 import SelectAllToggle from './SelectAllToggle';
-import { LatestSearchContext } from './TopMatches';
 
-/**
- * Holds the search text. A keystroke renders only the top matches, which cover the contact list.
- * The rows behind the keyboard follow in the next frame.
- */
+/** Holds the search text, so that a keystroke doesn't render the screen around the list. */
 export default function SearchableContactList({ list, selection, switcher, onAdd }) {
   const [inputText, setInputText] = useState('');
   const [isInputFocused, setInputFocused] = useState(false);
   const search = useContactSearch(list, inputText.trim());
-  const deferredSearch = useValueAfterPaint(search);
-  const { allContacts, filteredContacts, filters, updateFilters, today } = list;
-  // After the text is cleared, the results stay for the frame in which the contact list mounts.
-  const visibleSearch = search ?? deferredSearch;
+  const { allContacts, filters, updateFilters, today } = list;
 
   return (
     <>
       <Gutter style={styles.controls}>
         {selection.isSelecting ? (
-          <SelectAllToggle contacts={search?.matches ?? filteredContacts} selection={selection} />
+          <SelectAllToggle contacts={search.matches} selection={selection} />
         ) : (
           switcher
         )}
@@ -47,16 +40,13 @@ export default function SearchableContactList({ list, selection, switcher, onAdd
           </>
         )}
       </Gutter>
-      <LatestSearchContext value={visibleSearch ?? { terms: [], matches: filteredContacts }}>
-        <ContactListLayers
-          list={list}
-          search={deferredSearch}
-          selection={selection}
-          isInputFocused={isInputFocused}
-          isSearching={visibleSearch !== null}
-          onAdd={onAdd}
-        />
-      </LatestSearchContext>
+      <ContactListLayers
+        list={list}
+        search={search}
+        selection={selection}
+        isInputFocused={isInputFocused}
+        onAdd={onAdd}
+      />
     </>
   );
 }
