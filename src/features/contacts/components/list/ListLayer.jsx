@@ -7,6 +7,8 @@ export default function ListLayer({ isHidden, children }) {
   return (
     <View
       testID="list-layer"
+      // Otherwise each change of opacity would move the native children to another parent.
+      collapsable={false}
       aria-hidden={isHidden}
       style={[styles.layer, isHidden && styles.hidden]}
     >

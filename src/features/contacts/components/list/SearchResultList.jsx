@@ -12,6 +12,9 @@ import SearchResultRow from './SearchResultRow';
 const ROW_HEIGHT = 65;
 const CONTROLS_HEIGHT = 200;
 
+const getPageSize = (windowHeight) =>
+  Math.max(1, Math.ceil((windowHeight - CONTROLS_HEIGHT) / ROW_HEIGHT));
+
 const getIndexKey = (_contact, index) => String(index);
 
 /**
@@ -20,7 +23,7 @@ const getIndexKey = (_contact, index) => String(index);
  */
 function SearchResultList({ list, scrolledSearch, unmatchedText, rowProps, onScroll, onAdd }) {
   const listRef = useRef(null);
-  const pageSize = Math.ceil((useWindowDimensions().height - CONTROLS_HEIGHT) / ROW_HEIGHT);
+  const pageSize = getPageSize(useWindowDimensions().height);
   const { terms, matches = [] } = scrolledSearch ?? {};
   const isScrolled = scrolledSearch !== null;
 
