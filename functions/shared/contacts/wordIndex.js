@@ -4,6 +4,8 @@ import { allowsInfix } from './searchText.js';
 const NO_MATCH = 0;
 export const RANKS = { name: 1, detail: 2, note: 3, infix: 4 };
 
+const PREFIX_KEY_LENGTH = 2;
+
 const createPostings = () => ({ documentIds: [], ranks: [] });
 
 /** Keeps the best `rank` of each document. `documentId` never decreases between calls. */
@@ -39,15 +41,22 @@ function sumRanks(totalRanks, termRanks) {
 export function createWordIndex() {
   const entriesByWord = new Map();
   const groupsByCharacter = new Map();
+  const entriesByPrefix = new Map();
   const entriesBySubstring = new Map();
 
   /** A group's `postings` answer a one-character term, which matches too many words to merge. */
   function getGroup(character) {
     if (!groupsByCharacter.has(character)) {
-      const group = { prefixEntries: [], allEntries: [], postings: createPostings() };
-      groupsByCharacter.set(character, group);
+      groupsByCharacter.set(character, { entries: [], postings: createPostings() });
     }
     return groupsByCharacter.get(character);
+  }
+
+  /** Returns the entries that start with the first `PREFIX_KEY_LENGTH` characters of `text`. */
+  function getPrefixCandidates(text) {
+    const prefix = text.slice(0, PREFIX_KEY_LENGTH);
+    if (!entriesByPrefix.has(prefix)) entriesByPrefix.set(prefix, []);
+    return entriesByPrefix.get(prefix);
   }
 
   function addEntry(word) {
@@ -59,8 +68,8 @@ export function createWordIndex() {
       infixGroups: characters.filter(allowsInfix).map(getGroup),
     };
     entriesByWord.set(word, entry);
-    entry.prefixGroup.prefixEntries.push(entry);
-    for (const character of characters) getGroup(character).allEntries.push(entry);
+    getPrefixCandidates(word).push(entry);
+    for (const character of characters) getGroup(character).entries.push(entry);
     entriesBySubstring.clear();
     return entry;
   }
@@ -68,7 +77,7 @@ export function createWordIndex() {
   /** Returns the entries that contain the rarest character of `substring`. */
   function getCandidates(substring) {
     return [...substring]
-      .map((character) => getGroup(character).allEntries)
+      .map((character) => getGroup(character).entries)
       .reduce((shortest, entries) => (entries.length < shortest.length ? entries : shortest));
   }
 
@@ -83,7 +92,7 @@ export function createWordIndex() {
   }
 
   const findPrefixEntries = (prefix) =>
-    getGroup(prefix[0]).prefixEntries.filter(({ word }) => word.startsWith(prefix));
+    getPrefixCandidates(prefix).filter(({ word }) => word.startsWith(prefix));
 
   function rankTerm(term, documentCount) {
     const bestRanks = new Uint16Array(documentCount);
