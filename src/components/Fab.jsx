@@ -11,8 +11,9 @@ export const FAB_CLEARANCE = SIZE + 2 * MARGIN;
 /** The room that a list leaves at its end, so that its last row can scroll clear of the button. */
 export const EndClearanceContext = createContext(space.xl);
 
-export default function Fab({ icon, label, onPress }) {
+export default function Fab({ icon, label, hidden, onPress }) {
   const styles = useStyles();
+  if (hidden) return null;
   return (
     <Touchable label={label} onPress={onPress} style={styles.fab}>
       <Icon name={icon} size={25} tone="onAccent" />

@@ -38,6 +38,7 @@ export { default as RadioMark } from './RadioMark';
 export { default as Row } from './Row';
 export { default as Screen } from './Screen';
 export { default as SearchBar } from './SearchBar';
+export { default as SearchField } from './SearchField';
 export { default as Section } from './Section';
 export { default as Segments } from './Segments';
 export { default as SelectionMark } from './SelectionMark';

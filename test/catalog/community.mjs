@@ -32,6 +32,11 @@ export default [
   },
   {
     ...MY_CONTACTS,
+    name: 'My contacts, empty search',
+    act: (page) => page.getByRole('searchbox').focus(),
+  },
+  {
+    ...MY_CONTACTS,
     name: 'My contacts, search',
     act: (page) => page.getByRole('searchbox').fill('bus'),
   },

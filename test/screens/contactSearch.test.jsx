@@ -1,9 +1,11 @@
-import { parseSearchTerms } from '@lapel/functions/shared/contacts/searchText';
 import { NavigationContext } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { OverlayProvider } from '../../src/components';
 import { DataProvider } from '../../src/data';
-import ContactListLayers from '../../src/features/contacts/components/list/ContactListLayers';
+import SearchableContactList from '../../src/features/contacts/components/list/SearchableContactList';
 import { createContact } from '../unit/contacts/support';
 import { memoryStorage } from '../unit/data/phone';
 
@@ -14,6 +16,7 @@ const CONTACTS = [
   ...createContacts('Baker', 2),
   ...createContacts('Ortiz', 40),
   ...createContacts('Silva', 40),
+  createContact('Zoe Newest', { company: 'Metro Transit', createdAt: Date.UTC(2030, 0, 1) }),
 ];
 const LIST = {
   query: { data: CONTACTS },
@@ -25,7 +28,7 @@ const LIST = {
   sortOrder: 'name',
   today: '2027-01-09',
 };
-const SELECTION = { isSelecting: false, selectedIds: null };
+const NO_SELECTION = { isSelecting: false, selectedIds: null };
 
 const subscribe = () => () => {};
 const SERVICES = {
@@ -38,39 +41,74 @@ const SERVICES = {
   device: { storage: memoryStorage(), network: { watch: subscribe } },
   push: null,
 };
-const NAVIGATION = { navigate: jest.fn() };
+const NAVIGATION = { navigate: jest.fn(), isFocused: () => true };
 
 const Providers = ({ children }) => (
   <DataProvider services={SERVICES}>
-    <NavigationContext value={NAVIGATION}>{children}</NavigationContext>
+    <NavigationContext value={NAVIGATION}>
+      <OverlayProvider>{children}</OverlayProvider>
+    </NavigationContext>
   </DataProvider>
 );
 
-function buildLayers(text) {
-  const matches = CONTACTS.filter(({ name }) => name.includes(text));
-  const search = { text, terms: parseSearchTerms(text), matches };
-  return <ContactListLayers list={LIST} search={search} selection={SELECTION} isInputFocused />;
+function SearchHost({ selection = NO_SELECTION }) {
+  const [isSearchOpen, setSearchOpen] = useState(false);
+  return (
+    <SearchableContactList
+      list={LIST}
+      selection={selection}
+      isSearchOpen={isSearchOpen}
+      onSearchOpenChange={setSearchOpen}
+    />
+  );
 }
 
 const advanceFrames = () => act(() => jest.advanceTimersByTimeAsync(50));
-const typeSearch = (text) => screen.rerender(buildLayers(text));
+const typeSearch = (text) => fireEvent.changeText(screen.getByRole('searchbox'), text);
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const countRows = (name) => screen.queryAllByRole('button', { name }).length;
 const getResultList = () => screen.UNSAFE_getAllByType(FlashList.type).at(-1);
 const scrollResults = () =>
   fireEvent(getResultList(), 'scroll', { nativeEvent: { contentOffset: { x: 0, y: 1 } } });
 
-async function renderSearch(text) {
-  render(buildLayers(text), { wrapper: Providers });
+async function renderSearch(text, props) {
+  render(<SearchHost {...props} />, { wrapper: Providers });
+  await advanceFrames();
+  fireEvent(screen.getByRole('searchbox'), 'focus');
+  typeSearch(text);
   await advanceFrames();
   await advanceFrames();
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
-test('an empty focused input exposes each contact once', async () => {
+test('an empty search starts with the most recently added contact', async () => {
   await renderSearch('');
+  expect(screen.getAllByTestId('contact-row')[0]).toHaveTextContent(/Zoe Newest.*Added/);
+});
+
+test('the covered contact list is hidden from screen readers', async () => {
+  await renderSearch('Baker');
   expect(countRows('Baker 1')).toBe(1);
+});
+
+test('a reused row opens the contact that it shows now', async () => {
+  await renderSearch('Baker');
+  typeSearch('metro');
+  pressButton(/Zoe Newest/);
+  expect(NAVIGATION.navigate).toHaveBeenLastCalledWith('Contact', {
+    contactId: CONTACTS.at(-1).id,
+  });
+});
+
+test('a result is a checkbox in selection mode', async () => {
+  const selection = { isSelecting: true, selectedIds: new Set([CONTACTS.at(-1).id]) };
+  await renderSearch('metro', { selection });
+  expect(screen.getByRole('checkbox', { name: /Zoe Newest/ })).toBeChecked();
 });
 
 test('a keystroke renders the five top matches before the next frame', async () => {
@@ -92,10 +130,19 @@ test('no previous match remains beneath a short result', async () => {
   expect(countRows(/Ortiz/)).toBe(0);
 });
 
-test('clearing shows the contact list before the next frame', async () => {
+test('closing shows the contact list before the next frame', async () => {
   await renderSearch('Silva');
-  typeSearch('');
-  expect(screen.getByText('82 contacts')).toBeVisible();
+  pressButton('Close search');
+  expect(screen.getByText('83 contacts')).toBeVisible();
+});
+
+test("Android's back button closes the search", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderSearch('Silva');
+  const [, handleBackPress] = addListener.mock.lastCall;
+  act(handleBackPress);
+  expect(screen.getByText('83 contacts')).toBeVisible();
 });
 
 test('scrolling adds the remaining matches', async () => {

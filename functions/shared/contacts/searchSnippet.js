@@ -1,17 +1,19 @@
 import { getSearchLines, normalizeText } from './searchText.js';
 
-// In characters. `VISIBLE_LENGTH` is about what a row shows on a narrow phone.
+// In UTF-16 code units. `VISIBLE_LENGTH` is about what a row shows on a narrow phone.
 const VISIBLE_LENGTH = 38;
 const CONTEXT_LENGTH = 14;
 const MAX_SNIPPET_LENGTH = 72;
 
-const normalizedCharacters = new Map();
+// Normalizing changes the length of no other character.
+const VARIABLE_LENGTH_CHARACTER = /['\u0080-\u{10ffff}]/gu;
+// The normalized letters of the scripts that separate words with spaces: Latin to Sinhala, and Hangul.
+const WORD_REMAINDER = /^[a-z\u00c0-\u0dff\u1100-\u11ff]*/;
+// The low surrogate and the combining marks that belong to the preceding character.
+const CHARACTER_REMAINDER = /^[\udc00-\udfff\p{M}]*/u;
 
-function normalizeCharacter(character) {
-  if (!normalizedCharacters.has(character))
-    normalizedCharacters.set(character, normalizeText(character));
-  return normalizedCharacters.get(character);
-}
+/** Returns the index that follows the match of the anchored `pattern` at `index`. */
+const skipPattern = (text, index, pattern) => index + text.slice(index).match(pattern)[0].length;
 
 /** Returns the index of `term` in `keywords`, preferring the start of a word, or -1. */
 function findTerm(keywords, term) {
@@ -34,6 +36,7 @@ export function findMatchedLine(contact, terms) {
   let bestLine = null;
   let bestMatchCount = 0;
   for (const line of otherLines) {
+    if (bestMatchCount === remainingTerms.length) break;
     const matchCount = remainingTerms.filter((term) => hasTerm(line, term)).length;
     if (matchCount > bestMatchCount) {
       bestLine = line;
@@ -43,45 +46,62 @@ export function findMatchedLine(contact, terms) {
   return bestLine;
 }
 
-/** Returns one flag per character. Normalizing changes lengths ("ß" is "ss"), hence the index map. */
-function flagMatches(characters, terms) {
-  let keywords = '';
-  const sourceIndexes = [];
-  characters.forEach((character, index) => {
-    keywords += normalizeCharacter(character);
-    while (sourceIndexes.length < keywords.length) sourceIndexes.push(index);
-  });
+/** Maps an index in `normalizeText(text)`, where "ß" is "ss", to the index in `text`. */
+function getTextIndex(text, keywordIndex) {
+  let textIndex = keywordIndex;
+  for (const match of text.matchAll(VARIABLE_LENGTH_CHARACTER)) {
+    if (textIndex < match.index) break;
+    const normalizedLength = normalizeText(match[0]).length;
+    if (textIndex < match.index + normalizedLength) return match.index;
+    textIndex += match[0].length - normalizedLength;
+  }
+  return textIndex;
+}
 
-  const flags = characters.map(() => false);
+/**
+ * Returns the `[start, end]` in `text` of each of `terms` that it contains, ordered by `start`. A
+ * range runs to the end of its word, so it stays the same while that word is typed.
+ */
+function findMatchRanges(text, terms) {
+  const keywords = normalizeText(text);
+  const ranges = [];
   for (const term of terms) {
     const start = findTerm(keywords, term);
     if (start < 0) continue;
-    flags.fill(true, sourceIndexes[start], sourceIndexes[start + term.text.length - 1] + 1);
+    const wordEnd = skipPattern(keywords, start + term.text.length, WORD_REMAINDER);
+    const end = skipPattern(keywords, wordEnd, CHARACTER_REMAINDER);
+    ranges.push([getTextIndex(text, start), getTextIndex(text, end)]);
   }
-  return flags;
+  return ranges.sort((first, second) => first[0] - second[0]);
 }
 
 /** Returns a word boundary shortly before `matchIndex`, or earlier if the remaining text fits. */
-function findSnippetStart(characters, matchIndex) {
-  const contextStart = Math.min(matchIndex - CONTEXT_LENGTH, characters.length - VISIBLE_LENGTH);
+function findSnippetStart(text, matchIndex) {
+  const contextStart = Math.min(matchIndex - CONTEXT_LENGTH, text.length - VISIBLE_LENGTH);
   if (contextStart <= 0 || matchIndex < 2 * CONTEXT_LENGTH) return 0;
-  const spaceIndex = characters.indexOf(' ', contextStart);
-  return spaceIndex >= 0 && spaceIndex < matchIndex ? spaceIndex + 1 : contextStart;
+  const spaceIndex = text.indexOf(' ', contextStart);
+  if (spaceIndex >= 0 && spaceIndex < matchIndex) return spaceIndex + 1;
+  return skipPattern(text, contextStart, CHARACTER_REMAINDER);
 }
 
-/** Splits `text` into `{ text, isMatch }` segments of one line that shows its first match. */
+/**
+ * Returns one line of `text` that shows its first match, as string segments. The segments at odd
+ * indexes are the matches.
+ */
 export function buildSnippet(text, terms) {
-  // A combining mark stays with its base character, so that a segment boundary can't detach it.
-  const characters = text.replace(/\s+/g, ' ').match(/.\p{M}*/gu) ?? [];
-  const flags = flagMatches(characters, terms);
-  const start = findSnippetStart(characters, flags.indexOf(true));
-  const end = Math.min(characters.length, start + MAX_SNIPPET_LENGTH);
+  const line = text.replace(/\s+/g, ' ');
+  const boundaries = findMatchRanges(line, terms).flat();
+  const start = findSnippetStart(line, boundaries[0] ?? 0);
+  const end = skipPattern(line, start + MAX_SNIPPET_LENGTH, CHARACTER_REMAINDER);
 
-  const segments = start > 0 ? [{ text: '…', isMatch: false }] : [];
-  for (let index = start; index < end; index += 1) {
-    const lastSegment = segments.at(-1);
-    if (lastSegment?.isMatch === flags[index]) lastSegment.text += characters[index];
-    else segments.push({ text: characters[index], isMatch: flags[index] });
+  const segments = [];
+  let segmentStart = start;
+  for (const boundary of [...boundaries.filter((index) => index < end), end]) {
+    // Two terms can match the same word, so a boundary can precede `segmentStart`.
+    const segmentEnd = Math.max(segmentStart, boundary);
+    segments.push(line.slice(segmentStart, segmentEnd));
+    segmentStart = segmentEnd;
   }
+  if (start > 0) segments[0] = `…${segments[0]}`;
   return segments;
 }

@@ -55,10 +55,10 @@ test(
       await expect(getButton(phone, 'Z-1')).toBeInViewport();
     });
 
-    await test.step('a cleared search keeps the scroll position', async () => {
+    await test.step('a closed search keeps the scroll position', async () => {
       await page.getByRole('searchbox').fill('uma');
       await expect(getButton(phone, 'Z-1')).toBeHidden();
-      await pressButtons(phone, 'Clear search');
+      await pressButtons(phone, 'Close search');
       await expect(getButton(phone, 'Z-1')).toBeInViewport();
     });
 

@@ -1,7 +1,7 @@
 import { saveContacts } from '../../server/contact.mjs';
 import { expect, test } from '../fixtures.mjs';
 import { getButton, getHeading } from '../support/locators.mjs';
-import { CONTACTS_TAG, getRow, MY_CONTACTS_LINK, pressButtons } from './steps.mjs';
+import { CONTACTS_TAG, MY_CONTACTS_LINK, pressButtons } from './steps.mjs';
 
 test('search shows the matched line while typing', CONTACTS_TAG, async ({ world, openPhone }) => {
   const owner = await world.person();
@@ -47,12 +47,13 @@ test('search shows the matched line while typing', CONTACTS_TAG, async ({ world,
     await expect(getButton(phone, 'Ortiz 101')).toBeInViewport({ ratio: 1 });
   });
 
-  await test.step('clearing a search without matches shows the contact list', async () => {
+  await test.step('clearing a search without matches lists every contact', async () => {
     await searchBox.fill('ferry');
     await expect(page.getByText('No one matches "ferry"')).toBeVisible();
     await pressButtons(phone, 'Clear search');
     await expect(page.getByText('No one matches "ferry"')).toBeHidden();
-    await expect(getRow(phone, 'Hanna Müller')).toBeVisible();
+    await expect(searchBox).toHaveValue('');
+    await expect(rows.first()).toContainText('Added');
   });
 
   await test.step('words from several fields show the note and open its contact', async () => {

@@ -28,7 +28,9 @@ const findNames = (searchText, contacts = CONTACTS, searchIndex = createSearchIn
 
 function formatSnippet(text, searchText) {
   const segments = buildSnippet(text, parseSearchTerms(searchText));
-  return segments.map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text)).join('');
+  return segments
+    .map((segment, index) => (index % 2 === 1 && segment ? `[${segment}]` : segment))
+    .join('');
 }
 
 describe('searchContacts', () => {
@@ -174,7 +176,15 @@ describe('findMatchedLine', () => {
 
 describe('buildSnippet', () => {
   test.each([
-    ['Álvaro Núñez', 'nun alv', '[Álv]aro [Núñ]ez'],
+    ['Álvaro Núñez Gil', 'nun alv', '[Álvaro] [Núñez] Gil'],
+    ['Anna Andersen', 'an ann', '[Anna] Andersen'],
+    ["Tomás O'Reilly, MBA", 'ore', "Tomás [O'Reilly], MBA"],
+    ["O'Reilly at Großmann Bau", 'at', "O'Reilly [at] Großmann Bau"],
+    ['ليلى منصور', 'من', 'ليلى [منصور]'],
+    ['김민준 대표', '기', '[김민준] 대표'],
+    ['负责滨水区规划', '滨水', '负责[滨水]区规划'],
+    ['ながの', 'か', 'な[が]の'],
+    ['Room 20417', '041', 'Room 2[041]7'],
     ['Große Straße 5', 'strasse', 'Große [Straße] 5'],
     ['Rene\u0301 Roy', 'rene', '[Rene\u0301] Roy'],
     ['🚌 night\nbus', 'bus', '🚌 night [bus]'],
@@ -185,5 +195,26 @@ describe('buildSnippet', () => {
   test('starts near a match that is deep in a long note', () => {
     const text = `${'Some other topic. '.repeat(50)}Runs the pilot. ${'More. '.repeat(100)}`;
     expect(formatSnippet(text, 'pilot')).toMatch(/^…Runs the \[pilot\]/);
+  });
+
+  const anyText = fc.string({
+    unit: fc.constantFrom('a', 'ß', 'é', 'e\u0301', "'", '-', '7', '½', '🚌', '𠮷', '한', 'a '),
+    maxLength: 200,
+    size: 'max',
+  });
+  const anyTerms = fc.constantFrom('a', 'ss e', '7 77', '2', '𠮷', '하').map(parseSearchTerms);
+
+  test('the segments are a contiguous part of the text', () => {
+    forAll(anyText, anyTerms, (text, terms) => {
+      expect(text).toContain(buildSnippet(text, terms).join('').replace(/^…/, ''));
+    });
+  });
+
+  test('no segment splits a surrogate pair or starts with a combining mark', () => {
+    forAll(anyText, anyTerms, (text, terms) => {
+      for (const segment of buildSnippet(text, terms)) {
+        expect(segment).not.toMatch(/\p{Surrogate}|^\p{M}/u);
+      }
+    });
   });
 });

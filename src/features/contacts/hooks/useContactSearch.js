@@ -1,9 +1,12 @@
 import { createSearchIndex } from '@lapel/functions/shared/contacts/searchIndex';
 import { parseSearchTerms } from '@lapel/functions/shared/contacts/searchText';
 import { useEffect, useMemo } from 'react';
+import { getAddedAt, sortNewestFirst } from '../services/contactSections';
 import { createUserScopedHook } from './createUserScopedHook';
 
 const BATCH_SIZE = 50;
+const CLOSED_SEARCH = { text: null, terms: [], matches: [] };
+
 const useSearchIndex = createUserScopedHook(createSearchIndex);
 
 /** Indexes `contacts` in batches ahead of the first keystroke. Returns a function that cancels it. */
@@ -21,15 +24,20 @@ function startIndexing(searchIndex, contacts) {
   return () => clearTimeout(timer);
 }
 
-/** Returns `{ text, terms, matches }` among `filteredContacts`, all of which match an empty text. */
-export function useContactSearch({ allContacts, filteredContacts }, searchText) {
+/**
+ * Returns `{ text, terms, matches }` among `filteredContacts`. `text` is null while the search is
+ * closed. An empty `text` matches every contact, most recently added first.
+ */
+export function useContactSearch({ allContacts, filteredContacts }, text) {
   const searchIndex = useSearchIndex();
   useEffect(() => startIndexing(searchIndex, allContacts), [searchIndex, allContacts]);
 
   return useMemo(() => {
-    if (!searchText) return { text: '', terms: [], matches: filteredContacts };
-    const terms = parseSearchTerms(searchText);
-    const matches = searchIndex.searchContacts(filteredContacts, terms);
-    return { text: searchText, terms, matches };
-  }, [searchIndex, filteredContacts, searchText]);
+    if (text === null) return CLOSED_SEARCH;
+    const terms = parseSearchTerms(text);
+    const matches = text
+      ? searchIndex.searchContacts(filteredContacts, terms)
+      : sortNewestFirst(filteredContacts, getAddedAt);
+    return { text, terms, matches };
+  }, [searchIndex, filteredContacts, text]);
 }

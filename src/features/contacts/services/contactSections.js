@@ -31,8 +31,11 @@ function buildCompanySections(contacts, { collation }) {
   ];
 }
 
+export const sortNewestFirst = (contacts, getInstant) =>
+  [...contacts].sort((a, b) => getInstant(b) - getInstant(a));
+
 function buildMonthSections(contacts, getInstant) {
-  const sortedContacts = [...contacts].sort((a, b) => getInstant(b) - getInstant(a));
+  const sortedContacts = sortNewestFirst(contacts, getInstant);
   const getMonth = (contact) => dateIn(undefined, getInstant(contact)).slice(0, 7);
   return [...groupBy(sortedContacts, getMonth)].map(([month, group]) => ({
     title: formatDate(`${month}-01`, { style: 'monthYear' }),
@@ -41,7 +44,7 @@ function buildMonthSections(contacts, getInstant) {
 }
 
 /** A contact restored by a concurrent edit or note has no `createdAt`. */
-const getAddedAt = (contact) => contact.createdAt ?? contact.updatedAt ?? contact.lastNoteAt;
+export const getAddedAt = (contact) => contact.createdAt ?? contact.updatedAt ?? contact.lastNoteAt;
 
 const buildRecentSections = (contacts) => buildMonthSections(contacts, getAddedAt);
 

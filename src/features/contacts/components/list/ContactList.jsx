@@ -11,7 +11,18 @@ const MIN_JUMP_TARGET_COUNT = 6;
 
 const getItemType = (item) => (item.isHeader ? 'header' : 'contact');
 
-function ContactList({ list, isHidden, rowProps, onAdd }) {
+function ContactList({ isHidden, ...props }) {
+  return (
+    <ListLayer isHidden={isHidden}>
+      <ListContent {...props} />
+    </ListLayer>
+  );
+}
+
+export default memo(ContactList);
+
+// Memoized on its own, so that hiding the list doesn't render its rows.
+const ListContent = memo(function ListContent({ list, rowProps, onAdd }) {
   const listRef = useRef(null);
   const { query, items, filteredContacts, filters, jumpTargets, sortOrder } = list;
 
@@ -27,7 +38,7 @@ function ContactList({ list, isHidden, rowProps, onAdd }) {
     </Text>
   );
   return (
-    <ListLayer isHidden={isHidden}>
+    <>
       <ContactQueryList
         ref={listRef}
         query={{ ...query, data: query.data && items }}
@@ -40,11 +51,9 @@ function ContactList({ list, isHidden, rowProps, onAdd }) {
       {jumpTargets.length >= MIN_JUMP_TARGET_COUNT && (
         <JumpIndex targets={jumpTargets} onJump={handleJump} />
       )}
-    </ListLayer>
+    </>
   );
-}
-
-export default memo(ContactList);
+});
 
 function ListItem({ item, index, selectedIds, ...rowProps }) {
   if (item.isHeader) return <GroupLabel numberOfLines={1}>{item.title}</GroupLabel>;

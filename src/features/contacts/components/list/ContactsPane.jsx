@@ -1,4 +1,5 @@
 import { formatCount } from '@lapel/functions/shared/text';
+import { useState } from 'react';
 import { Screen, useStableCallback } from '../../../../components';
 import { useContactList } from '../../hooks/useContactList';
 import { useListMenus } from '../../hooks/useListMenus';
@@ -10,6 +11,7 @@ import SearchableContactList from './SearchableContactList';
 export default function ContactsPane({ switcher }) {
   const list = useContactList();
   const selection = useSelection();
+  const [isSearchOpen, setSearchOpen] = useState(false);
   const menus = useListMenus({
     sortOrder: list.sortOrder,
     onSortOrderChange: list.setSortOrder,
@@ -33,7 +35,8 @@ export default function ContactsPane({ switcher }) {
         { icon: 'swap-vertical', label: 'Sort contacts', onPress: menus.openSortMenu },
         { icon: 'ellipsis-vertical', label: 'More options', onPress: menus.openMoreMenu },
       ],
-      fab: { icon: 'person-add', label: 'Add a contact', onPress: handleAdd },
+      // Above the keyboard, the button would cover one of the few visible results.
+      fab: { icon: 'person-add', label: 'Add a contact', hidden: isSearchOpen, onPress: handleAdd },
     };
   }
 
@@ -43,6 +46,8 @@ export default function ContactsPane({ switcher }) {
         list={list}
         selection={selection}
         switcher={switcher}
+        isSearchOpen={isSearchOpen}
+        onSearchOpenChange={setSearchOpen}
         onAdd={handleAdd}
       />
     </Screen>

@@ -6,10 +6,10 @@ import ContactQueryList from './ContactQueryList';
 import EmptyContactList from './EmptyContactList';
 import FirstResultPage from './FirstResultPage';
 import { DeferredSearchContext } from './searchContexts';
+import { ROW_HEIGHT } from './SearchResultFrame';
 import SearchResultRow from './SearchResultRow';
 
-// Both are minimums, so that the first page always overflows the list and can be scrolled.
-const ROW_HEIGHT = 65;
+// A minimum, like `ROW_HEIGHT`, so that the first page always overflows the list and can be scrolled.
 const CONTROLS_HEIGHT = 200;
 
 const getPageSize = (windowHeight) =>
@@ -41,9 +41,9 @@ function SearchResultList({ list, scrolledSearch, unmatchedText, rowProps, onScr
       ListHeaderComponent={<FirstResultPage pageSize={pageSize} rowProps={rowProps} />}
       onScroll={onScroll}
       empty={
-        unmatchedText ? (
+        unmatchedText === null ? null : (
           <EmptyContactList list={list} searchText={unmatchedText} onAdd={onAdd} />
-        ) : null
+        )
       }
       footer={<ResultCount />}
     />

@@ -5,7 +5,7 @@ import { DeferredSearchContext } from './searchContexts';
 import SearchResultList from './SearchResultList';
 
 /** Shows one screenful of results while the search is typed, and all of them once it is scrolled. */
-function SearchResults({ list, deferredSearch, isHidden, rowProps, onAdd }) {
+function SearchResults({ list, deferredSearch, rowProps, onAdd }) {
   const { filters } = list;
   const { text, matches } = deferredSearch;
   const [scrolledQuery, setScrolledQuery] = useState(null);
@@ -16,7 +16,7 @@ function SearchResults({ list, deferredSearch, isHidden, rowProps, onAdd }) {
   });
 
   return (
-    <ListLayer isHidden={isHidden}>
+    <ListLayer>
       <DeferredSearchContext value={deferredSearch}>
         <SearchResultList
           list={list}

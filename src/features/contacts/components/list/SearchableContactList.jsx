@@ -1,56 +1,64 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Gutter, SearchBar } from '../../../../components';
-import { space } from '../../../../theme';
+import { StyleSheet, View } from 'react-native';
+import { useValueAfterPaint } from '../../../../components';
+import { useContactRowProps } from '../../hooks/useContactRowProps';
 import { useContactSearch } from '../../hooks/useContactSearch';
-import ContactListLayers from './ContactListLayers';
-import FilterBar from './FilterBar';
+import ContactList from './ContactList';
+import ContactListControls from './ContactListControls';
+import { LatestSearchContext } from './searchContexts';
+import SearchResults from './SearchResults';
 import SelectAllToggle from './SelectAllToggle';
 
-/** Holds the search text, so that a keystroke doesn't render the screen around the list. */
-export default function SearchableContactList({ list, selection, switcher, onAdd }) {
+/**
+ * Holds the search text, so that a keystroke doesn't render the screen around the list. The results
+ * cover the contact list, which stays mounted and keeps its scroll position.
+ */
+export default function SearchableContactList({
+  list,
+  selection,
+  switcher,
+  isSearchOpen,
+  onSearchOpenChange,
+  onAdd,
+}) {
   const [inputText, setInputText] = useState('');
-  const [isInputFocused, setInputFocused] = useState(false);
-  const search = useContactSearch(list, inputText.trim());
-  const { allContacts, filters, updateFilters, today } = list;
+  const search = useContactSearch(list, isSearchOpen ? inputText.trim() : null);
+  const deferredSearch = useValueAfterPaint(search);
+  const rowProps = useContactRowProps(list, selection);
 
+  const listedContacts = isSearchOpen ? search.matches : list.filteredContacts;
+  const header = selection.isSelecting ? (
+    <SelectAllToggle contacts={listedContacts} selection={selection} />
+  ) : (
+    switcher
+  );
   return (
     <>
-      <Gutter style={styles.controls}>
-        {selection.isSelecting ? (
-          <SelectAllToggle contacts={search.matches} selection={selection} />
-        ) : (
-          switcher
-        )}
-        {allContacts.length > 0 && (
-          <>
-            <SearchBar
-              value={inputText}
-              onChange={setInputText}
-              onFocus={() => setInputFocused(true)}
-              onBlur={() => setInputFocused(false)}
-              placeholder="Search names, companies and notes"
-            />
-            <FilterBar
-              contacts={allContacts}
-              filters={filters}
-              today={today}
-              onChange={updateFilters}
-            />
-          </>
-        )}
-      </Gutter>
-      <ContactListLayers
+      <ContactListControls
         list={list}
-        search={search}
-        selection={selection}
-        isInputFocused={isInputFocused}
-        onAdd={onAdd}
+        header={header}
+        isSearchOpen={isSearchOpen}
+        hasText={Boolean(deferredSearch.text)}
+        onOpenChange={onSearchOpenChange}
+        onChangeText={setInputText}
       />
+      <View style={styles.lists}>
+        <ContactList list={list} isHidden={isSearchOpen} rowProps={rowProps} onAdd={onAdd} />
+        {isSearchOpen && (
+          <LatestSearchContext value={search}>
+            <SearchResults
+              list={list}
+              deferredSearch={deferredSearch}
+              rowProps={rowProps}
+              onAdd={onAdd}
+            />
+          </LatestSearchContext>
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.sm, paddingVertical: space.xs },
+  lists: { flex: 1 },
 });
