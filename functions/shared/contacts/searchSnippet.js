@@ -1,9 +1,9 @@
 import { getSearchLines, normalizeText } from './searchText.js';
 
-// In UTF-16 code units. `VISIBLE_LENGTH` is about what a row shows on a narrow phone.
+// A row shows about `VISIBLE_LENGTH` characters on a narrow phone, and `MAX_SNIPPET_LENGTH` on a wide one.
 const VISIBLE_LENGTH = 38;
 const CONTEXT_LENGTH = 14;
-const MAX_SNIPPET_LENGTH = 72;
+const MAX_SNIPPET_LENGTH = 60;
 
 // Normalizing changes the length of no other character.
 const VARIABLE_LENGTH_CHARACTER = /['\u0080-\u{10ffff}]/gu;

@@ -31,6 +31,17 @@ test('search shows the matched line while typing', CONTACTS_TAG, async ({ world,
     await expect(rows).toHaveText([/Søren Kjær.*555-0142/]);
   });
 
+  await test.step('a selection continues across searches', async () => {
+    await rows.hover();
+    await page.mouse.down();
+    await expect(getHeading(phone, '1 selected')).toBeVisible();
+    await page.mouse.up();
+    await searchBox.fill('hanna');
+    await page.getByRole('checkbox', { name: 'Select all 1', exact: true }).click();
+    await expect(getHeading(phone, '2 selected')).toBeVisible();
+    await pressButtons(phone, 'Back');
+  });
+
   await test.step('scrolling reaches the last match with fewer than 100 rows mounted', async () => {
     await searchBox.fill('ortiz');
     await getButton(phone, 'Ortiz 107').hover();
